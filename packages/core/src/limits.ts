@@ -1,0 +1,20 @@
+/** Sizes that the app and the server both hold to. Text is counted in characters. */
+export const LIMITS = {
+  notes: 500,
+  reason: 300,
+  name: 60,
+  address: 80,
+  reference: 30,
+  truckNumber: 12,
+  plate: 12,
+  shapes: 12,
+  photoPx: 1600,
+  photoTargetBytes: 400_000,
+  photoMaxBytes: 2_000_000,
+  importBytes: 30_000_000,
+  boundaryVertices: 200_000,
+  pushItems: 200,
+  pageRecords: 1000,
+  recentTickets: 5000,
+  resendDays: 30,
+} as const;

@@ -10,6 +10,13 @@ export interface Download {
   onProgress(bytesSoFar: number): void;
 }
 
+/** Its message is fit to show. */
+export class FileTooLargeError extends Error {
+  constructor(maxBytes: number) {
+    super(`That file is larger than ${maxBytes / 1_000_000} MB. Choose a smaller one.`);
+  }
+}
+
 export interface FilePort {
   /** Null if the user cancels. Rejects, without reading it, a file larger than `maxBytes`. */
   pick(maxBytes: number): Promise<NamedFile | null>;

@@ -1,3 +1,6 @@
+/** Why a photo could not be taken. Its message is fit to show. */
+export class PhotoError extends Error {}
+
 /** JPEG files in the app's own storage, each under the id that facts cite. */
 export interface PhotoPort {
   /** Opens the camera and keeps the compressed photo under `id`. False if the user cancels. */

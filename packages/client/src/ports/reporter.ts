@@ -5,3 +5,6 @@ export interface Reporter {
   /** A fault caught while drawing a screen. Its type and stack are sent, never its message. */
   crash(error: unknown): void;
 }
+
+/** For a build that has no monitoring. */
+export const silentReporter: Reporter = { identify() {}, report() {}, crash() {} };

@@ -1,0 +1,101 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Labelled, type Labels } from './labelled';
+import { Tap } from './tap';
+import { Text } from './text';
+import { colors, control, size, space } from './theme';
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  hint?: string;
+}
+
+export interface Choosing<Value> {
+  options: readonly Option<Value>[];
+  value: Value | null;
+  onChange(value: Value): void;
+}
+
+/** Options from a table of labels by value. */
+export function optionsOf<Value extends string>(labels: Record<Value, string>): Option<Value>[] {
+  return (Object.keys(labels) as Value[]).map((value) => ({ value, label: labels[value] }));
+}
+
+interface ChoiceProps<Value> extends Omit<Choosing<Value>, 'options'> {
+  option: Option<Value>;
+  look: 'plain' | 'large' | 'chip';
+}
+
+function Choice<Value>({ option, value, onChange, look }: ChoiceProps<Value>) {
+  const chosen = option.value === value;
+  return (
+    <Tap
+      role="radio"
+      aria-checked={chosen}
+      onPress={() => onChange(option.value)}
+      pressedFill={chosen ? 'deepBlue' : 'blueTint'}
+      style={[styles.choice, look === 'chip' && styles.chip, chosen && styles.chosen]}
+    >
+      <Text
+        kind={look === 'large' ? 'title' : 'strong'}
+        color={chosen ? 'sheet' : 'ink'}
+        align="center"
+      >
+        {option.label}
+      </Text>
+      {option.hint ? (
+        <Text kind="hint" color={chosen ? 'sheet' : 'softInk'} align="center">
+          {option.hint}
+        </Text>
+      ) : null}
+    </Tap>
+  );
+}
+
+export interface ChoiceGridProps<Value> extends Labels, Choosing<Value> {
+  /** Fewer are used when the phone's text is large. */
+  columns?: number;
+  large?: boolean;
+}
+
+/** One of a few, each a single tap away. */
+export function ChoiceGrid<Value>(props: ChoiceGridProps<Value>) {
+  const { label, hint, error, options, columns = 2, large, ...choosing } = props;
+  const { fontScale } = useWindowDimensions();
+  const across = Math.max(1, Math.round(columns / Math.max(1, fontScale)));
+  return (
+    <Labelled label={label} hint={hint} error={error}>
+      <View role="radiogroup" aria-label={label} style={styles.grid}>
+        {options.map((option) => (
+          <View key={String(option.value)} style={[styles.place, { width: `${99.99 / across}%` }]}>
+            <Choice option={option} look={large ? 'large' : 'plain'} {...choosing} />
+          </View>
+        ))}
+      </View>
+    </Labelled>
+  );
+}
+
+/** A few short filters, of which one is on. `label` is for screen readers. */
+export function FilterChips<Value>({
+  label,
+  options,
+  ...choosing
+}: Choosing<Value> & { label: string }) {
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.chips}>
+      {options.map((option) => (
+        <Choice key={String(option.value)} option={option} look="chip" {...choosing} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs / 2 },
+  place: { padding: space.xs / 2 },
+  choice: { ...control, flexGrow: 1, justifyContent: 'center', padding: space.xs },
+  chosen: { backgroundColor: colors.blue, borderColor: colors.blue },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
+  chip: { flexGrow: 0, minWidth: size.target, maxWidth: '100%', paddingHorizontal: space.m },
+});

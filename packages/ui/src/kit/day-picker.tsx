@@ -1,0 +1,137 @@
+import { addDays, type Day } from '@debris/core/time';
+import Calendar from 'lucide-react-native/icons/calendar';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button, IconButton } from './button';
+import type { Labels } from './labelled';
+import { Row } from './layout';
+import { Opener } from './select';
+import { Sheet } from './sheet';
+import { Tap } from './tap';
+import { Text } from './text';
+import { colors, size, space } from './theme';
+
+const spell = (day: Day, parts: Intl.DateTimeFormatOptions) =>
+  new Date(day).toLocaleDateString('en-US', { ...parts, timeZone: 'UTC' });
+
+const firstOfMonth = (day: Day): Day => `${day.slice(0, 8)}01`;
+
+export function nameOfDay(day: Day, today: Day): string {
+  if (day === today) return 'Today';
+  if (day === addDays(today, -1)) return 'Yesterday';
+  const year = day.slice(0, 4) === today.slice(0, 4) ? undefined : 'numeric';
+  return spell(day, { month: 'short', day: 'numeric', year });
+}
+
+export interface DayPickerProps extends Labels {
+  value: Day | null;
+  /** In the project's time zone. Later days cannot be chosen. */
+  today: Day;
+  onChange(day: Day): void;
+  /** Offers `placeholder` as a choice. */
+  onClear?(): void;
+  placeholder?: string;
+  compact?: boolean;
+}
+
+export function DayPicker(props: DayPickerProps) {
+  const { value, today, onChange, onClear, placeholder = 'Any day', ...rest } = props;
+  const [open, setOpen] = useState(false);
+  const choose = (day: Day | null) => {
+    setOpen(false);
+    if (day) onChange(day);
+    else onClear?.();
+  };
+  return (
+    <>
+      <Opener
+        {...rest}
+        icon={Calendar}
+        text={value ? nameOfDay(value, today) : placeholder}
+        active={value !== (onClear ? null : today)}
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <Sheet
+          title={rest.label}
+          onClose={() => setOpen(false)}
+          action={
+            <Row>
+              {onClear && <Button grow label={placeholder} onPress={() => choose(null)} />}
+              <Button grow label="Today" onPress={() => choose(today)} />
+            </Row>
+          }
+        >
+          <Month value={value} today={today} onChange={choose} />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+function Month({ value, today, onChange }: Pick<DayPickerProps, 'value' | 'today' | 'onChange'>) {
+  const [first, setFirst] = useState(firstOfMonth(value ?? today));
+  const next = firstOfMonth(addDays(first, 31));
+  const sunday = addDays(first, -new Date(first).getUTCDay());
+  const days = Array.from({ length: 42 }, (_, n) => addDays(sunday, n)).filter((day) => day < next);
+  return (
+    <View style={styles.month}>
+      <Row spread wrap={false}>
+        <IconButton
+          label="Previous month"
+          icon={ChevronLeft}
+          onPress={() => setFirst(firstOfMonth(addDays(first, -1)))}
+        />
+        <Text kind="strong" aria-live="polite">
+          {spell(first, { month: 'long', year: 'numeric' })}
+        </Text>
+        <IconButton
+          label="Next month"
+          icon={ChevronRight}
+          disabled={next > today}
+          onPress={() => setFirst(next)}
+        />
+      </Row>
+      <View style={styles.days}>
+        {days.slice(0, 7).map((day) => (
+          <Text key={`weekday ${day}`} aria-hidden kind="label" align="center" style={styles.place}>
+            {spell(day, { weekday: 'narrow' })}
+          </Text>
+        ))}
+        {days.map((day) =>
+          day < first ? (
+            <View key={day} style={styles.place} />
+          ) : (
+            <Tap
+              key={day}
+              aria-label={spell(day, { month: 'long', day: 'numeric', year: 'numeric' })}
+              aria-current={day === value}
+              disabled={day > today}
+              onPress={() => onChange(day)}
+              pressedFill={day === value ? 'deepBlue' : 'blueTint'}
+              style={[styles.place, day === today && styles.today, day === value && styles.chosen]}
+            >
+              <Text
+                kind="strong"
+                align="center"
+                color={day === value ? 'sheet' : day > today ? 'rule' : 'ink'}
+              >
+                {Number(day.slice(8))}
+              </Text>
+            </Tap>
+          ),
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  month: { margin: -space.m },
+  days: { flexDirection: 'row', flexWrap: 'wrap' },
+  place: { width: '14.28%', justifyContent: 'center', borderRadius: size.corner },
+  today: { borderWidth: size.edge, borderColor: colors.blue },
+  chosen: { backgroundColor: colors.blue },
+});

@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import type { AnyVariables, UseQueryResponse } from 'urql';
+import { isUnreachable, messageOf, NEEDS_CONNECTION } from './failure';
+import { Failed, Loading } from './states';
+
+interface Props<Data, Variables extends AnyVariables> {
+  /** What `useQuery` returned. */
+  query: UseQueryResponse<Data, Variables>;
+  children(data: Data): ReactNode;
+}
+
+/** Shows what only the server knows, or why it cannot be shown. */
+export function Online<Data, Variables extends AnyVariables>({
+  query: [{ data, error, fetching }, run],
+  children,
+}: Props<Data, Variables>) {
+  const retry = () => run({ requestPolicy: 'network-only' });
+  if (!error || fetching) return data ? children(data) : <Loading />;
+  if (!isUnreachable(error)) return <Failed message={messageOf(error)} onRetry={retry} />;
+  return (
+    <Failed
+      drawing="signal"
+      title={NEEDS_CONNECTION}
+      message="The server is out of reach. Try again when you have signal."
+      onRetry={retry}
+    />
+  );
+}

@@ -1,0 +1,37 @@
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { colors, type, type Color, type TextKind } from './theme';
+
+interface Props extends TextProps {
+  kind?: TextKind;
+  color?: Color;
+  align?: 'left' | 'center' | 'right';
+}
+
+/** Type that is very large already grows less, so that a ticket number stays whole. */
+const LARGEST_SCALE: Partial<Record<TextKind, number>> = { title: 1.7, id: 1.3, figure: 1.2 };
+
+export function Text({ kind = 'body', color, align, style, ...rest }: Props) {
+  return (
+    <NativeText
+      maxFontSizeMultiplier={LARGEST_SCALE[kind]}
+      style={[
+        styles.base,
+        styles[kind],
+        color && { color: colors[color] },
+        align && { textAlign: align },
+        style,
+      ]}
+      {...rest}
+    />
+  );
+}
+
+/** The screen's title is the first level. */
+export function Heading({ level = 2, ...rest }: Props & { level?: 1 | 2 }) {
+  return <Text kind="title" role="heading" aria-level={level} {...rest} />;
+}
+
+const styles = StyleSheet.create({
+  base: { color: colors.ink, fontVariant: ['tabular-nums'], flexShrink: 1, minWidth: 0 },
+  ...type,
+});

@@ -1,0 +1,3 @@
+import type { Route } from '../navigation/route';
+
+export const scanRoutes: Route[] = [];

@@ -1,4 +1,3 @@
-import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { z } from 'zod';
 import { LIMITS } from '../limits';
 import { pointSchema, type Point } from './point';
@@ -25,7 +24,60 @@ export function countVertices(parts: readonly (readonly { length: number }[])[])
   return parts.flat().reduce((sum, corners) => sum + corners.length, 0);
 }
 
+type Ring = Boundary['coordinates'][number][number];
+
+/** A stretch of a ring, with the latitudes that it spans. */
+interface Run {
+  corners: Ring;
+  south: number;
+  north: number;
+}
+
+const EDGES_PER_RUN = 64;
+const runsByBoundary = new WeakMap<Boundary, Run[][]>();
+
+function toRuns(ring: Ring): Run[] {
+  const runs: Run[] = [];
+  for (let from = 0; from < ring.length - 1; from += EDGES_PER_RUN) {
+    const corners = ring.slice(from, from + EDGES_PER_RUN + 1);
+    let south = Infinity;
+    let north = -Infinity;
+    for (let index = 0; index < corners.length; index++) {
+      const lat = corners[index]?.[1] ?? 0;
+      if (lat < south) south = lat;
+      if (lat > north) north = lat;
+    }
+    runs.push({ corners, south, north });
+  }
+  return runs;
+}
+
+/** Counts the edges due east of the point, skipping the runs that lie north or south of it. */
+function partHolds(runs: Run[], { lat, lng }: Point): boolean {
+  let inside = false;
+  for (const run of runs) {
+    if (lat < run.south || lat > run.north) continue;
+    let a: Ring[number] | undefined;
+    for (const b of run.corners) {
+      if (a && (a[1] - lat) * (b[1] - lat) <= 0) {
+        const side = (b[0] - a[0]) * (lat - a[1]) - (b[1] - a[1]) * (lng - a[0]);
+        if (side === 0 && (a[0] - lng) * (b[0] - lng) <= 0) return true;
+        const crosses = a[1] > lat !== b[1] > lat;
+        if (crosses && side > 0 === b[1] > a[1]) inside = !inside;
+      }
+      a = b;
+    }
+  }
+  return inside;
+}
+
 /** A point on the line is inside, and nothing is outside a project that has no boundary yet. */
 export function isOutside(boundary: Boundary | null, point: Point): boolean {
-  return boundary !== null && !booleanPointInPolygon([point.lng, point.lat], boundary);
+  if (boundary === null) return false;
+  let parts = runsByBoundary.get(boundary);
+  if (!parts) {
+    parts = boundary.coordinates.map((rings) => rings.flatMap(toRuns));
+    runsByBoundary.set(boundary, parts);
+  }
+  return !parts.some((runs) => partHolds(runs, point));
 }

@@ -1,0 +1,60 @@
+import { MAX_AREAS, type BoundaryPreview, type ImportChoices } from '@debris/core/imports/preview';
+import { LIMITS } from '@debris/core/limits';
+import { countVertices, type Boundary } from '@debris/core/places/boundary';
+import {
+  shapeBoundary,
+  squareMilesOf,
+  type LoosePolygon,
+} from '@debris/core/places/boundary-shapes';
+import { UnreadableFile, type ImportFile } from '../import-file';
+import { areasOf } from './areas';
+import { shapesIn } from './formats';
+import { assertDegrees } from './projection';
+
+const grouped = (count: number) => count.toLocaleString('en-US');
+
+function assertCorners(polygons: LoosePolygon[], limit: number) {
+  const corners = countVertices(polygons);
+  if (corners <= limit) return;
+  throw new UnreadableFile(
+    `This boundary has ${grouped(corners)} corners, and the limit is ${grouped(LIMITS.boundaryVertices)}. Choose fewer areas, or ask for a simplified file.`,
+  );
+}
+
+function join(polygons: LoosePolygon[]): Boundary {
+  // Neighbours lose their shared borders when joined, so more may go in than may come out.
+  assertCorners(polygons, (polygons.length > 1 ? 3 : 1) * LIMITS.boundaryVertices);
+  const boundary = shapeBoundary(polygons);
+  if (!boundary) {
+    throw new UnreadableFile('The shapes enclose no ground. An area needs at least three corners.');
+  }
+  assertCorners(boundary.coordinates, LIMITS.boundaryVertices);
+  return boundary;
+}
+
+export function readBoundary(file: ImportFile, choices: ImportChoices = {}): BoundaryPreview {
+  const shapes = shapesIn(file);
+  const areas = areasOf(shapes);
+  const lines = shapes.reduce((sum, shape) => sum + shape.lines, 0);
+  const points = shapes.reduce((sum, shape) => sum + shape.points, 0);
+  if (areas.length === 0) {
+    const found = [lines && 'lines', points && 'points'].filter(Boolean).join(' and ');
+    throw new UnreadableFile(
+      `This file holds ${found ? `only ${found}` : 'no shapes'}, and a boundary is an area. Ask for it as polygons.`,
+    );
+  }
+  if (areas.length > MAX_AREAS) {
+    throw new UnreadableFile(
+      `This file has ${grouped(areas.length)} areas, and the limit is ${grouped(MAX_AREAS)}. Export only those that you need.`,
+    );
+  }
+  assertDegrees(areas.flatMap(({ polygons }) => polygons));
+
+  const takesAll = choices.areas === 'all' || areas.length === 1;
+  const chosen = areas.filter((_, index) => takesAll || choices.areas?.[index] === '1');
+  return {
+    areas: areas.map(({ name, polygons }) => ({ name, squareMiles: squareMilesOf(polygons) })),
+    leftOut: lines + points,
+    boundary: chosen.length > 0 ? join(chosen.flatMap(({ polygons }) => polygons)) : null,
+  };
+}

@@ -1,0 +1,27 @@
+import type { ImportChoices, ImportKind, ImportPreviews } from '@debris/core/imports/preview';
+import type { ImportFile } from './import-file';
+
+type Reader<K extends ImportKind> = (
+  file: ImportFile,
+  choices: ImportChoices,
+) => ImportPreviews[K] | Promise<ImportPreviews[K]>;
+
+/** Loaded on demand, so that the server's own process never holds the parsers. */
+const READERS: { [K in ImportKind]: () => Promise<Reader<K>> } = {
+  boundary: async () => (await import('./boundary/read-boundary')).readBoundary,
+  sites: async () => (await import('./sites')).readSites,
+  members: async () => (await import('./members')).readMembers,
+};
+
+export const IMPORT_KINDS = Object.keys(READERS) as ImportKind[];
+
+export interface ImportJob<K extends ImportKind = ImportKind> {
+  kind: K;
+  file: ImportFile;
+  choices: ImportChoices;
+}
+
+export async function readImport<K extends ImportKind>({ kind, file, choices }: ImportJob<K>) {
+  const read = await READERS[kind]();
+  return read(file, choices);
+}

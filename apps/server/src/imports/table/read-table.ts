@@ -1,0 +1,110 @@
+import type { ColumnChoice, TablePreview } from '@debris/core/imports/preview';
+import { dequal } from 'dequal';
+import { UnreadableFile, type ImportFile } from '../import-file';
+import { aboutCell } from './cells';
+import type { Column, Fail, TableFormat } from './format';
+import { gridsOf } from './grids';
+import { findHeadings, placesOf } from './headings';
+
+const MAX_ERRORS = 200;
+
+class BadRow extends Error {}
+
+const fail: Fail = (message) => {
+  throw new BadRow(message);
+};
+
+function placeColumns(wanted: Record<string, Column>, headings: string[], choice: ColumnChoice) {
+  const chosenByHand = Object.values(choice);
+  const placed = Object.entries(wanted).map(([key, column]) => {
+    const chosen = choice[key];
+    const places =
+      chosen === undefined
+        ? placesOf(column, headings).filter((place) => !chosenByHand.includes(place))
+        : [chosen ?? []].flat().filter((place) => place < headings.length);
+    return { ...column, key, places };
+  });
+  const isPlaced = (key?: string) => placed.some((it) => it.key === key && it.places.length === 1);
+  const problems: string[] = [];
+  const columns = placed.map(({ key, label, places, ...column }) => {
+    const required = Boolean(column.required) && !isPlaced(column.unless);
+    if (places.length > 1) problems.push(`Several columns could be “${label}”.`);
+    if (places.length === 0 && required) problems.push(`No column is headed “${label}”.`);
+    return { key, label, required, index: places.length === 1 ? (places[0] ?? null) : null };
+  });
+  return { columns, errors: problems.map((message) => ({ row: null, message })) };
+}
+
+/** Reads a CSV or XLSX file. A fault of one row is listed; a fault of the file is thrown. */
+export async function readTable<Key extends string, Row>(
+  file: ImportFile,
+  format: TableFormat<Key, Row>,
+  choice: ColumnChoice = {},
+): Promise<TablePreview<Row>> {
+  const found = findHeadings(await gridsOf(file), Object.values(format.columns));
+  const { grid, headings } = found;
+  const preview: TablePreview<Row> = {
+    headings,
+    rows: [],
+    ...placeColumns(format.columns, headings, choice),
+  };
+  if (preview.errors.length > 0) return preview;
+
+  const lines = grid
+    .rows()
+    .map((cells, index) => ({ cells, row: index + 1 }))
+    .slice(found.index + 1)
+    // Lists that were pasted together repeat their headings.
+    .filter(({ cells }) => cells.some(Boolean) && !dequal(cells, headings));
+  if (lines.length > format.maxRows) {
+    const limit = format.maxRows.toLocaleString('en-US');
+    throw new UnreadableFile(`This file has more than ${limit} rows. Split it into smaller files.`);
+  }
+
+  const byKey = (cells: string[]) =>
+    Object.fromEntries(
+      preview.columns.map(({ key, index }) => [key, index === null ? '' : (cells[index] ?? '')]),
+    ) as Record<Key, string>;
+  const headingsByKey = byKey(headings);
+  const seen = new Map<string, TablePreview<Row>['rows'][number]>();
+
+  function take(cells: string[], row: number) {
+    if (grid.sheet === null && cells.slice(headings.length).some(Boolean)) {
+      fail('There are more cells than headings. Put quotes around a value that holds a separator.');
+    }
+    const used = byKey(cells);
+    const garbled = Object.values<string>(used).find((cell) => cell.includes('\ufffd'));
+    if (garbled) {
+      fail(
+        `${aboutCell('The text', garbled)} is not UTF-8. Save the file as CSV UTF-8 or as .xlsx.`,
+      );
+    }
+    const values = format.readRow(used, fail, headingsByKey);
+    if (values === null) return;
+    if (format.identity) {
+      const earlier = seen.get(format.identity.of(values));
+      if (earlier && dequal(earlier.values, values)) return;
+      if (earlier)
+        fail(`Row ${earlier.row} has the same ${format.identity.label} with other details.`);
+      seen.set(format.identity.of(values), { row, values });
+    }
+    preview.rows.push({ row, values });
+  }
+
+  for (const { cells, row } of lines) {
+    if (preview.errors.length === MAX_ERRORS) {
+      preview.errors.push({ row, message: `Reading stopped here, after ${MAX_ERRORS} errors.` });
+      break;
+    }
+    try {
+      take(cells, row);
+    } catch (error) {
+      if (!(error instanceof BadRow)) throw error;
+      preview.errors.push({ row, message: error.message });
+    }
+  }
+  if (preview.rows.length + preview.errors.length === 0) {
+    preview.errors.push({ row: null, message: 'There are no rows under the headings.' });
+  }
+  return preview;
+}

@@ -1,0 +1,70 @@
+import { strToU8, zipSync } from 'fflate';
+
+type Content = string | Uint8Array;
+const bytesOf = (content: Content) => (typeof content === 'string' ? strToU8(content) : content);
+
+export const fileOf = (content: Content) => ({ name: 'file', bytes: bytesOf(content) });
+
+export const zipOf = (entries: Record<string, Content>) =>
+  zipSync(Object.fromEntries(Object.entries(entries).map(([name, it]) => [name, bytesOf(it)])));
+
+/** The smallest XLSX file that holds these sheets. */
+export function workbookOf(sheets: Record<string, (string | number)[][]>) {
+  const MAIN = 'xmlns="http://schemas.openxmlformats.org/spreadsheetml/2006/main"';
+  const RELATIONS = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
+  const each = <T>(items: T[], write: (item: T, n: number) => string) =>
+    items.map((item, index) => write(item, index + 1)).join('');
+  const cell = (value: string | number, at: string) =>
+    typeof value === 'number'
+      ? `<c r="${at}"><v>${value.toPrecision(17)}</v></c>`
+      : `<c r="${at}" t="inlineStr"><is><t>${value}</t></is></c>`;
+  const row = (cells: (string | number)[], r: number) =>
+    `<row r="${r}">${each(cells, (value, c) => cell(value, String.fromCharCode(64 + c) + r))}</row>`;
+  const names = Object.keys(sheets);
+  return zipOf({
+    'xl/workbook.xml': `<workbook ${MAIN} xmlns:r="${RELATIONS}"><sheets>${each(names, (name, n) => `<sheet name="${name}" sheetId="${n}" r:id="r${n}"/>`)}</sheets></workbook>`,
+    'xl/_rels/workbook.xml.rels': `<Relationships>${each(names, (_, n) => `<Relationship Id="r${n}" Type="${RELATIONS}/worksheet" Target="worksheets/sheet${n}.xml"/>`)}</Relationships>`,
+    ...Object.fromEntries(
+      Object.values(sheets).map((rows, index) => [
+        `xl/worksheets/sheet${index + 1}.xml`,
+        `<worksheet ${MAIN}><sheetData>${each(rows, row)}</sheetData></worksheet>`,
+      ]),
+    ),
+  });
+}
+
+/** The .shp and .dbf of one named polygon with one clockwise ring. */
+export function shapefileOf(name: string, ring: number[][]) {
+  const shp = Buffer.alloc(156 + ring.length * 16);
+  shp.writeInt32BE(9994, 0);
+  shp.writeInt32BE(shp.length / 2, 24);
+  shp.writeInt32LE(1000, 28);
+  shp.writeInt32LE(5, 32);
+  shp.writeInt32BE(1, 100);
+  shp.writeInt32BE((shp.length - 108) / 2, 104);
+  shp.writeInt32LE(5, 108);
+  shp.writeInt32LE(1, 144);
+  shp.writeInt32LE(ring.length, 148);
+  ring.flat().forEach((value, index) => shp.writeDoubleLE(value, 156 + index * 8));
+
+  const dbf = Buffer.alloc(96);
+  dbf.writeUInt8(3, 0);
+  dbf.writeUInt32LE(1, 4);
+  dbf.writeUInt16LE(65, 8);
+  dbf.writeUInt16LE(31, 10);
+  dbf.write('NAME', 32);
+  dbf.write('C', 43);
+  dbf.writeUInt8(30, 48);
+  dbf.write(`\r ${name.padEnd(30)}`, 64);
+  return { shp, dbf };
+}
+
+/** A winding shore around Fort Myers, as a GeoJSON polygon. */
+export function shoreOf(corners: number) {
+  const ring = Array.from({ length: corners }, (_, index) => {
+    const turn = (2 * Math.PI * index) / corners;
+    const reach = 0.3 + 0.03 * Math.sin(turn * 17) + 0.002 * Math.sin(turn * 1500);
+    return [-81.87 + reach * Math.cos(turn), 26.64 + reach * Math.sin(turn)];
+  });
+  return JSON.stringify({ type: 'Polygon', coordinates: [[...ring, ring[0]]] });
+}

@@ -1,0 +1,35 @@
+import type { TagCode } from '@debris/core/codes/code';
+import { decodeTag, encodeTag } from '@debris/core/codes/tag-code';
+import type { HeldTag } from '../ports/tags';
+import { TagRefusal } from './tag-faults';
+
+/** A short NDEF text record's header, with the language `en`. */
+const NDEF_OVERHEAD = 7;
+
+export async function readCode(tag: HeldTag): Promise<TagCode> {
+  const content = await tag.read();
+  if (content.is === 'text') return decodeTag(tag.uid, content.text);
+  return { is: content.is === 'blank' ? 'blankTag' : 'foreignTag', uid: tag.uid };
+}
+
+/** Resolves only once the tag has been read back holding this truck and ticket. */
+export async function writeCode(tag: HeldTag, truckId: string, ticketId: string | null) {
+  const text = encodeTag(truckId, ticketId);
+  if (!tag.formatted) {
+    await tag.write(text);
+    throw new TagRefusal('justFormatted');
+  }
+  const { writable, capacity } = await tag.status();
+  if (!writable) throw new TagRefusal('readOnly');
+  // Room for a ticket id too, or the tag would pass at certification and fail at the first load.
+  if (capacity < encodeTag(truckId, truckId).length + NDEF_OVERHEAD)
+    throw new TagRefusal('tooSmall');
+
+  // A write can complete and still report an error, so what is read back decides.
+  const failure = await tag.write(text).then(
+    () => new TagRefusal('mismatch'),
+    (error: unknown) => error,
+  );
+  const content = await tag.read();
+  if (content.is !== 'text' || content.text !== text) throw failure;
+}

@@ -1,0 +1,44 @@
+import type { z } from 'zod';
+
+export const HTTP_STATUS = {
+  BAD_INPUT: 400,
+  SIGN_IN_FAILED: 400,
+  UNAUTHENTICATED: 401,
+  FORBIDDEN: 403,
+  NOT_FOUND: 404,
+  CONFLICT: 409,
+  TOO_LARGE: 413,
+  TOO_MANY: 429,
+  INTERNAL: 500,
+  UNAVAILABLE: 503,
+} as const;
+
+/** The only kind of error whose message a caller sees. */
+export class Refusal extends Error {
+  constructor(
+    readonly code: keyof typeof HTTP_STATUS,
+    message: string,
+  ) {
+    super(message);
+  }
+
+  get extensions() {
+    return { code: this.code };
+  }
+
+  toJSON() {
+    return { message: this.message, extensions: this.extensions };
+  }
+}
+
+export function describeIssue({ issues: [issue] }: z.ZodError): string {
+  const path = issue?.path.join('.');
+  return `${path ? `${path}: ` : ''}${issue?.message}`;
+}
+
+/** Checks a caller's input, and refuses it by naming the field and the cause. */
+export function checked<S extends z.ZodType>(schema: S, input: unknown): z.output<S> {
+  const result = schema.safeParse(input);
+  if (!result.success) throw new Refusal('BAD_INPUT', describeIssue(result.error));
+  return result.data;
+}

@@ -1,0 +1,3 @@
+import type { Routes } from '../services';
+
+export const peopleRoutes: Routes = async () => {};

@@ -1,0 +1,3 @@
+import type { Routes } from '../services';
+
+export const reportRoutes: Routes = async () => {};

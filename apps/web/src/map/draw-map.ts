@@ -5,8 +5,8 @@ import {
   MARKER_LAYER,
   MAX_ZOOM,
   PLAIN_STYLE,
-  PRESS_REACH,
   SOURCES,
+  reachOf,
 } from '@debris/ui/map/map-layers';
 import type { MapBounds } from '@debris/ui/map/map-provider';
 import type { Feature, FeatureCollection } from 'geojson';
@@ -68,13 +68,7 @@ export function drawMap(
   map.on('error', () => {});
   map.on('click', ({ point: { x, y }, lngLat }) => {
     const { lat, lng } = lngLat.wrap();
-    const inReach = map.queryRenderedFeatures(
-      [
-        [x - PRESS_REACH, y - PRESS_REACH],
-        [x + PRESS_REACH, y + PRESS_REACH],
-      ],
-      { layers: [MARKER_LAYER] },
-    );
+    const inReach = map.queryRenderedFeatures(reachOf(x, y), { layers: [MARKER_LAYER] });
     onPress({ lat, lng }, inReach);
   });
 

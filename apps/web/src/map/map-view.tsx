@@ -1,5 +1,6 @@
 /// <reference types="expo/types" />
 import type { Point } from '@debris/core/places/point';
+import { Empty } from '@debris/ui/kit/states';
 import {
   SOURCES,
   boundaryShapes,
@@ -11,7 +12,7 @@ import type { MapViewProps } from '@debris/ui/map/map-provider';
 import type { Feature } from 'geojson';
 import 'maplibre-gl/dist/maplibre-gl.css';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { DrawnMap } from './draw-map';
 
 export function MapView({ boundary, lines, markers, bounds, baseMapUrl, onPress }: MapViewProps) {
@@ -54,9 +55,11 @@ export function MapView({ boundary, lines, markers, bounds, baseMapUrl, onPress 
       onLayout={({ nativeEvent }) => nativeEvent.layout.height > 0 && setHasSize(true)}
     >
       {failed ? (
-        <Text role="alert" style={styles.failure}>
-          The map could not be drawn. Reload the page, and check that this browser allows WebGL.
-        </Text>
+        <Empty
+          drawing="map"
+          title="The map could not be drawn"
+          message="Reload the page, and check that this browser allows WebGL."
+        />
       ) : (
         <div ref={setContainer} style={{ position: 'absolute', inset: 0 }} />
       )}
@@ -64,7 +67,4 @@ export function MapView({ boundary, lines, markers, bounds, baseMapUrl, onPress 
   );
 }
 
-const styles = StyleSheet.create({
-  frame: { flex: 1, justifyContent: 'center' },
-  failure: { padding: 24, fontSize: 17, textAlign: 'center' },
-});
+const styles = StyleSheet.create({ frame: { flex: 1 } });

@@ -2,9 +2,8 @@ import type { Boundary } from '@debris/core/places/boundary';
 import { nearestFirst, type Point } from '@debris/core/places/point';
 import type { LayerSpecification, StyleSpecification } from '@maplibre/maplibre-gl-style-spec';
 import type { Feature, FeatureCollection, GeoJsonProperties, Geometry } from 'geojson';
+import { colors } from '../kit/theme';
 import type { MapLine, MapMarker } from './map-provider';
-
-const colors = { ground: '#F1F5F9', blue: '#0B3B75' };
 
 /** Needs no network: no tiles, sprites or fonts. */
 export const PLAIN_STYLE = {
@@ -60,7 +59,8 @@ export const LAYERS = [
 
 /** In screen points: the margin around fitted bounds, and how far a thumb may miss a marker. */
 export const FIT_PADDING = 24;
-export const PRESS_REACH = 20;
+const PRESS_REACH = 20;
+
 export const MAX_ZOOM = 19;
 
 const feature = (geometry: Geometry, properties: GeoJsonProperties = {}): Feature => ({
@@ -95,6 +95,14 @@ export function markerShapes(markers: MapMarker[]): FeatureCollection {
       feature({ type: 'Point', coordinates: position(point) }, { id, fill, stroke, radius, order }),
     ),
   );
+}
+
+/** The corners of the box around a press in which to look for markers. */
+export function reachOf(x: number, y: number): [[number, number], [number, number]] {
+  return [
+    [x - PRESS_REACH, y - PRESS_REACH],
+    [x + PRESS_REACH, y + PRESS_REACH],
+  ];
 }
 
 /** Of the markers within reach of a press, the nearest; of several in one place, the top one. */

@@ -1,0 +1,49 @@
+import { expect, it, vi } from 'vitest';
+import { defineBackgroundTurns } from './background-turns';
+import { createPhoneNetwork } from './phone-network';
+import { createPhoneSystem } from './phone-system';
+
+vi.stubGlobal('WebSocket', class {});
+
+it('is offline only when the system says so, and polls no third party', () => {
+  const netInfo = { configure: vi.fn(), addEventListener: vi.fn() };
+  const network = createPhoneNetwork({ netInfo, serverUrl: '' });
+  const [emit] = netInfo.addEventListener.mock.lastCall;
+  const heard = [];
+  const stop = network.onChange((online) => heard.push(online));
+  for (const isConnected of [null, false, true]) emit({ isConnected, isInternetReachable: false });
+  stop();
+  emit({ isConnected: false });
+  expect([heard, network.isOnline()]).toEqual([[true, false, true], false]);
+  expect(netInfo.configure.mock.lastCall[0].reachabilityShouldRun()).toBe(false);
+});
+
+it('holds a background turn open until the work settles', async () => {
+  const tasks = { defineTask: vi.fn() };
+  const background = {
+    BackgroundTaskResult: { Success: 1, Failed: 2 },
+    registerTaskAsync: vi.fn(async () => {}),
+  };
+  const onBackgroundTurn = defineBackgroundTurns({ tasks, background });
+  const [name, turn] = tasks.defineTask.mock.lastCall;
+  expect(background.registerTaskAsync).toHaveBeenCalledWith(name, { minimumInterval: 15 });
+  const stop = onBackgroundTurn(() => new Promise((_, reject) => setImmediate(reject)));
+  expect(await turn()).toBe(2);
+  stop();
+  expect(await turn()).toBe(1);
+});
+
+it('reports a return to the app, and survives a device with no motor', () => {
+  const appState = { addEventListener: vi.fn() };
+  const haptics = {
+    NotificationFeedbackType: { Success: 'success', Error: 'error' },
+    notificationAsync: vi.fn().mockRejectedValue(new Error('No vibrator')),
+  };
+  const system = createPhoneSystem({ device: { modelName: null }, haptics, appState });
+  const returned = vi.fn();
+  system.onForeground(returned);
+  ['inactive', 'background', 'active'].forEach(appState.addEventListener.mock.lastCall[1]);
+  system.vibrate('failure');
+  expect(returned).toHaveBeenCalledOnce();
+  expect(haptics.notificationAsync).toHaveBeenCalledWith('error');
+});

@@ -1,0 +1,124 @@
+import type { TagFailure } from '@debris/client/tags/tag-faults';
+import { isUnitWork } from '@debris/core/tickets/work';
+import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
+import TreeDeciduous from 'lucide-react-native/icons/tree-deciduous';
+import { useState } from 'react';
+import { useClient, usePorts } from '../app/client-context';
+import { SyncBanner } from '../app/sync-status';
+import { useProject } from '../app/use-data';
+import { useGps } from '../app/use-gps';
+import { useCan } from '../app/use-session';
+import { Button } from '../kit/button';
+import { Row, Stack } from '../kit/layout';
+import { Notice } from '../kit/notice';
+import { Screen } from '../kit/screen';
+import { Text } from '../kit/text';
+import { useNav } from '../navigation/route';
+import { GpsBadge, LocationNotice } from './gps-status';
+import { HaltNotice } from './halt-notice';
+import { ManualEntry } from './manual-entry';
+import { PaperScanner } from './paper-scanner';
+import { TagPrompt } from './tag-prompt';
+import { useNfcState, useTagListener, type TagRead } from './use-nfc';
+import { useScanRoute } from './use-scan-route';
+
+/** Starts the GPS, so that it has a fix by the time a truck is scanned. */
+function Whereabouts({ projectName }: { projectName: string }) {
+  const gps = useGps();
+  return (
+    <>
+      <Row wrap={false}>
+        <Stack grow>
+          <Text kind="label" numberOfLines={1}>
+            {projectName}
+          </Text>
+        </Stack>
+        <GpsBadge gps={gps} />
+      </Row>
+      <LocationNotice gps={gps} />
+    </>
+  );
+}
+
+/** The prompt itself shows these. */
+const UNSAID: TagFailure['fault'][] = ['cancelled', 'off', 'absent'];
+
+export function ScanScreen() {
+  const { tags } = useClient();
+  const { CodeScanner } = usePorts();
+  const project = useProject();
+  const can = useCan();
+  const nav = useNav();
+  const nfc = useNfcState();
+  const { halt, follow, clear } = useScanRoute();
+  const [misread, setMisread] = useState<TagFailure | null>(null);
+  const [scanning, setScanning] = useState(false);
+
+  const onScan: typeof follow = (code) => {
+    setMisread(null);
+    return follow(code);
+  };
+  function onRead(read: TagRead) {
+    if (read.ok) onScan(read.code);
+    else if (!UNSAID.includes(read.fault)) setMisread(read);
+  }
+  const readOnce = () => tags.read().then(onRead);
+  useTagListener(nfc === 'ready' && !tags.showsSheet && !scanning, onRead);
+
+  const active = project.status === 'active';
+  const unitWork = active && can('openTicket') && project.work.some(isUnitWork);
+  const wantsPaper =
+    halt && ['blocked', 'needPlacard', 'needTicket', 'needTruck'].includes(halt.to);
+  return (
+    <>
+      <SyncBanner />
+      <Screen
+        action={
+          <>
+            <ManualEntry onFind={(text) => onScan({ is: 'text', text }).to !== 'refused'} />
+            <Row>
+              {CodeScanner && (
+                <Button
+                  grow
+                  label="Scan paper"
+                  icon={ScanQrCode}
+                  kind={wantsPaper || nfc === 'off' || nfc === 'absent' ? 'main' : 'outline'}
+                  onPress={() => setScanning(true)}
+                />
+              )}
+              {unitWork && !halt && (
+                <Button
+                  grow
+                  label="Unit work"
+                  icon={TreeDeciduous}
+                  onPress={() => nav.navigate('UnitTicket')}
+                />
+              )}
+              {halt && <Button label="Start over" onPress={clear} />}
+            </Row>
+          </>
+        }
+      >
+        {active && (can('openTicket') || can('closeTicket')) && (
+          <Whereabouts projectName={project.name} />
+        )}
+        {misread && <Notice tone="red" title={misread.message} message={misread.advice} />}
+        {halt ? (
+          <HaltNotice halt={halt} onScan={onScan} />
+        ) : (
+          <TagPrompt nfc={nfc} onStart={() => void readOnce()} />
+        )}
+        {halt && nfc === 'ready' && tags.showsSheet && (
+          <Button label="Hold phone to tag" onPress={readOnce} />
+        )}
+      </Screen>
+      {scanning && (
+        <PaperScanner
+          title="Scan a placard or copy"
+          onCode={onScan}
+          onClose={() => setScanning(false)}
+        />
+      )}
+    </>
+  );
+}

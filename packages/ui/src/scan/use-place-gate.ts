@@ -1,0 +1,90 @@
+import type { Client } from '@debris/client/client';
+import { isOutside } from '@debris/core/places/boundary';
+import type { Gps, Position } from '@debris/core/places/gps';
+import { useClient } from '../app/client-context';
+import { useBoundary } from '../app/use-data';
+import { useDialogs, type Question } from '../kit/dialogs';
+import { useNav } from '../navigation/route';
+import { NO_ACCESS } from './gps-status';
+
+const HELD = 'The ticket will be held until an admin accepts it.';
+
+const DOUBTS = {
+  weak: {
+    title: 'Weak GPS – wait or continue',
+    message: 'The position may be more than 50 m out. Open sky usually mends it in a few seconds.',
+    cancel: 'Wait',
+  },
+  noFix: {
+    title: 'No GPS position',
+    message: `Wait under open sky, or continue without one. ${HELD}`,
+    cancel: 'Wait',
+  },
+  stale: {
+    title: 'GPS position lost',
+    message: `The last one is too old to use. Wait, or continue without one. ${HELD}`,
+    cancel: 'Wait',
+  },
+  approximate: {
+    title: 'Only approximate location is allowed',
+    message: 'Allow precise location in the system’s settings, or the ticket will be flagged.',
+  },
+  mocked: {
+    title: 'This position is simulated',
+    message: `Another app is supplying it. ${HELD}`,
+  },
+} satisfies Partial<Record<Gps['state'], Question>>;
+
+const OUTSIDE: Question = {
+  title: 'You are outside the project boundary',
+  message: 'If you continue, the ticket is flagged for review.',
+};
+
+/** The search gives up by itself, with `noFix`. */
+function afterSearch({ gps }: Client): Promise<Gps> {
+  return new Promise((resolve) => {
+    const stop = gps.store.subscribe(check);
+    function check() {
+      const now = gps.current();
+      if (now.state === 'searching') return;
+      stop();
+      resolve(now);
+    }
+    check();
+  });
+}
+
+interface Place {
+  position: Position | null;
+  outOfBoundary: boolean;
+}
+
+/** The GPS and boundary checks before any ticket is saved. Null if the save must not go ahead. */
+export function usePlaceGate(): () => Promise<Place | null> {
+  const client = useClient();
+  const dialogs = useDialogs();
+  const nav = useNav();
+  // Read while the form is being filled in, so that Save does not wait for a county to be parsed.
+  const boundary = useBoundary();
+
+  return async () => {
+    const gps = await afterSearch(client);
+    const { state } = gps;
+    if (!nav.isFocused() || state === 'searching') return null;
+    if (state === 'denied' || state === 'servicesOff') {
+      const { openSettings } = client.ports.location;
+      const confirm = openSettings ? 'Open settings' : 'Check again';
+      if (await dialogs.confirm({ ...NO_ACCESS[state], confirm })) {
+        (openSettings ?? client.gps.retry)();
+      }
+      return null;
+    }
+    if (state !== 'good' && !(await dialogs.warn(DOUBTS[state]))) return null;
+
+    const since = client.gps.current();
+    const { position } = since.state === 'good' ? since : gps;
+    const outOfBoundary = position !== null && isOutside(boundary, position);
+    if (outOfBoundary && !(await dialogs.warn(OUTSIDE))) return null;
+    return { position, outOfBoundary };
+  };
+}

@@ -1,0 +1,87 @@
+import type { Ticket } from '@debris/core/tickets/ticket';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import Ban from 'lucide-react-native/icons/ban';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Nfc from 'lucide-react-native/icons/nfc';
+import Printer from 'lucide-react-native/icons/printer';
+import Truck from 'lucide-react-native/icons/truck';
+import { useClient } from '../app/client-context';
+import { useProject, useTruck } from '../app/use-data';
+import { useCan } from '../app/use-session';
+import type { ButtonProps } from '../kit/button';
+import { useDialogs } from '../kit/dialogs';
+import { useNav } from '../navigation/route';
+import type { HandOver } from './use-hand-over';
+
+const when = (offered: unknown, action: ButtonProps) => (offered ? [action] : []);
+
+/** What the user may do with a ticket. `main` is the next step of the job, if there is one. */
+export function useTicketActions(ticket: Ticket, handOver: HandOver, justSaved: boolean) {
+  const client = useClient();
+  const can = useCan();
+  const nav = useNav();
+  const dialogs = useDialogs();
+  const active = useProject().status === 'active';
+  const truck = useTruck(ticket.truckId);
+  const { id: ticketId, truckId, status } = ticket;
+
+  async function voidTicket() {
+    const reason = await dialogs.askReason({
+      title: `Void ${ticket.ticketNo}?`,
+      message: 'It stays on record and leaves every total. This cannot be undone.',
+      confirm: 'Void ticket',
+      danger: true,
+    });
+    if (reason) await client.recorder.record(client.newId(), { type: 'voided', ticketId, reason });
+  }
+
+  const { printed, tagAgrees, printing: busy } = handOver;
+  const writable = active && handOver.hasTag && (justSaved || !handOver.superseded);
+  const print = when(can('printTicket'), {
+    label: printed ? 'Reprint' : 'Print',
+    icon: Printer,
+    busy,
+    onPress: handOver.print,
+  });
+  const write = when(writable, { label: 'Write tag', icon: Nfc, onPress: handOver.writeTag });
+  const close = when(active && status === 'open' && can('closeTicket'), {
+    label: 'Close ticket',
+    icon: CircleCheck,
+    onPress: () => truckId && nav.navigate('CloseTicket', { ticketId, truckId, via: 'list' }),
+  });
+  const afterSave = [
+    ...when(!printed && writable && !tagAgrees, {
+      label: 'Print and write tag',
+      icon: Printer,
+      busy,
+      onPress: handOver.printAndWriteTag,
+    }),
+    ...(printed ? [] : print),
+    ...(tagAgrees ? [] : write),
+  ];
+  const next = when(justSaved, {
+    label: truckId ? 'Next truck' : 'Done',
+    icon: ArrowRight,
+    onPress: () => nav.popTo('Home', { screen: 'Scan' }),
+  });
+
+  const [main] = justSaved ? [...afterSave, ...next] : [...close, ...print];
+  const all = [
+    ...next,
+    ...print,
+    ...write,
+    ...close,
+    ...when(truck && !justSaved, {
+      label: 'View truck',
+      icon: Truck,
+      onPress: () => truck && nav.navigate('TruckDetail', { truckId: truck.id }),
+    }),
+    ...when(status !== 'void' && can('voidTicket'), {
+      label: 'Void',
+      icon: Ban,
+      kind: 'danger',
+      onPress: voidTicket,
+    }),
+  ];
+  return { main, others: all.filter((action) => action !== main) };
+}

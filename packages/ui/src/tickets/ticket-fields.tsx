@@ -1,0 +1,146 @@
+import { PHOTO_LABELS } from '@debris/core/facts/photos';
+import {
+  debrisName,
+  measureText,
+  memberName,
+  positionText,
+  ratingText,
+  siteName,
+} from '@debris/core/facts/timeline';
+import { formatDecimal } from '@debris/core/input/decimal';
+import type { Ticket } from '@debris/core/tickets/ticket';
+import { deviceCodeOf } from '@debris/core/tickets/ticket-id';
+import { KINDS } from '@debris/core/tickets/work';
+import { formatDateTime } from '@debris/core/time';
+import { Photos } from '../app/photos/photo';
+import { SyncBadge } from '../app/sync-status';
+import { useSetup } from '../app/use-data';
+import { Columns, Row, Section } from '../kit/layout';
+import { Cell, TitleBlock } from '../kit/title-block';
+import { Quantity } from './quantity';
+import { TicketBadges } from './ticket-badges';
+
+interface Props {
+  ticket: Ticket;
+}
+
+/** What a driver or an auditor asks first: which ticket, which truck, how much. */
+export function TicketHeadline({ ticket }: Props) {
+  const setup = useSetup();
+  const { label, work } = KINDS[ticket.kind];
+  const { truck, measure, debrisTypeId, quantity } = ticket;
+  return (
+    <TitleBlock>
+      <Cell full kind="id" label={`${label} ticket`} value={ticket.ticketNo}>
+        <Row gap="xs">
+          <TicketBadges ticket={ticket} />
+          <SyncBadge id={ticket.id} always />
+        </Row>
+      </Cell>
+      {ticket.voidReason !== null && (
+        <Cell full tone="red" label="Void because" value={ticket.voidReason} />
+      )}
+      {ticket.truckId ? (
+        <Cell kind="id" label="Truck" value={truck?.truckNumber} />
+      ) : (
+        <Cell kind="id" label="Crew" value={ticket.crew} />
+      )}
+      <Cell kind="id" label="Quantity">
+        {quantity !== null && <Quantity size="id" kind={ticket.kind} quantity={quantity} />}
+      </Cell>
+      <Cell label="Debris type" value={debrisTypeId && debrisName(setup, debrisTypeId)} />
+      <Cell
+        full={measure?.by === 'weight'}
+        label={!measure || measure.by === 'volume' ? 'Load call' : 'Measured'}
+        value={measure && measureText(measure, work)}
+      />
+    </TitleBlock>
+  );
+}
+
+interface EndProps {
+  end: 'load' | 'close';
+  siteLabel: string;
+  timeLabel: string;
+}
+
+function EndCells({ ticket, end, siteLabel, timeLabel }: Props & EndProps) {
+  const setup = useSetup();
+  const siteId = end === 'load' ? ticket.loadSiteId : ticket.disposalSiteId;
+  const outside = end === 'load' ? ticket.outOfBoundaryLoad : ticket.outOfBoundaryClose;
+  const [at, lat, lng] = [ticket[`${end}At`], ticket[`${end}Lat`], ticket[`${end}Lng`]];
+  const by = ticket[`${end}By`];
+  const point = lat === null || lng === null ? null : { lat, lng };
+  return (
+    <>
+      <Cell full label={siteLabel} value={siteId && siteName(setup, siteId)} />
+      <Cell label={timeLabel} value={at && formatDateTime(at, setup.project.timeZone)} />
+      <Cell label="Monitor" value={by && memberName(setup, by)} />
+      <Cell
+        full
+        label={outside ? 'Position, outside the boundary' : 'Position'}
+        tone={outside ? 'amber' : undefined}
+        value={point && positionText(point, ticket[`${end}AccuracyM`])}
+      />
+    </>
+  );
+}
+
+/** Every field that the headline leaves out. */
+export function TicketFields({ ticket }: Props) {
+  const { project } = useSetup();
+  const { truck, distance, photos } = ticket;
+  const hauled = ticket.truckId !== null;
+  return (
+    <>
+      <Columns>
+        <Section title={hauled ? 'Loading' : 'Work'}>
+          <TitleBlock>
+            <EndCells
+              ticket={ticket}
+              end="load"
+              siteLabel={hauled ? 'Loading site' : 'Site'}
+              timeLabel={hauled ? 'Loaded' : 'Recorded'}
+            />
+            {ticket.address !== '' && <Cell full label="Address" value={ticket.address} />}
+            {ticket.notes !== '' && <Cell full kind="body" label="Notes" value={ticket.notes} />}
+          </TitleBlock>
+        </Section>
+        {hauled && ticket.closeAt !== null && (
+          <Section title="Disposal">
+            <TitleBlock>
+              <EndCells ticket={ticket} end="close" siteLabel="Disposal site" timeLabel="Dumped" />
+              <Cell
+                full
+                label={ticket.distanceCorrected ? 'Distance, corrected' : 'Straight-line distance'}
+                value={distance === null ? null : `${formatDecimal(distance, 1)} mi`}
+              />
+            </TitleBlock>
+          </Section>
+        )}
+      </Columns>
+      <Section title="Paperwork">
+        <TitleBlock>
+          <Cell label="Contractor" value={ticket.contractor} />
+          {hauled && (
+            <>
+              <Cell label="Driver" value={truck?.driverName} />
+              <Cell label="Plate" value={truck?.plate} />
+              <Cell label="Capacity" value={truck && ratingText(truck)} />
+            </>
+          )}
+          {project.applicant !== '' && <Cell label="Applicant" value={project.applicant} />}
+          {project.disasterNo !== '' && <Cell label="Disaster" value={project.disasterNo} />}
+          {project.contractNo !== '' && <Cell label="Contract" value={project.contractNo} />}
+          <Cell label="Device" value={deviceCodeOf(ticket.deviceId)} />
+          <Cell label="Print count" value={ticket.printCount} />
+        </TitleBlock>
+      </Section>
+      {photos.length > 0 && (
+        <Section title="Photos">
+          <Photos photos={photos.map(({ id, of }) => ({ id, label: PHOTO_LABELS[of] }))} />
+        </Section>
+      )}
+    </>
+  );
+}

@@ -86,6 +86,11 @@ type Mutation {
   createTicket(input: CreateTicketInput!): Ticket!
 
   """
+  Adds or updates all of these sites, matched by kind and name, or none. Gives how many changed.
+  """
+  importSites(projectId: UUID!, sites: [JSON!]!): Int!
+
+  """
   Takes a phone’s queue of facts and edits. Repeating an item is a success.
   """
   push(items: [JSON!]!, projectId: UUID!): PushResult!

@@ -1,9 +1,8 @@
 import { strToU8, zipSync } from 'fflate';
 
 type Content = string | Uint8Array;
-const bytesOf = (content: Content) => (typeof content === 'string' ? strToU8(content) : content);
-
-export const fileOf = (content: Content) => ({ name: 'file', bytes: bytesOf(content) });
+export const bytesOf = (content: Content) =>
+  typeof content === 'string' ? strToU8(content) : content;
 
 export const zipOf = (entries: Record<string, Content>) =>
   zipSync(Object.fromEntries(Object.entries(entries).map(([name, it]) => [name, bytesOf(it)])));

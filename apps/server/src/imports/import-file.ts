@@ -1,13 +1,25 @@
+import { LIMITS } from '@debris/core/limits';
 import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import { unzipSync } from 'fflate';
+import { Refusal } from '../errors';
 
-export interface ImportFile {
+export interface ZipEntry {
   name: string;
   bytes: Uint8Array;
 }
 
 /** A fault of the whole file. The message names the cause and the remedy. */
-export class UnreadableFile extends Error {}
+export class UnreadableFile extends Refusal {
+  constructor(message: string) {
+    super('BAD_INPUT', message);
+  }
+}
+
+export function assertImportSize(bytes: number): void {
+  if (bytes > LIMITS.importBytes) {
+    throw new Refusal('TOO_LARGE', `This file is larger than ${LIMITS.importBytes / 1e6} MB.`);
+  }
+}
 
 const MAX_UNZIPPED_MB = 100;
 const MAX_ZIP_ENTRIES = 1000;
@@ -21,7 +33,7 @@ export const startsWith = (bytes: Uint8Array, hex: string): boolean =>
 export const isZip = (bytes: Uint8Array): boolean => startsWith(bytes, '504b0304');
 
 /** No entry is given more room than the size it declares, so the declared sizes bound memory. */
-export function unzip(bytes: Uint8Array): ImportFile[] {
+export function unzip(bytes: Uint8Array): ZipEntry[] {
   let size = 0;
   let count = 0;
   try {

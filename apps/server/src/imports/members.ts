@@ -3,7 +3,6 @@ import { email } from '@debris/core/input/fields';
 import { LIMITS } from '@debris/core/limits';
 import { ROLE_LABELS, type Role } from '@debris/core/permissions';
 import { SETUP_VALUES } from '@debris/core/setup/rows';
-import type { ImportFile } from './import-file';
 import { aboutCell, checked, vocabulary } from './table/cells';
 import type { Column, TableFormat } from './table/format';
 import { readTable } from './table/read-table';
@@ -74,5 +73,5 @@ const MEMBERS: TableFormat<keyof typeof COLUMNS, MemberImport> = {
   },
 };
 
-export const readMembers = (file: ImportFile, choices: ImportChoices = {}) =>
-  readTable(file, MEMBERS, choices.columns);
+export const readMembers = (bytes: Uint8Array, choices: ImportChoices = {}) =>
+  readTable(bytes, MEMBERS, choices.columns);

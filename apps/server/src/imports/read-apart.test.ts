@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
-import { fileOf } from '../../../../test/support/import-files';
+import { bytesOf } from '../../../../test/support/import-files';
 import { readApart } from './read-apart';
 
-const job = { kind: 'boundary', file: fileOf(`[${'[[]],'.repeat(3e6)}[]]`), choices: {} };
+const job = { kind: 'boundary', bytes: bytesOf(`[${'[[]],'.repeat(3e6)}[]]`), choices: {} };
 
 test.each([{ heapMb: 48 }, { timeout: 1 }])(
   'a file that needs more than %o is refused',

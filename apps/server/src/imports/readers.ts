@@ -1,8 +1,7 @@
 import type { ImportChoices, ImportKind, ImportPreviews } from '@debris/core/imports/preview';
-import type { ImportFile } from './import-file';
 
 type Reader<K extends ImportKind> = (
-  file: ImportFile,
+  bytes: Uint8Array,
   choices: ImportChoices,
 ) => ImportPreviews[K] | Promise<ImportPreviews[K]>;
 
@@ -17,11 +16,11 @@ export const IMPORT_KINDS = Object.keys(READERS) as ImportKind[];
 
 export interface ImportJob<K extends ImportKind = ImportKind> {
   kind: K;
-  file: ImportFile;
+  bytes: Uint8Array;
   choices: ImportChoices;
 }
 
-export async function readImport<K extends ImportKind>({ kind, file, choices }: ImportJob<K>) {
+export async function readImport<K extends ImportKind>({ kind, bytes, choices }: ImportJob<K>) {
   const read = await READERS[kind]();
-  return read(file, choices);
+  return read(bytes, choices);
 }

@@ -8,7 +8,6 @@ import { parseDecimal } from '@debris/core/input/decimal';
 import { looksSwapped, parseDegrees, parsePoint } from '@debris/core/places/coordinates';
 import { METRES_PER_MILE, type Point } from '@debris/core/places/point';
 import { SETUP_VALUES } from '@debris/core/setup/rows';
-import type { ImportFile } from './import-file';
 import { aboutCell, checked, readYesOrNo, saysNothing, vocabulary } from './table/cells';
 import type { Column, Fail, TableFormat } from './table/format';
 import { readTable } from './table/read-table';
@@ -122,5 +121,5 @@ const SITES: TableFormat<keyof Cells, SiteImport> = {
   },
 };
 
-export const readSites = (file: ImportFile, choices: ImportChoices = {}) =>
-  readTable(file, SITES, choices.columns);
+export const readSites = (bytes: Uint8Array, choices: ImportChoices = {}) =>
+  readTable(bytes, SITES, choices.columns);

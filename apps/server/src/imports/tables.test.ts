@@ -1,11 +1,11 @@
 import { describeRowError } from '@debris/core/imports/preview';
 import { describe, expect, test } from 'vitest';
-import { fileOf, workbookOf, zipOf } from '../../../../test/support/import-files';
+import { bytesOf, workbookOf, zipOf } from '../../../../test/support/import-files';
 import { readMembers } from './members';
 import { readSites } from './sites';
 
 async function read(reader, content, choices) {
-  const { rows, errors } = await reader(fileOf(content), choices);
+  const { rows, errors } = await reader(bytesOf(content), choices);
   return { values: rows.map(({ values }) => values), errors: errors.map(describeRowError) };
 }
 

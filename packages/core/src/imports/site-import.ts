@@ -37,3 +37,10 @@ export function changesSite(row: SiteImport, existing: SiteValues): boolean {
   const after = siteAfterImport(row, existing);
   return SETUP_VALUES.site.keyof().options.some((key) => after[key] !== existing[key]);
 }
+
+/** Finds the site that a row stands for. One in use comes before a retired namesake. */
+export function siteFinder<S extends SiteValues>(sites: Iterable<S>) {
+  const inUseLast = [...sites].sort((a, b) => Number(a.active) - Number(b.active));
+  const known = new Map(inUseLast.map((site) => [siteIdentity(site), site]));
+  return (row: SiteImport) => known.get(siteIdentity(row));
+}

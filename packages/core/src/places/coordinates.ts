@@ -1,4 +1,5 @@
-import type { Point } from './point';
+import { z } from 'zod';
+import { pointSchema, type Point } from './point';
 
 type Axis = keyof Point;
 
@@ -76,3 +77,14 @@ export const formatPoint = ({ lat, lng }: Point): string =>
 /** With its axes swapped, a place in the Americas lands in Antarctica or beyond the pole. */
 export const looksSwapped = ({ lat, lng }: Point): boolean =>
   (lat < -60 || lat > 90) && Math.abs(lat) <= 180 && Math.abs(lng) <= 90;
+
+export const typedPointSchema = z.string().transform((typed, context) => {
+  const point = parsePoint(typed);
+  if (point && !looksSwapped(point) && pointSchema.safeParse(point).success) return point;
+  context.addIssue(
+    point && looksSwapped(point)
+      ? 'Latitude and longitude look swapped'
+      : 'Latitude, then longitude: 26.6406, -81.8723',
+  );
+  return z.NEVER;
+});

@@ -1,7 +1,7 @@
 import { kml } from '@tmcw/togeojson';
 import { DOMParser } from '@xmldom/xmldom';
 import { combine, parseDbf, parseShp } from 'shpjs';
-import { isZip, startsWith, textOf, UnreadableFile, unzip, type ImportFile } from '../import-file';
+import { isZip, startsWith, textOf, UnreadableFile, unzip, type ZipEntry } from '../import-file';
 import { shapesInGeoJson, type Shape } from './geojson';
 import { projectionFrom } from './projection';
 
@@ -37,7 +37,7 @@ function shapesInText(bytes: Uint8Array): Shape[] {
   throw new UnreadableFile(`This is not a map file. ${FORMATS}`);
 }
 
-function shapesInShapefile(shp: ImportFile, entries: ImportFile[]): Shape[] {
+function shapesInShapefile(shp: ZipEntry, entries: ZipEntry[]): Shape[] {
   const [prj, dbf, cpg] = ['prj', 'dbf', 'cpg'].map((extension) => {
     const wanted = shp.name.toLowerCase().replace(/shp$/, extension);
     return entries.find(({ name }) => name.toLowerCase() === wanted)?.bytes;
@@ -70,7 +70,7 @@ function shapesInZip(bytes: Uint8Array): Shape[] {
 }
 
 /** Goes by content, since people rename files. */
-export function shapesIn({ bytes }: ImportFile): Shape[] {
+export function shapesIn(bytes: Uint8Array): Shape[] {
   if (startsWith(bytes, SHAPEFILE)) {
     throw new UnreadableFile(
       'A .shp file alone has no projection. Zip it with its .prj and .dbf files, and choose the zip.',

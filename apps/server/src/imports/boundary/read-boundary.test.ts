@@ -1,6 +1,6 @@
 import { boundarySchema, isOutside } from '@debris/core/places/boundary';
 import { expect, test } from 'vitest';
-import { fileOf, shapefileOf, shoreOf, zipOf } from '../../../../../test/support/import-files';
+import { bytesOf, shapefileOf, shoreOf, zipOf } from '../../../../../test/support/import-files';
 import { readBoundary } from './read-boundary';
 
 const box = (west, south, east, north) => [
@@ -20,7 +20,7 @@ const declared = (name, ring) => ({
 
 function read(content, areas = 'all') {
   const isFile = typeof content === 'string' || content instanceof Uint8Array;
-  return readBoundary(fileOf(isFile ? content : JSON.stringify(content)), { areas });
+  return readBoundary(bytesOf(isFile ? content : JSON.stringify(content)), { areas });
 }
 
 const RING = box(-82, 26, -81, 27);

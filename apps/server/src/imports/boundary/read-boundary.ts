@@ -6,7 +6,7 @@ import {
   squareMilesOf,
   type LoosePolygon,
 } from '@debris/core/places/boundary-shapes';
-import { UnreadableFile, type ImportFile } from '../import-file';
+import { UnreadableFile } from '../import-file';
 import { areasOf } from './areas';
 import { shapesIn } from './formats';
 import { assertDegrees } from './projection';
@@ -32,8 +32,8 @@ function join(polygons: LoosePolygon[]): Boundary {
   return boundary;
 }
 
-export function readBoundary(file: ImportFile, choices: ImportChoices = {}): BoundaryPreview {
-  const shapes = shapesIn(file);
+export function readBoundary(bytes: Uint8Array, choices: ImportChoices = {}): BoundaryPreview {
+  const shapes = shapesIn(bytes);
   const areas = areasOf(shapes);
   const lines = shapes.reduce((sum, shape) => sum + shape.lines, 0);
   const points = shapes.reduce((sum, shape) => sum + shape.points, 0);

@@ -1,6 +1,6 @@
 import { CsvError, parse } from 'csv-parse/sync';
 import readWorkbook from 'read-excel-file/universal';
-import { isZip, startsWith, textOf, UnreadableFile, unzip, type ImportFile } from '../import-file';
+import { isZip, startsWith, textOf, UnreadableFile, unzip } from '../import-file';
 
 /** One way to see a file as rows and columns: a sheet, or text split at one separator. */
 export interface Grid {
@@ -66,7 +66,7 @@ function splitAt(text: string, delimiter: string): Grid {
 }
 
 /** Goes by content, since people rename files. */
-export async function gridsOf({ bytes }: ImportFile): Promise<Grid[]> {
+export async function gridsOf(bytes: Uint8Array): Promise<Grid[]> {
   if (isZip(bytes)) return sheetsOf(bytes);
   if (startsWith(bytes, OLD_OFFICE_FILE)) {
     throw new UnreadableFile(`This is an old Excel file (.xls), or has a password. ${SAVE_AS}`);

@@ -1,6 +1,6 @@
 import type { ColumnChoice, TablePreview } from '@debris/core/imports/preview';
 import { dequal } from 'dequal';
-import { UnreadableFile, type ImportFile } from '../import-file';
+import { UnreadableFile } from '../import-file';
 import { aboutCell } from './cells';
 import type { Column, Fail, TableFormat } from './format';
 import { gridsOf } from './grids';
@@ -37,11 +37,11 @@ function placeColumns(wanted: Record<string, Column>, headings: string[], choice
 
 /** Reads a CSV or XLSX file. A fault of one row is listed; a fault of the file is thrown. */
 export async function readTable<Key extends string, Row>(
-  file: ImportFile,
+  bytes: Uint8Array,
   format: TableFormat<Key, Row>,
   choice: ColumnChoice = {},
 ): Promise<TablePreview<Row>> {
-  const found = findHeadings(await gridsOf(file), Object.values(format.columns));
+  const found = findHeadings(await gridsOf(bytes), Object.values(format.columns));
   const { grid, headings } = found;
   const preview: TablePreview<Row> = {
     headings,

@@ -1,0 +1,59 @@
+import { MINUTE, SECOND } from '@debris/core/time';
+import { OnTicketChanged } from '../api/documents';
+import type { Stop } from '../ports/clock';
+import type { SyncParts } from './pass';
+
+/** A project is quiet while it stays within this many changes, and one more for each minute. */
+const BURST = 60;
+/** On a busy project the phone hangs up for this long, and the regular sync does the work. */
+const REST = 10 * MINUTE;
+const BURST_AFTER_REST = 2;
+/** A change made while the socket was opening is announced to nobody. */
+const OPENING = 2 * SECOND;
+
+/** Hears of other phones' work as it reaches the server. Nothing depends on it for delivery. */
+export function createLiveUpdates(
+  { ports: { clock, network }, api }: SyncParts,
+  prompt: () => void,
+) {
+  let following: { projectId: string; stops: Stop[] } | null = null;
+  let allowance = BURST;
+  let countedAt = clock.elapsed();
+
+  function stop(): void {
+    const stops = following?.stops ?? [];
+    following = null;
+    for (const end of stops) end();
+  }
+
+  function onChange(): void {
+    allowance = Math.min(BURST, allowance + (clock.elapsed() - countedAt) / MINUTE) - 1;
+    countedAt = clock.elapsed();
+    prompt();
+    if (allowance > 0) return;
+    stop();
+    allowance = BURST_AFTER_REST;
+    countedAt += REST;
+  }
+
+  return {
+    stop,
+    /** Called after every pull, which is also how a lost socket comes back. */
+    follow(projectId: string): void {
+      const isResting = clock.elapsed() < countedAt;
+      if (!network.WebSocket || isResting || following?.projectId === projectId) return;
+      stop();
+      const mine = (following = { projectId, stops: [clock.after(OPENING, prompt)] });
+      const { unsubscribe } = api.urql
+        .subscription(OnTicketChanged, { projectId })
+        .subscribe(({ error, hasNext }) => {
+          if (following !== mine) return;
+          if (error || !hasNext) stop();
+          else onChange();
+          // The server ends a subscription when access ends, which a sync will explain.
+          if (!error && !hasNext) prompt();
+        });
+      mine.stops.push(unsubscribe);
+    },
+  };
+}

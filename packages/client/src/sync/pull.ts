@@ -1,0 +1,71 @@
+import type { Changes } from '@debris/core/sync/wire';
+import { MINUTE, SECOND } from '@debris/core/time';
+import { Pull } from '../api/documents';
+import { badReply, toClientError } from '../client-error';
+import type { Replica } from '../data/replica';
+import { sameScope } from '../outbox/progress';
+import { adaptiveSize, type Pass, type SyncParts } from './pass';
+
+/** A page of this many records is parsed within a frame or two. */
+const PAGE = 200;
+
+export function createPull({ api, time, outbox, account, current }: SyncParts) {
+  const size = adaptiveSize(10, PAGE);
+  let failures = 0;
+
+  /** Roles and project names change by pull, so the session follows without another request. */
+  function followMembership({ project, member }: Changes): void {
+    const was = account.store.getState().current;
+    if (!was || !(project || member)) return;
+    const { id, name, eventName, shortCode, status } = project?.[0] ?? was.project;
+    const { role } = member?.find((row) => row.id === was.memberId) ?? was;
+    account.setMembership(id, {
+      ...was,
+      role,
+      project: { id, name, eventName, shortCode, status },
+    });
+  }
+
+  async function fetchPage({ signal }: Pass, { scope, cursor }: Replica) {
+    const unsent = [...outbox.queue.entries].filter((entry) => sameScope(entry, scope)).length;
+    const variables = { projectId: scope.projectId, cursor: cursor(), unsent, limit: size.get() };
+    // A boundary cannot be split into pages, so a link that keeps failing is given longer.
+    const patience = Math.min(5 * MINUTE, 30 * SECOND * (failures + 1));
+    const askedAt = time.now();
+    try {
+      const { pull } = await api.query(Pull, variables, { signal, patience });
+      if (!pull?.cursor) throw badReply();
+      time.meet(pull.serverTime, askedAt);
+      if (pull.token && !signal.aborted) account.setToken(pull.token);
+      failures = 0;
+      size.grow();
+      return pull;
+    } catch (error) {
+      if (time.now() - askedAt >= patience) failures++;
+      size.shrinkFrom(variables.limit);
+      throw error;
+    }
+  }
+
+  /** Brings the current project up to date. False if it stopped early to let a push go first. */
+  return async function pull(pass: Pass, replica: Replica): Promise<boolean> {
+    try {
+      for (;;) {
+        const page = await fetchPage(pass, replica);
+        if (await outbox.confirm(replica.scope, page)) return false;
+        await replica.apply(page);
+        if (current.get() !== replica) return false;
+        followMembership(page.changes);
+        if (!page.hasMore) return true;
+        pass.progressed = true;
+        if (pass.shouldYield()) return false;
+      }
+    } catch (error) {
+      if (current.get() !== replica) return false;
+      if (toClientError(error).code !== 'FORBIDDEN') throw error;
+      await replica.erase();
+      account.setMembership(replica.scope.projectId, null);
+      return false;
+    }
+  };
+}

@@ -3,11 +3,12 @@ import { once } from 'node:events';
 import { createRequire } from 'node:module';
 
 const EXPO_CLI = createRequire(import.meta.url).resolve('expo/bin/cli');
+const PRELOAD = new URL('node-20.js', import.meta.url).href;
 const KEPT_OUTPUT = 8000;
 
 /** Runs Expo's command line in `folder`. It ends with this process at the latest. */
 export function runExpo(folder: URL, args: string[]) {
-  const child = spawn(process.execPath, [EXPO_CLI, ...args], {
+  const child = spawn(process.execPath, ['--import', PRELOAD, EXPO_CLI, ...args], {
     cwd: folder,
     stdio: ['ignore', 'pipe', 'pipe'],
     env: {

@@ -70,7 +70,7 @@ export const test = base.extend<PerTest, PerWorker>({
     async ({ bundler, server }, provide) => {
       const phones = new Map<string, PhoneProfile>();
       const app = createPageServer({ ...bundler, serverUrl: server.url, phones });
-      await provide({ url: await app.listen({ host: '127.0.0.1' }), phones });
+      await provide({ url: await app.listen({ host: '127.0.0.1', port: 0 }), phones });
       await app.close();
     },
     { scope: 'worker' },

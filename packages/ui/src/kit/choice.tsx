@@ -53,8 +53,8 @@ function Choice<Value>({ option, value, onChange, look }: ChoiceProps<Value>) {
 }
 
 export interface ChoiceGridProps<Value> extends Labels, Choosing<Value> {
-  /** Fewer are used when the phone's text is large. */
-  columns?: number;
+  /** Fewer are used when the phone's text is large. `fit` sizes each choice by its words. */
+  columns?: number | 'fit';
   large?: boolean;
 }
 
@@ -62,12 +62,14 @@ export interface ChoiceGridProps<Value> extends Labels, Choosing<Value> {
 export function ChoiceGrid<Value>(props: ChoiceGridProps<Value>) {
   const { label, hint, error, options, columns = 2, large, ...choosing } = props;
   const { fontScale } = useWindowDimensions();
-  const across = Math.max(1, Math.round(columns / Math.max(1, fontScale)));
+  const share = (across: number) =>
+    99.99 / Math.max(1, Math.round(across / Math.max(1, fontScale)));
+  const width = columns === 'fit' ? styles.fit : { width: `${share(columns)}%` as const };
   return (
     <Labelled label={label} hint={hint} error={error}>
       <View role="radiogroup" aria-label={label} style={styles.grid}>
         {options.map((option) => (
-          <View key={String(option.value)} style={[styles.place, { width: `${99.99 / across}%` }]}>
+          <View key={String(option.value)} style={[styles.place, width]}>
             <Choice option={option} look={large ? 'large' : 'plain'} {...choosing} />
           </View>
         ))}
@@ -94,6 +96,7 @@ export function FilterChips<Value>({
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs / 2 },
   place: { padding: space.xs / 2 },
+  fit: { flexGrow: 1, minWidth: size.target + space.l, maxWidth: '100%' },
   choice: { ...control, flexGrow: 1, justifyContent: 'center', padding: space.xs },
   chosen: { backgroundColor: colors.blue, borderColor: colors.blue },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },

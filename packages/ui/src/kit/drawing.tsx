@@ -6,9 +6,9 @@ const circle = (x: number, y: number, r: number) =>
   `M${x - r} ${y}a${r} ${r} 0 1 0 ${2 * r} 0a${r} ${r} 0 1 0 ${-2 * r} 0`;
 const tick = (x: number, y: number) => `M${x - 3} ${y + 3}l6 -6`;
 /** Dimension lines, with a surveyor's slash at each end. */
-const across = (from: number, to: number, y: number) =>
+export const across = (from: number, to: number, y: number) =>
   `M${from - 4} ${y}H${to + 4}M${from} ${y - 5}v10M${to} ${y - 5}v10${tick(from, y)}${tick(to, y)}`;
-const down = (x: number, from: number, to: number) =>
+export const down = (x: number, from: number, to: number) =>
   `M${x} ${from - 4}V${to + 4}M${x - 5} ${from}h10M${x - 5} ${to}h10${tick(x, from)}${tick(x, to)}`;
 
 /** Each is drawn in three layers: tinted shapes, white shapes, then thin marks. */

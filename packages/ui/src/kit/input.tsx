@@ -47,6 +47,8 @@ export function InputBox({ invalid, before, unit, button, style, ...input }: Box
 
 export interface InputProps extends Labels, TextInputProps {
   unit?: string;
+  /** An IconButton at the end of the box. */
+  button?: ReactNode;
 }
 
 export function Input({ label, hint, error, secureTextEntry, ...input }: InputProps) {

@@ -1,6 +1,6 @@
+import { toClientError } from '@debris/client/client-error';
 import type { ReactNode } from 'react';
 import type { AnyVariables, UseQueryResponse } from 'urql';
-import { isUnreachable, messageOf, NEEDS_CONNECTION } from './failure';
 import { Failed, Loading } from './states';
 
 interface Props<Data, Variables extends AnyVariables> {
@@ -16,11 +16,12 @@ export function Online<Data, Variables extends AnyVariables>({
 }: Props<Data, Variables>) {
   const retry = () => run({ requestPolicy: 'network-only' });
   if (!error || fetching) return data ? children(data) : <Loading />;
-  if (!isUnreachable(error)) return <Failed message={messageOf(error)} onRetry={retry} />;
+  const { code, message } = toClientError(error);
+  if (code !== 'OFFLINE') return <Failed message={message} onRetry={retry} />;
   return (
     <Failed
       drawing="signal"
-      title={NEEDS_CONNECTION}
+      title="This needs a connection"
       message="The server is out of reach. Try again when you have signal."
       onRetry={retry}
     />

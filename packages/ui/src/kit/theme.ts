@@ -28,6 +28,14 @@ export const tones = {
 } as const satisfies Record<string, Record<'ink' | 'fill' | 'edge', Color>>;
 export type Tone = keyof typeof tones;
 
+/** Dots on a map carry no text, and need brighter colours to be told apart. */
+export const mapColors = {
+  open: '#2F7DE1',
+  closed: '#178A4A',
+  void: '#C92F26',
+  position: '#8A2BE2',
+} as const;
+
 export const space = { xs: 4, s: 8, m: 12, l: 16, xl: 24 } as const;
 
 export const size = {

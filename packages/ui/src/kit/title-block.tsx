@@ -19,13 +19,15 @@ interface CellProps {
   kind?: TextKind;
   /** Takes a whole row. */
   full?: boolean;
+  /** Shares its row with one other cell at most. */
+  half?: boolean;
   tone?: Tone;
   children?: ReactNode;
 }
 
 const CELL_WIDTH = 150;
 
-export function Cell({ label, value, kind = 'strong', full, tone, children }: CellProps) {
+export function Cell({ label, value, kind = 'strong', full, half, tone, children }: CellProps) {
   const { fontScale } = useWindowDimensions();
   const ink = tone && tones[tone].ink;
   const shown = value === 0 || value ? value : children ? null : '—';
@@ -36,6 +38,7 @@ export function Cell({ label, value, kind = 'strong', full, tone, children }: Ce
       style={[
         styles.cell,
         { flexBasis: full ? '100%' : CELL_WIDTH * fontScale },
+        half && styles.half,
         tone && { backgroundColor: colors[tones[tone].fill] },
       ]}
     >
@@ -91,7 +94,7 @@ const styles = StyleSheet.create({
   cell: {
     flexGrow: 1,
     flexShrink: 1,
-    minWidth: '25%',
+    minWidth: '33%',
     gap: 2,
     paddingHorizontal: space.m,
     paddingVertical: space.s,
@@ -99,5 +102,6 @@ const styles = StyleSheet.create({
     borderBottomWidth: size.rule,
     borderColor: colors.rule,
   },
+  half: { minWidth: '50%' },
   unit: { letterSpacing: 0 },
 });

@@ -38,6 +38,8 @@ interface RouteRules {
   /** Unless it says otherwise, a screen needs an open project. */
   when?: 'always' | 'signedOut' | 'signedIn';
   needs?: Action | 'serverAdmin';
+  /** False for a screen that draws its own. */
+  header?: false;
   /** Lists it under its title. Lower orders come first. */
   menu?: { in: MenuName[]; icon: LucideIcon; order: number; hint?: string };
 }

@@ -12,7 +12,7 @@ import {
   TextField,
 } from './fields';
 
-const { useAppForm } = createFormHook({
+const { useAppForm, withFieldGroup } = createFormHook({
   fieldContext,
   formContext,
   fieldComponents: {
@@ -26,6 +26,9 @@ const { useAppForm } = createFormHook({
   },
   formComponents: {},
 });
+
+/** For fields that several forms share. */
+export { withFieldGroup };
 
 /** Stands in wherever a schema has no message of its own. */
 const plainWords: z.core.$ZodErrorMap = ({ input }) => {

@@ -1,0 +1,24 @@
+import { createClient, type Client } from '@debris/client/client';
+import { useEffect, useState, type ComponentType } from 'react';
+import { Root } from './app/root';
+import type { AppPorts } from './ports';
+
+/** The whole app, on whatever machine `ports` stand for. */
+export function createApp(ports: AppPorts): ComponentType {
+  // It starts here, since a phone may be woken to sync with no screen mounted.
+  let running: Client | null = createClient(ports);
+  const start = () => (running ??= createClient(ports));
+  const stop = () => {
+    running?.stop();
+    running = null;
+  };
+
+  return function App() {
+    const [client, setClient] = useState(start);
+    useEffect(() => {
+      setClient(start());
+      return stop;
+    }, []);
+    return <Root client={client} ports={ports} />;
+  };
+}

@@ -1,0 +1,109 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { usePorts } from '../app/client-context';
+import { useReopenCameraDraft } from '../app/photos/camera-draft';
+import { useSession } from '../app/use-session';
+import { colors } from '../kit/theme';
+import { useWide } from '../kit/use-wide';
+import { ALL_ROUTES } from './all-routes';
+import { linkingOf } from './linking';
+import { Page } from './page';
+import type { Route } from './route';
+import { SideBar } from './side-bar';
+import { existsAt, homeOf } from './stage';
+import { TabBar } from './tab-bar';
+import { FIRST_TAB, isTab } from './tabs';
+import { RoutesContext } from './use-routes';
+
+const Stack = createNativeStackNavigator();
+const Tabs = createBottomTabNavigator();
+
+const THEME: Theme = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, primary: colors.blue, background: colors.ground },
+};
+const LINKING = linkingOf(ALL_ROUTES);
+
+/** A route as React Navigation takes it. */
+function screenOf(route: Route) {
+  const { name, title, screen: Content } = route;
+  return {
+    name,
+    options: { title },
+    // `route()` has checked that the screen takes the parameters declared under its name.
+    component: (props: { route: { params?: object } }) => (
+      <Content params={props.route.params as never} />
+    ),
+    layout: ({ options, children }: { options: { title?: string }; children: ReactNode }) => (
+      <Page route={route} title={options.title ?? title}>
+        {children}
+      </Page>
+    ),
+  };
+}
+const SCREENS = ALL_ROUTES.map((route) => ({ route, props: screenOf(route) }));
+
+function Home() {
+  const { current } = useSession();
+  const { usesUrls } = usePorts();
+  useReopenCameraDraft();
+  if (!current) return null;
+  return (
+    <Tabs.Navigator
+      initialRouteName={FIRST_TAB[current.role]}
+      backBehavior={usesUrls ? 'fullHistory' : 'initialRoute'}
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false }}
+    >
+      {SCREENS.filter(({ route }) => isTab(route.name)).map(({ props }) => (
+        <Tabs.Screen key={props.name} {...props} />
+      ))}
+    </Tabs.Navigator>
+  );
+}
+
+export function Navigator() {
+  const session = useSession();
+  const { usesUrls } = usePorts();
+  const wide = useWide();
+  const home = homeOf(session);
+  const screens = SCREENS.filter(({ route }) => !isTab(route.name) && existsAt(session, route));
+  return (
+    <RoutesContext value={ALL_ROUTES}>
+      <NavigationContainer
+        theme={THEME}
+        linking={usesUrls ? LINKING : undefined}
+        documentTitle={{
+          formatter: (options) =>
+            [options?.title, 'Debris Operations Field'].filter(Boolean).join(' · '),
+        }}
+      >
+        <Stack.Navigator
+          initialRouteName={home}
+          // A link that was opened while signed out is followed after sign-in.
+          UNSTABLE_routeNamesChangeBehavior={usesUrls ? 'lastUnhandled' : 'firstMatch'}
+          screenOptions={{ headerShown: false, animation: wide ? 'none' : 'default' }}
+          layout={({ state, navigation, children }) => (
+            <View style={styles.frame}>
+              {wide && session.user && <SideBar state={state} dispatch={navigation.dispatch} />}
+              <View style={styles.pages}>{children}</View>
+            </View>
+          )}
+        >
+          {/* A new key closes every screen, so none outlives its user or its project. */}
+          <Stack.Group navigationKey={`${session.user?.userId} ${session.current?.project.id}`}>
+            {home === 'Home' && <Stack.Screen name="Home" component={Home} />}
+            {screens.map(({ props }) => (
+              <Stack.Screen key={props.name} {...props} />
+            ))}
+          </Stack.Group>
+        </Stack.Navigator>
+      </NavigationContainer>
+    </RoutesContext>
+  );
+}
+
+const styles = StyleSheet.create({ frame: { flex: 1, flexDirection: 'row' }, pages: { flex: 1 } });

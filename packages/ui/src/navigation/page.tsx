@@ -1,0 +1,59 @@
+import { ROLE_LABELS } from '@debris/core/permissions';
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { usePorts } from '../app/client-context';
+import { ErrorBoundary } from '../app/error-boundary';
+import { useData } from '../app/use-data';
+import { useSession } from '../app/use-session';
+import { Screen } from '../kit/screen';
+import { Empty } from '../kit/states';
+import { OpeningProject } from '../projects/opening-project';
+import { Header } from './header';
+import type { Route } from './route';
+import { existsAt } from './stage';
+import { useMayOpen } from './use-routes';
+
+interface Props {
+  route: Route;
+  title: string;
+  children: ReactNode;
+}
+
+/** What surrounds every screen: its header, its guards and a net for its faults. */
+export function Page({ route, title, children }: Props) {
+  const { reporter } = usePorts();
+  // In a browser, a tab that is behind another would still take the keyboard's focus.
+  const hidden = !useIsFocused() && Platform.OS === 'web';
+  return (
+    <View style={[styles.fill, hidden && styles.hidden]}>
+      {route.header !== false && <Header route={route} title={title} />}
+      <View role="main" style={styles.fill}>
+        <ErrorBoundary reporter={reporter}>
+          <Guard route={route}>{children}</Guard>
+        </ErrorBoundary>
+      </View>
+    </View>
+  );
+}
+
+function Guard({ route, children }: Omit<Props, 'title'>) {
+  const session = useSession();
+  const mayOpen = useMayOpen();
+  const hasSetup = useData((data) => data.setup() !== null);
+  if (!existsAt(session, route)) return null;
+  if (!mayOpen(route)) {
+    const role = session.current && `Your role is ${ROLE_LABELS[session.current.role]}. `;
+    return (
+      <Screen>
+        <Empty
+          title="Your role cannot open this"
+          message={`${role ?? ''}Ask an admin if you need it.`}
+        />
+      </Screen>
+    );
+  }
+  return route.when || hasSetup ? children : <OpeningProject />;
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 }, hidden: { display: 'none' } });

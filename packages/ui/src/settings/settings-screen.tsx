@@ -1,0 +1,45 @@
+import { formatDecimal } from '@debris/core/input/decimal';
+import { ROLE_LABELS } from '@debris/core/permissions';
+import { useStore } from 'zustand';
+import { useClient } from '../app/client-context';
+import { useSync } from '../app/sync-status';
+import { unsentText } from '../app/sync-words';
+import { useData } from '../app/use-data';
+import { useNow } from '../app/use-now';
+import { useSession } from '../app/use-session';
+import { Screen } from '../kit/screen';
+import { Text } from '../kit/text';
+import { Cell, TitleBlock } from '../kit/title-block';
+import { Menu } from '../navigation/menu';
+import { SignOutButton } from '../sign-in/sign-out-button';
+import { SyncNow } from './sync-now';
+
+export function SettingsScreen() {
+  const { user, current, deviceId } = useSession();
+  const members = useData((data) => data.setup()?.members);
+  const printer = useStore(useClient().printing.store, (printing) => printing.printer);
+  const sync = useSync();
+  const now = useNow();
+  if (!user || !current) return null;
+
+  return (
+    <Screen action={<SyncNow explains />}>
+      <TitleBlock>
+        <Cell label="Current project" value={current.project.name} kind="title" full>
+          <Text color="softInk">{current.project.eventName}</Text>
+        </Cell>
+        <Cell label="User" value={members?.get(current.memberId)?.displayName} full>
+          <Text color="softInk">{user.email}</Text>
+        </Cell>
+        <Cell label="Role" value={ROLE_LABELS[current.role]} />
+        <Cell label="Pending sync" value={formatDecimal(sync.pending, 0)} />
+        <Cell label="Device ID" value={deviceId} kind="hint" full />
+      </TitleBlock>
+      <Menu
+        of="settings"
+        details={{ Sync: unsentText(sync, now), PrinterSetup: printer?.name ?? 'None paired' }}
+      />
+      <SignOutButton />
+    </Screen>
+  );
+}

@@ -1,7 +1,7 @@
 // Draws the app's icons: `npm run icons -w apps/phone`. Needs Chromium on PATH.
 import { chromium } from '@playwright/test';
-import { execFileSync } from 'node:child_process';
 import { fileURLToPath } from 'node:url';
+import { launchOptions } from '../../../test/browser/support/chromium';
 
 /** A dump truck in elevation, with its bed's length and height marked, on a 100-unit sheet. */
 const TRUCK = `
@@ -22,8 +22,7 @@ const PICTURES = [
   { file: '../../web/public/favicon.png', size: 96, margin: -4, drawing: GROUND + TRUCK },
 ];
 
-const executablePath = execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
-const browser = await chromium.launch({ executablePath });
+const browser = await chromium.launch(launchOptions);
 for (const { file, size, margin, drawing } of PICTURES) {
   const page = await browser.newPage({ viewport: { width: size, height: size } });
   const box = [-margin, -margin, 100 + 2 * margin, 100 + 2 * margin].join(' ');

@@ -1,3 +1,40 @@
+enum AddOutcome {
+  alreadyMember
+  deactivated
+  invited
+  joined
+}
+
+type AddedMember {
+  invitation: IssuedCode
+  memberId: UUID!
+  outcome: AddOutcome!
+}
+
+type ChangeLogEntry {
+  at: Instant!
+  author: String!
+  id: UUID!
+
+  """Why it was refused."""
+  notApplied: String
+  summary: String!
+  values: [ChangedValue!]!
+}
+
+type ChangeLogPage {
+  entries: [ChangeLogEntry!]!
+
+  """The next page’s cursor."""
+  older: String
+}
+
+type ChangedValue {
+  after: String!
+  before: String
+  label: String!
+}
+
 """
 Changed set-up rows by entity, and the facts of each changed truck and ticket.
 """
@@ -10,6 +47,21 @@ input CloseInput {
   disposalSiteId: UUID!
   outOfBoundaryClose: Boolean!
   percentFull: Int!
+}
+
+type CodeOffer {
+  displayName: String!
+  email: String!
+  hasAccount: Boolean!
+  projectId: UUID!
+  projectName: String!
+  purpose: CodePurpose!
+  role: Role!
+}
+
+enum CodePurpose {
+  invitation
+  reset
 }
 
 input CreateTicketInput {
@@ -31,6 +83,19 @@ input CreateTicketInput {
   truckId: UUID!
 }
 
+type Device {
+  id: String!
+  lastSyncAt: Instant
+  lastSyncBy: String
+  name: String!
+
+  """The names of this project’s members who are signed in on it."""
+  signedIn: [String!]!
+
+  """As of its last sync."""
+  unsent: Int
+}
+
 """
 Without the id and secret of an earlier sign-in, a new device is issued.
 """
@@ -45,6 +110,13 @@ scalar FactData
 
 """Milliseconds since 1970, UTC."""
 scalar Instant
+
+"""The server keeps only a hash, so it cannot show a code again."""
+type IssuedCode {
+  code: String!
+  expiresAt: Instant!
+  purpose: CodePurpose!
+}
 
 type ItemResult {
   message: String
@@ -72,6 +144,12 @@ type Me {
   userId: UUID!
 }
 
+input MemberInput {
+  displayName: String!
+  email: String!
+  role: Role!
+}
+
 type Membership {
   memberId: UUID!
   project: Project!
@@ -79,6 +157,19 @@ type Membership {
 }
 
 type Mutation {
+  """
+  Adds all or none, and answers in order. A repeat changes no member and ends no code.
+  """
+  addMembers(members: [MemberInput!]!, projectId: UUID!): [AddedMember!]!
+
+  """Ends the account’s other sign-ins."""
+  changePassword(currentPassword: String!, newPassword: String!): Boolean!
+
+  """
+  What a code is for. A mutation, so that the code is never sent in a URL.
+  """
+  checkCode(code: String!): CodeOffer!
+
   """For server admins. The project starts with the usual debris types."""
   createProject(id: UUID!, shortCode: String!, values: JSON!): Project!
 
@@ -90,10 +181,21 @@ type Mutation {
   """
   importSites(projectId: UUID!, sites: [JSON!]!): Int!
 
+  """Ends the member’s earlier codes."""
+  issueCode(memberId: UUID!, projectId: UUID!, purpose: CodePurpose!): IssuedCode!
+
+  """Redeems an invitation to the caller’s own address."""
+  joinProject(code: String!): Boolean!
+
   """
   Takes a phone’s queue of facts and edits. Repeating an item is a success.
   """
   push(items: [JSON!]!, projectId: UUID!): PushResult!
+
+  """
+  Sets the password and signs in. An invitation to an account that exists takes its present password.
+  """
+  redeemCode(code: String!, device: DeviceInput!, password: String!): SignedIn!
 
   """
   Gives a phone that turned out to be a copy of another an identity of its own.
@@ -101,6 +203,9 @@ type Mutation {
   renewDevice: SignedIn!
   signIn(device: DeviceInput!, email: String!, password: String!): SignedIn!
   signOut: Boolean!
+
+  """Ends the sign-ins of this project’s members on a device."""
+  signOutDevice(deviceId: String!, projectId: UUID!): Boolean!
 
   """
   Closes or voids a ticket. On a stale `version` a void is refused with CONFLICT; a close is kept, and the earliest close counts.
@@ -157,6 +262,9 @@ type PushResult {
 }
 
 type Query {
+  """What admins did, newest first, 50 entries a page."""
+  changeLog(cursor: String, projectId: UUID!): ChangeLogPage!
+  devices(projectId: UUID!): [Device!]!
   listTickets(
     first: Int! = 1000
     projectId: UUID!
@@ -182,6 +290,8 @@ type Query {
   What changed after a cursor. Without one: set-up, trucks, open and recent tickets.
   """
   pull(
+    """Trucks or tickets in one page."""
+    limit: Int! = 400
     projectId: UUID!
 
     """How many items wait on the phone."""

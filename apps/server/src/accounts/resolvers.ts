@@ -4,9 +4,9 @@ import { builder, RoleType } from '../graphql/builder';
 import { toProject } from '../setup/read-setup';
 import { ProjectType } from '../setup/resolvers';
 import { requireCaller } from './access';
-import { issueDevice } from './devices';
-import { endSessions, startSession, type Account, type SignedIn } from './sessions';
-import { signIn } from './sign-in';
+import { changePassword } from './change-password';
+import { endSessions, type Account, type SignedIn } from './sessions';
+import { renewDevice, signIn } from './sign-in';
 
 const MembershipType = builder
   .objectRef<{ memberId: string; role: Role; project: Project }>('Membership')
@@ -72,19 +72,19 @@ builder.mutationFields((t) => ({
   signIn: t.field({
     type: SignedInType,
     args: { email: t.arg.string(), password: t.arg.string(), device: t.arg({ type: DeviceInput }) },
-    resolve: (_root, attempt, { services }) => signIn(services, attempt),
+    resolve: (_root, attempt, { services, address }) => signIn(services, { ...attempt, address }),
   }),
   renewDevice: t.field({
     description: 'Gives a phone that turned out to be a copy of another an identity of its own.',
     type: SignedInType,
-    async resolve(_root, _args, { services, caller }) {
-      const account = requireCaller(caller);
-      const { name } = await services.db
-        .selectFrom('devices')
-        .select('name')
-        .where('id', '=', account.deviceId)
-        .executeTakeFirstOrThrow();
-      return startSession(services, account, await issueDevice(services.db, name));
+    resolve: (_root, _args, { services, caller }) => renewDevice(services, requireCaller(caller)),
+  }),
+  changePassword: t.boolean({
+    description: 'Ends the account’s other sign-ins.',
+    args: { currentPassword: t.arg.string(), newPassword: t.arg.string() },
+    async resolve(_root, passwords, { services, caller }) {
+      await changePassword(services, requireCaller(caller), passwords);
+      return true;
     },
   }),
   signOut: t.boolean({

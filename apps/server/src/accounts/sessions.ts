@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import type { Db } from '../database/database';
 import { notify } from '../database/notifications';
 import type { ServerParts } from '../services';
+import { requireCaller } from './access';
 import type { Caller } from './caller';
 import type { Device } from './devices';
 import { RENEW_AFTER } from './tokens';
@@ -40,15 +41,33 @@ export async function renewedToken({ tokens, now }: Parts, caller: Caller): Prom
   return tokens.sign({ sub, email, sessionId, issuedAt: now() });
 }
 
+/** Refuses a sign-in that has just ended, and makes a password reset wait for the transaction. */
+export async function holdSession(trx: Db, caller: Caller): Promise<void> {
+  await trx
+    .selectFrom('users')
+    .select('id')
+    .where('id', '=', caller.userId)
+    .forNoKeyUpdate()
+    .execute();
+  const { endedAt } = await trx
+    .selectFrom('sessions')
+    .select('endedAt')
+    .where('id', '=', caller.sessionId)
+    .executeTakeFirstOrThrow();
+  requireCaller(endedAt ? null : caller);
+}
+
 /** Ends the matching sign-ins at once on every server, open subscriptions included. */
 export async function endSessions(
   db: Db,
   matching: { id?: string; userId?: string; deviceId?: string },
+  exceptId?: string,
 ): Promise<void> {
   const ended = await db
     .updateTable('sessions')
     .set({ endedAt: sql`now()` })
     .where((where) => where.and(matching))
+    .where('id', 'is distinct from', exceptId ?? null)
     .where('endedAt', 'is', null)
     .returning('userId')
     .execute();

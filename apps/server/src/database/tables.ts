@@ -15,6 +15,7 @@ export interface Tables {
     email: string;
     passwordHash: string;
     isServerAdmin: boolean;
+    invitedBy: string | null;
     createdAt: Generated<Date>;
   };
   devices: { id: string; secretHash: string | null; name: string; createdAt: Generated<Date> };

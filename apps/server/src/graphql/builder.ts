@@ -13,6 +13,8 @@ export interface Context {
   services: Services;
   /** Null without a valid sign-in. */
   caller: Caller | null;
+  /** The client's IP address. */
+  address: string;
 }
 
 interface Scalar<Output, Input = Output> {

@@ -20,7 +20,7 @@ export const graphqlRoutes: Routes = async (app, services) => {
     return [explainError(cause, services.reportError)];
   }
 
-  const contextFor = async (authorization: unknown): Promise<Context> => ({
+  const contextFor = async (authorization: unknown): Promise<Omit<Context, 'address'>> => ({
     services,
     caller: await services.authenticate(authorization),
   });
@@ -28,7 +28,10 @@ export const graphqlRoutes: Routes = async (app, services) => {
   await app.register(mercurius, {
     schema,
     jit: 1,
-    context: (request) => contextFor(request.headers.authorization),
+    context: async ({ headers, ip }): Promise<Context> => ({
+      ...(await contextFor(headers.authorization)),
+      address: ip,
+    }),
     errorFormatter({ data, errors }) {
       const refusals = errors.flatMap(explain);
       const whole = refusals.find(({ code }) => data === undefined || WHOLE_REQUEST.includes(code));
@@ -38,6 +41,7 @@ export const graphqlRoutes: Routes = async (app, services) => {
       };
     },
     subscription: {
+      context: (_socket, { ip }) => ({ address: ip }),
       async onConnect({ payload }: { payload?: { authorization?: unknown } }) {
         const context = await contextFor(payload?.authorization);
         requireCaller(context.caller);

@@ -1,1 +1,3 @@
-export {};
+import './change-log/resolvers';
+import './code-resolvers';
+import './device-resolvers';

@@ -3,8 +3,8 @@ import { endSessions } from '../accounts/sessions';
 import type { ServerParts } from '../services';
 
 /**
- * Starts a new epoch, which makes every phone resend its recent work. Sign-ins end, because the
- * backup may bring back some that had been ended since.
+ * Starts a new epoch, which makes every phone resend its recent work. Sign-ins and codes end,
+ * because the backup may bring back some that had been ended since.
  */
 export function afterRestore({ db, now }: Pick<ServerParts, 'db' | 'now'>): Promise<void> {
   return db.transaction().execute(async (trx) => {
@@ -13,5 +13,6 @@ export function afterRestore({ db, now }: Pick<ServerParts, 'db' | 'now'>): Prom
       .set({ epoch: sql`gen_random_uuid()`, restoredAt: new Date(now()) })
       .execute();
     await endSessions(trx, {});
+    await trx.deleteFrom('codes').execute();
   });
 }

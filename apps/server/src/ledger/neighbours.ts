@@ -31,9 +31,11 @@ async function readAround({ trx, projectId }: ProjectWrite, tickets: Ticket[]) {
         ${hauled.map((ticket) => new Date(tripTime(ticket)).toISOString())}::timestamptz[]
       ) c(id, truck_id, trip_at)
     ), spans as (
-      select truck_id, min(trip_at) as first, max(greatest(trip_at,
-        (select max(trip_at) from tickets where back_empty_after = changed.id))) as last
-      from changed group by truck_id
+      select truck_id, min(least(trip_at, passers.first)) as first,
+        max(greatest(trip_at, passers.last)) as last
+      from changed, lateral (select min(trip_at) as first, max(trip_at) as last
+                             from tickets where back_empty_after = changed.id) passers
+      group by truck_id
     )
     select t.* from spans s, lateral (
       (select data, false as affected from tickets

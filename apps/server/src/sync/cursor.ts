@@ -1,3 +1,4 @@
+import { LIMITS } from '@debris/core/limits';
 import type { z } from 'zod';
 import { Refusal } from '../errors';
 
@@ -20,4 +21,9 @@ export function decodeCursor<T>(schema: z.ZodType<T>, cursor: string): T {
     throw new Refusal('BAD_INPUT', 'Not a cursor. Pass the cursor of an earlier answer, or none.');
   }
   return position;
+}
+
+export function pageSize(asked: number): number {
+  if (asked >= 1 && asked <= LIMITS.pageRecords) return asked;
+  throw new Refusal('BAD_INPUT', `A page holds 1 to ${LIMITS.pageRecords} records.`);
 }

@@ -1,15 +1,12 @@
-import { wholeNumber } from '@debris/core/input/fields';
 import { LIMITS } from '@debris/core/limits';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import { requireMember } from '../accounts/access';
 import type { Tables } from '../database/tables';
-import { checked } from '../errors';
 import { builder, type Context } from '../graphql/builder';
-import { decodeCursor, encodeCursor } from './cursor';
+import { decodeCursor, encodeCursor, pageSize } from './cursor';
 
 const positionSchema = z.object({ epoch: z.string(), seq: z.int().min(0) });
-const sizeSchema = z.object({ first: wholeNumber(1, LIMITS.pageRecords) });
 
 export interface ListPage<T> {
   items: T[];
@@ -31,7 +28,7 @@ export async function listChanged<T extends 'trucks' | 'tickets'>(
 ): Promise<ListPage<Tables[T]['data']>> {
   const { projectId, updatedAfter } = args;
   requireMember(caller, projectId, 'readProject');
-  const { first } = checked(sizeSchema, args);
+  const first = pageSize(args.first);
   const position = updatedAfter ? decodeCursor(positionSchema, updatedAfter) : null;
   const { epoch } = await db
     .selectFrom('projectCounters')

@@ -9,9 +9,6 @@ import { readSetupChanges } from '../setup/read-setup';
 import type { Counter } from './check-in';
 import { encodeCursor, readCursor } from './cursor';
 
-/** About 100 KB compressed, which a poor link carries in a few seconds. */
-const PAGE = 400;
-
 const seq = z.int().min(0);
 
 const positionSchema = z.object({
@@ -37,6 +34,7 @@ interface Request {
   counter: Counter;
   withEmails: boolean;
   updatedAfter: string | null;
+  limit: number;
 }
 
 async function changedAfter(db: Db, table: 'trucks' | 'tickets', request: Request, after: number) {
@@ -45,13 +43,13 @@ async function changedAfter(db: Db, table: 'trucks' | 'tickets', request: Reques
   const { rows } = await sql<{ id: string; seq: number }>`-- prepare: changed ${sql.raw(table)}
     select ${sql.ref(table === 'trucks' ? 'id' : 'record_id')} as id, seq from ${sql.table(table)}
     where project_id = ${request.projectId} and seq > ${after} and seq <= ${head}
-    order by seq limit ${sql.lit(PAGE)}`.execute(db);
-  return { ids: rows.map((row) => row.id), reached: rows[PAGE - 1]?.seq ?? head };
+    order by seq limit ${request.limit}`.execute(db);
+  return { ids: rows.map((row) => row.id), reached: rows[request.limit - 1]?.seq ?? head };
 }
 
-async function goBack(db: Db, projectId: string, from: NonNullable<Position['back']>) {
+async function goBack(db: Db, { projectId, limit }: Request, from: NonNullable<Position['back']>) {
   const onlyOpen = from.left <= 0;
-  const size = onlyOpen ? PAGE : Math.min(PAGE, from.left);
+  const size = onlyOpen ? limit : Math.min(limit, from.left);
   const rows = await db
     .selectFrom('tickets')
     .select(['id', 'recordId', 'at'])
@@ -122,7 +120,7 @@ export async function pull(db: Db, request: Request): Promise<Page> {
 
   if (position.trucks === counter.seq) {
     const tickets = position.back
-      ? await goBack(db, projectId, position.back)
+      ? await goBack(db, request, position.back)
       : await changedAfter(db, 'tickets', request, position.tickets);
     if (tickets.ids.length > 0) changes.tickets = await factsOf(tickets.ids);
     if ('reached' in tickets) position.tickets = tickets.reached;

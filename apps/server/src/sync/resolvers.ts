@@ -5,6 +5,7 @@ import { renewedToken } from '../accounts/sessions';
 import { builder } from '../graphql/builder';
 import type { ItemResult, PushResult } from '../ledger/submission';
 import { checkIn } from './check-in';
+import { pageSize } from './cursor';
 import { pull, type Page } from './pull';
 
 const Outcome = builder.enumType('PushOutcome', { values: PUSH_OUTCOMES });
@@ -65,9 +66,11 @@ builder.queryField('pull', (t) =>
     args: {
       projectId: t.arg({ type: 'UUID' }),
       updatedAfter: t.arg.string({ required: false }),
+      limit: t.arg.int({ defaultValue: 400, description: 'Trucks or tickets in one page.' }),
       unsent: t.arg.int({ required: false, description: 'How many items wait on the phone.' }),
     },
-    async resolve(_root, { projectId, updatedAfter, unsent }, { services: { db, now }, caller }) {
+    async resolve(_root, args, { services: { db, now }, caller }) {
+      const { projectId, updatedAfter, unsent } = args;
       const member = requireMember(caller, projectId, 'readProject');
       const counter = await checkIn(db, {
         projectId,
@@ -82,6 +85,7 @@ builder.queryField('pull', (t) =>
         counter,
         withEmails,
         updatedAfter: updatedAfter ?? null,
+        limit: pageSize(args.limit),
       });
       return { ...page, epoch: counter.epoch };
     },

@@ -1,4 +1,6 @@
 const GROUPED = /^[1-9]\d{0,2}(,\d{3})+(\.\d*)?$/;
+/** `32.000` is thirty-two thousand in some countries, and thirty-two in others. */
+const AMBIGUOUS = /^[1-9]\d{0,2}\.\d{3}$/;
 const PLAIN = /^(\d*)(?:[.,](\d*))?$/;
 
 /**
@@ -9,7 +11,7 @@ const PLAIN = /^(\d*)(?:[.,](\d*))?$/;
 export function parseDecimal(typed: string, decimals: 0 | 1 | 2): number | null {
   const trimmed = typed.trim();
   const match = PLAIN.exec(GROUPED.test(trimmed) ? trimmed.replaceAll(',', '') : trimmed);
-  if (!match || !/\d/.test(trimmed)) return null;
+  if (!match || !/\d/.test(trimmed) || AMBIGUOUS.test(trimmed)) return null;
   const fraction = (match[2] ?? '').replace(/0+$/, '');
   if (fraction.length > decimals) return null;
   const value = Number(`${match[1]}${fraction.padEnd(decimals, '0')}`);

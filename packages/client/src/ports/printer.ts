@@ -7,7 +7,8 @@ export type LinkFault =
   | 'locationOff'
   | 'pairingNeeded'
   | 'notZebra'
-  | 'unreachable';
+  | 'unreachable'
+  | 'unexpected';
 
 /** The only error a printer port throws. It carries no address and no data. */
 export class LinkError extends Error {

@@ -2,7 +2,7 @@ export type NfcState = 'ready' | 'off' | 'absent';
 
 export type SessionFault = 'cancelled' | 'timeout' | 'busy' | 'tagLost' | 'unsupported' | 'off';
 
-/** The only error a tag port throws. */
+/** The only error a tag port throws, besides passing on whatever `use` threw. */
 export class TagError extends Error {
   constructor(readonly fault: SessionFault) {
     super(fault);

@@ -15,6 +15,7 @@ const LINK_FAULTS = {
     'Pair it in the phone’s Bluetooth settings, then try again.',
   ],
   notZebra: ['That is not a supported printer', 'Choose a Zebra with Bluetooth Low Energy.'],
+  unexpected: ['Printing failed', 'Switch the printer off and on, then try again.'],
 } as const satisfies Record<Exclude<LinkFault, 'unreachable'>, Wording>;
 
 const FAULTS = {
@@ -38,7 +39,6 @@ const FAULTS = {
   unknownRecord: ['This record is not on this phone', 'Sync, then open it again.'],
   notCertified: ['This truck is not certified now', 'Recertify it, then print its placard.'],
   notSaved: ['The print could not be recorded', 'Free some space on the phone, then try again.'],
-  unexpected: ['Printing failed', 'Switch the printer off and on, then try again.'],
 } as const satisfies Record<string, Wording>;
 
 export type PrintFault = keyof typeof FAULTS;

@@ -6,7 +6,7 @@ import type { ClientPorts } from '../ports';
 import { TagError } from '../ports/tags';
 import type { Recorder } from '../recording/recorder';
 import type { Session } from '../session/session';
-import { readCode, writeCode } from './tag-contents';
+import { checkUsable, readCode, writeCode } from './tag-contents';
 import { tagFailure, TagRefusal, type TagFailure, type TagPurpose } from './tag-faults';
 import { createTagSessions } from './tag-sessions';
 import { ticketOnTag } from './ticket-on-tag';
@@ -78,6 +78,7 @@ export function createTags({ ports, now, session, data, recorder }: Parts) {
         }
         const named = code.is === 'tag' && owner === truckId ? code.ticketId : undefined;
         const ticketId = choose(named);
+        await checkUsable(tag);
         if (named !== ticketId) await writeCode(tag, truckId, ticketId);
         lastOwners.set(tag.uid, truckId);
         return facts(tag.uid, ticketId);

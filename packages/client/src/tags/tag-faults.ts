@@ -5,7 +5,7 @@ const SESSION_ADVICE: Record<SessionFault, string> = {
   timeout: 'No tag was found. Hold the top of the phone flat against the tag.',
   busy: 'The phone’s NFC reader is busy. Wait a few seconds.',
   tagLost: 'Hold the phone still against the tag until it vibrates.',
-  unsupported: 'This phone cannot use this kind of tag. Use an NTAG213, 215 or 216.',
+  unsupported: 'This phone cannot use that tag. Use an NDEF-formatted NTAG213, 215 or 216.',
   off: 'NFC is off. Turn it on in the phone’s settings.',
 };
 

@@ -1,3 +1,17 @@
-import type { Route } from '../navigation/route';
+import Printer from 'lucide-react-native/icons/printer';
+import { route, type Route } from '../navigation/route';
+import { PrinterSetupScreen } from './printer-setup-screen';
 
-export const printerRoutes: Route[] = [];
+declare module '../navigation/route' {
+  interface RouteParams {
+    PrinterSetup: undefined;
+  }
+}
+
+export const printerRoutes: Route[] = [
+  route('PrinterSetup', PrinterSetupScreen, {
+    title: 'Printer setup',
+    path: 'settings/printer',
+    menu: { in: ['settings'], icon: Printer, order: 20, hint: 'Pairing, label width, test label' },
+  }),
+];

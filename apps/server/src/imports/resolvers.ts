@@ -1,19 +1,14 @@
 import {
-  changesSite,
   MAX_IMPORTED_SITES,
-  siteAfterImport,
-  siteFinder,
   siteIdentity,
   siteImportSchema,
 } from '@debris/core/imports/site-import';
-import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 import { requireMember } from '../accounts/access';
 import { checked, Refusal } from '../errors';
 import { builder } from '../graphql/builder';
 import { writeProject } from '../ledger/project-write';
-import { readSetup } from '../setup/read-setup';
-import { saveRow } from '../setup/save-row';
+import { saveSites } from './save-sites';
 
 const listSchema = z.object({
   sites: z
@@ -35,23 +30,7 @@ builder.mutationField('importSites', (t) =>
         throw new Refusal('TOO_LARGE', `Import at most ${MAX_IMPORTED_SITES} sites at a time.`);
       }
       const rows = checked(listSchema, { sites }).sites;
-      return writeProject(services, projectId, async (write) => {
-        const find = siteFinder((await readSetup(write.trx, projectId)).sites.values());
-        let changed = 0;
-        for (const row of rows) {
-          const existing = find(row);
-          if (existing && !changesSite(row, existing)) continue;
-          const values = siteAfterImport(row, existing);
-          await saveRow(write, {
-            authorId,
-            entity: 'site',
-            rowId: existing?.id ?? randomUUID(),
-            values,
-          });
-          changed++;
-        }
-        return changed;
-      });
+      return writeProject(services, projectId, (write) => saveSites(write, authorId, rows));
     },
   }),
 );

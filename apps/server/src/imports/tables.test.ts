@@ -32,6 +32,8 @@ describe('a table', () => {
       'semicolons and decimal commas':
         'sep=;\nName;Kind;Lat;Lng;Radius\nPeña Rd, north;Loading;26,64;-81,87;1500',
       'titles and blank rows': `Site\nAs of January 7, 2027,,,,,\n\n${CSV}\n,,,,\n`,
+      'a row of totals': `${CSV}Total,,,,1500`,
+      'scientific and accounting formats': CSV.replace('26.64,-81.87', '2.664E+01,(81.87)'),
       'two lists pasted together': CSV + CSV,
       'other headings, order and spelling':
         ' Longitude (W) , Notes, SITE_NAME, Site Type, Latitude, Radius (km)\n81.87 W, 5" pipe, "Peña Rd, north", LOADING SITE , 26°38\'24"N, 1.5',

@@ -23,7 +23,10 @@ const plainMarks = (typed: string) =>
     .replace(/[′’‘]/g, "'")
     .replace(/[″”“]/g, '"')
     .replace(/\s+/g, ' ')
-    .trim();
+    .trim()
+    // A spreadsheet's scientific and accounting formats.
+    .replace(/^-?\d\.\d+E[+-]\d+$/, (number) => Number(number).toFixed(7))
+    .replace(/^\(([\d.,]+)\)$/, '-$1');
 
 /**
  * Reads `-81.87`, `81,87 W`, `W 81° 52.2'` or `81°52'12"W`. Null if it is none of those, or names

@@ -7,7 +7,8 @@ export interface Grid {
   sheet: string | null;
   /** The rows among which the headings must be. */
   top: string[][];
-  rows(): string[][];
+  /** Streams, so that a visitor who throws spares the rest of the file. */
+  eachRow(visit: (cells: string[], index: number) => void): void;
 }
 
 const TOP_ROWS = 50;
@@ -40,7 +41,7 @@ async function sheetsOf(bytes: Uint8Array): Promise<Grid[]> {
   return sheets.map(({ sheet, data }) => ({
     sheet,
     top: data.slice(0, TOP_ROWS).map((row) => row.map(tidy)),
-    rows: () => data.map((row) => row.map(tidy)),
+    eachRow: (visit) => data.forEach((row, index) => visit(row.map(tidy), index)),
   }));
 }
 
@@ -53,16 +54,16 @@ function splitAt(text: string, delimiter: string): Grid {
     ltrim: delimiter !== '\t',
   };
   const top = parse(text, { ...options, to: TOP_ROWS, skip_records_with_error: true });
-  const rows = () => {
+  const eachRow: Grid['eachRow'] = (visit) => {
+    let index = 0;
     try {
-      return parse(text, options).map((row) => row.map(tidy));
+      parse(text, { ...options, on_record: (row) => void visit(row.map(tidy), index++) });
     } catch (error) {
       if (!(error instanceof CsvError)) throw error;
-      const row = Number(error.records) + 1;
-      throw new UnreadableFile(`Row ${row}: a quotation mark is opened and never closed.`);
+      throw new UnreadableFile(`Row ${index + 1}: a quotation mark is opened and never closed.`);
     }
   };
-  return { sheet: null, top: top.map((row) => row.map(tidy)), rows };
+  return { sheet: null, top: top.map((row) => row.map(tidy)), eachRow };
 }
 
 /** Goes by content, since people rename files. */

@@ -7,6 +7,7 @@ import { gridsOf } from './grids';
 import { findHeadings, placesOf } from './headings';
 
 const MAX_ERRORS = 200;
+const TOTALS = /^(grand |sub-?)?totals?(:.*)?$/i;
 
 class BadRow extends Error {}
 
@@ -35,6 +36,18 @@ function placeColumns(wanted: Record<string, Column>, headings: string[], choice
   return { columns, errors: problems.map((message) => ({ row: null, message })) };
 }
 
+function linesUnder(found: ReturnType<typeof findHeadings>, maxRows: number) {
+  const lines: { cells: string[]; row: number }[] = [];
+  found.grid.eachRow((cells, index) => {
+    // Lists that were pasted together repeat their headings.
+    if (index <= found.index || !cells.some(Boolean) || dequal(cells, found.headings)) return;
+    if (lines.push({ cells, row: index + 1 }) <= maxRows) return;
+    const limit = maxRows.toLocaleString('en-US');
+    throw new UnreadableFile(`This file has more than ${limit} rows. Split it into smaller files.`);
+  });
+  return lines;
+}
+
 /** Reads a CSV or XLSX file. A fault of one row is listed; a fault of the file is thrown. */
 export async function readTable<Key extends string, Row>(
   bytes: Uint8Array,
@@ -49,17 +62,6 @@ export async function readTable<Key extends string, Row>(
     ...placeColumns(format.columns, headings, choice),
   };
   if (preview.errors.length > 0) return preview;
-
-  const lines = grid
-    .rows()
-    .map((cells, index) => ({ cells, row: index + 1 }))
-    .slice(found.index + 1)
-    // Lists that were pasted together repeat their headings.
-    .filter(({ cells }) => cells.some(Boolean) && !dequal(cells, headings));
-  if (lines.length > format.maxRows) {
-    const limit = format.maxRows.toLocaleString('en-US');
-    throw new UnreadableFile(`This file has more than ${limit} rows. Split it into smaller files.`);
-  }
 
   const byKey = (cells: string[]) =>
     Object.fromEntries(
@@ -91,7 +93,7 @@ export async function readTable<Key extends string, Row>(
     preview.rows.push({ row, values });
   }
 
-  for (const { cells, row } of lines) {
+  for (const { cells, row } of linesUnder(found, format.maxRows)) {
     if (preview.errors.length === MAX_ERRORS) {
       preview.errors.push({ row, message: `Reading stopped here, after ${MAX_ERRORS} errors.` });
       break;
@@ -100,6 +102,7 @@ export async function readTable<Key extends string, Row>(
       take(cells, row);
     } catch (error) {
       if (!(error instanceof BadRow)) throw error;
+      if (TOTALS.test(cells.find(Boolean) ?? '')) continue;
       preview.errors.push({ row, message: error.message });
     }
   }

@@ -1,4 +1,4 @@
-import { createContext, use } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 
 export interface Question {
   title: string;
@@ -20,6 +20,9 @@ export interface Dialogs {
 }
 
 export const DialogsContext = createContext<Dialogs | null>(null);
+
+/** iOS shows a second modal only from inside the first, so every sheet draws this. */
+export const DialogOutletContext = createContext<ReactNode>(null);
 
 export function useDialogs(): Dialogs {
   const dialogs = use(DialogsContext);

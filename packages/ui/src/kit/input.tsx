@@ -2,11 +2,12 @@ import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactNode } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { use, useEffect, useRef, useState, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { IconButton } from './button';
 import { Icon } from './icon';
 import { Labelled, type Labels } from './labelled';
+import { RevealContext, type ViewRef } from './reveal';
 import { Text } from './text';
 import { colors, control, size, space, type } from './theme';
 
@@ -20,8 +21,18 @@ interface BoxProps extends TextInputProps {
 /** A bare box to type in. It needs an `aria-label`. */
 export function InputBox({ invalid, before, unit, button, style, ...input }: BoxProps) {
   const [focused, setFocused] = useState(false);
+  const reveal = use(RevealContext);
+  const box = useRef<ViewRef>(null);
+
+  // The keyboard and the docked action together can cover the field that was tapped.
+  useEffect(() => {
+    if (!focused) return;
+    const shown = Keyboard.addListener('keyboardDidShow', () => box.current && reveal(box.current));
+    return () => shown.remove();
+  }, [focused, reveal]);
+
   return (
-    <View style={[styles.box, focused && styles.focused, invalid && styles.invalid]}>
+    <View ref={box} style={[styles.box, focused && styles.focused, invalid && styles.invalid]}>
       {before}
       <TextInput
         aria-invalid={invalid}
@@ -95,9 +106,11 @@ export function SearchField({ label, placeholder, value, onChange, onSubmit }: S
       onChangeText={onChange}
       onSubmitEditing={onSubmit}
       before={
-        <View style={styles.lens}>
-          <Icon of={Search} color="softInk" size={20} />
-        </View>
+        value === '' && (
+          <View style={styles.lens}>
+            <Icon of={Search} color="softInk" size={20} />
+          </View>
+        )
       }
       button={value ? <IconButton label="Clear" icon={X} onPress={() => onChange('')} /> : null}
     />

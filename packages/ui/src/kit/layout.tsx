@@ -1,4 +1,4 @@
-import { Children, Fragment, type ReactNode } from 'react';
+import { Children, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Heading } from './text';
 import { colors, sheet, size, space } from './theme';
@@ -54,10 +54,10 @@ export function Ruled({ children }: { children: ReactNode }) {
       <View style={styles.hideFirstRule}>
         {Children.map(children, (child) =>
           child ? (
-            <Fragment>
+            <>
               <Rule />
               {child}
-            </Fragment>
+            </>
           ) : null,
         )}
       </View>

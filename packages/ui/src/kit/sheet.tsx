@@ -1,9 +1,10 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TONE_ICONS } from './badge';
 import { IconButton } from './button';
+import { DialogOutletContext } from './dialogs';
 import { Icon } from './icon';
 import { RevealContext, useRevealer } from './reveal';
 import { Heading } from './text';
@@ -63,6 +64,7 @@ export function Sheet(props: Props) {
           </View>
         </View>
       </KeyboardAvoidingView>
+      {use(DialogOutletContext)}
     </Modal>
   );
 }
@@ -74,7 +76,6 @@ const styles = StyleSheet.create({
   sheet: {
     width: '100%',
     flexShrink: 1,
-    borderRadius: size.corner,
     backgroundColor: colors.sheet,
     overflow: 'hidden',
   },

@@ -2,7 +2,7 @@ import { metresBetween, type Point } from '@debris/core/places/point';
 import { dayRange } from '@debris/core/time';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Maximize from 'lucide-react-native/icons/maximize';
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useClient } from '../app/client-context';
 import { useSetup, useTickets } from '../app/use-data';
@@ -27,12 +27,21 @@ import { SpotSheet, type Spot } from './spot-sheet';
 import { useMapView } from './use-map-view';
 
 const COUNTED: MarkerLook[] = ['open', 'closed', 'void', 'outside'];
+const LEGEND: MarkerLook[] = [
+  'open',
+  'closed',
+  'void',
+  'position',
+  'outside',
+  'loading',
+  'disposal',
+];
 /** Loads from one pile lie on top of each other at any useful zoom. */
 const SAME_SPOT_M = 40;
 
 function useTodaysWork() {
   const { project, sites: allSites } = useSetup();
-  const allTickets = useTickets();
+  const allTickets = useDeferredValue(useTickets());
   const today = useToday();
   return useMemo(() => {
     const { from, to } = dayRange(today, project.timeZone);
@@ -88,11 +97,7 @@ export function MapScreen() {
   }
 
   return (
-    <Screen
-      scroll={false}
-      width="full"
-      action={<Legend looks={[...COUNTED, 'position', 'loading', 'disposal']} counts={counts} />}
-    >
+    <Screen scroll={false} width="full" action={<Legend looks={LEGEND} counts={counts} />}>
       {locating && !here && (
         <Notice
           banner

@@ -8,7 +8,7 @@ import type { MapMarker } from './map-provider';
 export const MARKER_LOOKS = {
   loading: { label: 'Loading site', fill: colors.sheet, stroke: colors.ink, radius: 11 },
   disposal: { label: 'Disposal site', fill: colors.ink, stroke: colors.sheet, radius: 12 },
-  position: { label: 'You', fill: mapColors.position, stroke: colors.sheet, radius: 10 },
+  position: { label: 'You', fill: mapColors.position, stroke: colors.sheet, radius: 12 },
   void: { label: 'Void', fill: colors.sheet, stroke: mapColors.void, radius: 5 },
   closed: { label: 'Closed', fill: mapColors.closed, stroke: colors.sheet, radius: 6 },
   open: { label: 'Open', fill: mapColors.open, stroke: colors.sheet, radius: 7 },

@@ -1,5 +1,5 @@
 import type { Point } from '@debris/core/places/point';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useBoundary, useDataStatus } from '../app/use-data';
 import { boundsOf } from './bounds';
 import type { MapBounds } from './map-provider';
@@ -12,7 +12,8 @@ const HAIR = 1e-7;
 /** The view stays where the user left it, except when asked or when the project has just loaded. */
 export function useMapView(places: readonly Point[], here: Point | null) {
   const boundary = useBoundary();
-  const { loading } = useDataStatus();
+  // Deferred like the tickets, so that both arrive in one render.
+  const loading = useDeferredValue(useDataStatus().loading);
   const [bounds, setBounds] = useState(() => boundsOf(places, boundary));
   const [wanted, show] = useState<Target | null>(loading ? 'all' : null);
   const [fitted, setFitted] = useState(boundary);

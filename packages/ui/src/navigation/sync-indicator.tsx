@@ -13,10 +13,11 @@ import { useNav } from './route';
 /** How this phone stands with the server, in a word. It leads to the Sync screen. */
 export function SyncIndicator({ color }: { color: 'sheet' | 'blue' }) {
   const nav = useNav();
-  const { online, problem, pending, photos } = useSync();
+  const { online, problem, pending, photos, lastSuccessAt } = useSync();
   const inTouch = online && !problem;
   const unsent = pending || photos;
-  const idle = inTouch ? 'Up to date' : 'Offline';
+  const offline = !online || problem?.code === 'OFFLINE';
+  const idle = offline ? 'Offline' : inTouch && lastSuccessAt ? 'Up to date' : 'Not synced';
   return (
     <Tap
       onPress={() => nav.navigate('Sync')}

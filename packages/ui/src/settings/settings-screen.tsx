@@ -25,15 +25,17 @@ export function SettingsScreen() {
   return (
     <Screen action={<SyncNow explains />}>
       <TitleBlock>
-        <Cell label="Current project" value={current.project.name} kind="title" full>
-          <Text color="softInk">{current.project.eventName}</Text>
+        <Cell half label="Project" value={current.project.name} />
+        <Cell half label="Role" value={ROLE_LABELS[current.role]} />
+        <Cell full label="User" value={members?.get(current.memberId)?.displayName}>
+          <Text kind="hint">{user.email}</Text>
         </Cell>
-        <Cell label="User" value={members?.get(current.memberId)?.displayName} full>
-          <Text color="softInk">{user.email}</Text>
+        <Cell half label="Device ID">
+          <Text kind="hint" color="ink" selectable>
+            {deviceId}
+          </Text>
         </Cell>
-        <Cell label="Role" value={ROLE_LABELS[current.role]} />
-        <Cell label="Pending sync" value={formatDecimal(sync.pending, 0)} />
-        <Cell label="Device ID" value={deviceId} kind="hint" full />
+        <Cell half label="Pending sync" value={formatDecimal(sync.pending, 0)} />
       </TitleBlock>
       <Menu
         of="settings"

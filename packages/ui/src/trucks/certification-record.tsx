@@ -24,10 +24,12 @@ interface Props {
   certification: Certification;
   /** Badges for the Status cell. */
   status: ReactNode;
+  /** Actions, shown under the title block. */
+  children?: ReactNode;
 }
 
 /** One certification whole: what was found, recorded, photographed and computed. */
-export function CertificationRecord({ certification, status }: Props) {
+export function CertificationRecord({ certification, status, children }: Props) {
   const { truckId, certificationId, truckNumber, findings, photoIds } = certification;
   const { recorder, newId } = useClient();
   const setup = useSetup();
@@ -81,6 +83,7 @@ export function CertificationRecord({ certification, status }: Props) {
         <Cell label="Certified on" value={date(certification.certifiedAt)} />
         <Cell label="Expires" value={date(certification.expiresAt)} />
       </TitleBlock>
+      {children}
       <Section title="Photos">
         <Photos
           size={wide ? 168 : undefined}

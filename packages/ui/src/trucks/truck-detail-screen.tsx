@@ -61,16 +61,14 @@ function TruckDetail({ truck }: { truck: Truck }) {
   return (
     <Screen action={certifies && (hauls ? equip : recertify)}>
       <StatusNotice truck={truck} />
-      <CertificationRecord
-        certification={current}
-        status={<TruckBadges truck={truck} now={now} />}
-      />
-      {((certifies && hauls) || revokes) && (
-        <Row>
-          {certifies && hauls && recertify}
-          {revokes && <Button grow kind="danger" label="Revoke" icon={Ban} onPress={revoke} />}
-        </Row>
-      )}
+      <CertificationRecord certification={current} status={<TruckBadges truck={truck} now={now} />}>
+        {((certifies && hauls) || revokes) && (
+          <Row>
+            {certifies && hauls && recertify}
+            {revokes && <Button grow kind="danger" label="Revoke" icon={Ban} onPress={revoke} />}
+          </Row>
+        )}
+      </CertificationRecord>
       {lastTrip && (
         <Section title="Latest ticket">
           <Ruled>

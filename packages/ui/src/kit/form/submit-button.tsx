@@ -2,6 +2,7 @@ import { useSelector, type AnyFieldMeta, type AnyFormApi } from '@tanstack/react
 import { Button, type ButtonProps } from '../button';
 import { Stack } from '../layout';
 import { Notice } from '../notice';
+import { Text } from '../text';
 
 type Props = Partial<Omit<ButtonProps, 'onPress'>> & { form: AnyFormApi };
 type FormState = AnyFormApi['state'];
@@ -25,10 +26,16 @@ function failureOf(form: AnyFormApi, state: FormState): string | undefined {
 export function SubmitButton({ form, label = 'Save', disabled, busy, ...button }: Props) {
   const submitting = useSelector(form.store, (state) => state.isSubmitting);
   const blocked = useSelector(form.store, showsError);
+  const attempted = useSelector(form.store, (state) => state.submissionAttempts > 0);
   const failure = useSelector(form.store, (state) => failureOf(form, state));
   return (
     <Stack gap="s">
       {failure ? <Notice tone="red" message={failure} /> : null}
+      {blocked && attempted && !failure && (
+        <Text kind="hint" color="red">
+          Some fields still need fixing.
+        </Text>
+      )}
       <Button
         kind="main"
         {...button}

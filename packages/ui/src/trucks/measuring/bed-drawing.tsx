@@ -38,7 +38,7 @@ export function BedDrawing({ bed }: { bed: Bed }) {
           fill={colors.blue}
           fontSize={type.label.fontSize}
           fontWeight="700"
-          fontFamily={Platform.select({ web: 'system-ui, sans-serif' })}
+          fontFamily={Platform.select({ web: '-apple-system, "Segoe UI", Roboto, sans-serif' })}
         >
           <Text x={x + l / 2} y={y + h + 31} textAnchor="middle">
             {shown(bed.length)}

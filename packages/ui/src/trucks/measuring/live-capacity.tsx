@@ -4,7 +4,6 @@ import { capacityOf } from '@debris/core/trucks/capacity';
 import { reductionsOf } from '@debris/core/trucks/reductions';
 import type { Rating } from '@debris/core/trucks/truck';
 import { View } from 'react-native';
-import { FieldError } from '../../kit/labelled';
 import { Row } from '../../kit/layout';
 import { Text } from '../../kit/text';
 import { Figure } from '../../kit/title-block';
@@ -18,9 +17,8 @@ export const fullLoadText = (rating: Rating): string | null =>
 
 export function LiveCapacity({ measurements }: { measurements: Measurements }) {
   const { data: bed, error } = typedBedSchema.safeParse(measurements.bed);
-  const ofWholeBed = error?.issues.find(({ path }) => path.length === 0);
-  if (ofWholeBed) return <FieldError message={ofWholeBed.message} />;
-  const capacityCy = bed && capacityOf(bed);
+  const holdsNothing = error?.issues.some(({ path }) => path.length === 0);
+  const capacityCy = holdsNothing ? 0 : bed && capacityOf(bed);
   const reduced = capacityCy && fullLoadText({ ...measurements, capacityCy });
   return (
     <View role="status" aria-label="Capacity">
@@ -29,7 +27,12 @@ export function LiveCapacity({ measurements }: { measurements: Measurements }) {
           <Text kind="label">Capacity</Text>
           {reduced ? <Text kind="hint">{reduced}</Text> : null}
         </View>
-        <Figure kind="id" value={capacityCy ?? '—'} unit="CY" color={bed ? 'blue' : 'softInk'} />
+        <Figure
+          kind="id"
+          value={capacityCy ?? '—'}
+          unit="CY"
+          color={bed ? 'blue' : holdsNothing ? 'red' : 'softInk'}
+        />
       </Row>
     </View>
   );

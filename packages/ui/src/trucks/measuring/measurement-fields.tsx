@@ -12,19 +12,11 @@ import { Section } from '../../kit/layout';
 import { Notice } from '../../kit/notice';
 import { PickerSheet } from '../../kit/select';
 import { Arithmetic } from './arithmetic';
-import { bedOf, NO_SIDES, type Measurements, type TypedShape } from './measurements';
+import { bedOf, type Measurements } from './measurements';
 import { ShapeFields, SideFields } from './shape-fields';
+import { SHAPE_OPTIONS, startShape } from './usual-shapes';
 
 const STYLES = optionsOf({ feet: 'Decimal feet', feetAndInches: 'Feet and inches' });
-
-const USUAL_SHAPES: (Pick<TypedShape, 'name' | 'form' | 'effect'> & { hint: string })[] = [
-  { name: 'Sideboards', form: 'box', effect: 'add', hint: 'Adds a box on top of the bed' },
-  { name: 'Dog box', form: 'box', effect: 'subtract', hint: 'Subtracts the hoist’s housing' },
-  { name: 'Wheel well', form: 'box', effect: 'subtract', hint: 'Subtracts one well' },
-  { name: 'Sloped end', form: 'wedge', effect: 'subtract', hint: 'Subtracts a wedge' },
-  { name: 'Round bottom', form: 'halfCylinder', effect: 'add', hint: 'Adds a half cylinder' },
-  { name: 'Other', form: 'box', effect: 'add', hint: 'Any form, added or subtracted' },
-];
 
 /** The bed, its shapes and its reductions, with the arithmetic as it stands. */
 export const MeasurementFields = withFieldGroup<Measurements, unknown, { bodyType: BodyType }>({
@@ -33,12 +25,6 @@ export const MeasurementFields = withFieldGroup<Measurements, unknown, { bodyTyp
     const [choosing, setChoosing] = useState(false);
     const bed = bedOf(typed);
     const warnings = bed ? sizeWarnings(bed, bodyType) : [];
-
-    function addShape(chosen: string) {
-      for (const { hint, ...shape } of USUAL_SHAPES) {
-        if (shape.name === chosen) group.pushFieldValue('bed.shapes', { ...shape, ...NO_SIDES });
-      }
-    }
 
     return (
       <>
@@ -66,9 +52,9 @@ export const MeasurementFields = withFieldGroup<Measurements, unknown, { bodyTyp
           {choosing && (
             <PickerSheet
               title="Which shape?"
-              options={USUAL_SHAPES.map(({ name, hint }) => ({ value: name, label: name, hint }))}
+              options={SHAPE_OPTIONS}
               value={null}
-              onChange={addShape}
+              onChange={(name) => group.pushFieldValue('bed.shapes', startShape(name, typed))}
               onClose={() => setChoosing(false)}
             />
           )}

@@ -1,0 +1,58 @@
+import { reasonSchema } from '@debris/core/facts/envelope';
+import { z } from 'zod';
+import { Button } from './button';
+import type { Dialogs, Question } from './dialogs';
+import { useSchemaForm } from './form/use-schema-form';
+import { Row } from './layout';
+import { Sheet } from './sheet';
+import { Text } from './text';
+
+export interface Asked extends Question {
+  key: number;
+  kind: keyof Dialogs;
+  /** Null for no; otherwise the reason, which is empty when none was asked for. */
+  answer(reason: string | null): void;
+}
+
+const reasonForm = z.object({ reason: reasonSchema });
+
+export function Dialog({ asked }: { asked: Asked }) {
+  const { kind, title, message, confirm = 'Continue', cancel = 'Cancel', danger, answer } = asked;
+  const form = useSchemaForm({
+    schema: reasonForm,
+    defaultValues: { reason: '' },
+    onSubmit: ({ reason }) => answer(reason),
+  });
+  const wantsReason = kind === 'askReason';
+  return (
+    <Sheet
+      title={title}
+      tone={kind === 'warn' ? 'amber' : danger ? 'red' : undefined}
+      closeButton={false}
+      // Back or Escape is too easily pressed to throw away a typed reason.
+      onClose={() => form.state.values.reason === '' && answer(null)}
+      action={
+        <Row>
+          {kind !== 'tell' && <Button grow label={cancel} onPress={() => answer(null)} />}
+          <Button
+            grow
+            kind={danger && kind !== 'tell' ? 'danger' : 'main'}
+            label={confirm}
+            onPress={() => (wantsReason ? form.handleSubmit() : answer(''))}
+          />
+        </Row>
+      }
+    >
+      {message || wantsReason ? (
+        <>
+          {message ? <Text>{message}</Text> : null}
+          {wantsReason && (
+            <form.AppField name="reason">
+              {(field) => <field.Text label="Reason" multiline autoFocus />}
+            </form.AppField>
+          )}
+        </>
+      ) : null}
+    </Sheet>
+  );
+}

@@ -88,3 +88,9 @@ create table device_syncs (
   unsent integer not null,
   primary key (project_id, device_id)
 ) with (fillfactor = 50);
+
+-- Lets the server notice a restored backup, which phones must be told about.
+create function home_fingerprint() returns text language sql stable
+  return (select oid || '/' || 'facts'::regclass::oid from pg_database
+          where datname = current_database());
+create table home as select home_fingerprint() as fingerprint;

@@ -1,8 +1,9 @@
 import compress from '@fastify/compress';
-import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
-import { createAuthenticator } from './accounts/caller';
+import rateLimit from '@fastify/rate-limit';
+import Fastify, { errorCodes, type FastifyInstance, type FastifyServerOptions } from 'fastify';
+import { createAuthenticator, type Caller } from './accounts/caller';
 import { billingRoutes } from './billing/routes';
-import { HTTP_STATUS } from './errors';
+import { HTTP_STATUS, Refusal, tooLarge } from './errors';
 import { explainError } from './explain-error';
 import { graphqlRoutes } from './graphql/routes';
 import { importRoutes } from './imports/routes';
@@ -13,8 +14,15 @@ import { reportRoutes } from './reports/routes';
 import type { ServerParts, Services } from './services';
 import { createChangeFeed } from './sync/change-feed';
 
-/** Room for the largest boundary. */
-const BODY_LIMIT = 8_000_000;
+declare module 'fastify' {
+  interface FastifyRequest {
+    /** Known before the body is read. Null without a valid sign-in. */
+    caller: Caller | null;
+  }
+}
+
+/** For each sign-in, or each address that has none. A phone catching up makes a few hundred. */
+export const REQUESTS_PER_MINUTE = 30_000;
 
 const ROUTES = [
   graphqlRoutes,
@@ -25,10 +33,12 @@ const ROUTES = [
   reportRoutes,
 ];
 
+type Options = FastifyServerOptions & { requestsPerMinute?: number };
+
 /** The whole service, not yet listening. The caller migrates first, and closes the parts after. */
 export async function createServer(
   parts: ServerParts,
-  options: FastifyServerOptions = {},
+  { requestsPerMinute = REQUESTS_PER_MINUTE, ...options }: Options = {},
 ): Promise<FastifyInstance> {
   const services: Services = {
     ...parts,
@@ -36,12 +46,31 @@ export async function createServer(
     ledger: createLedger(parts),
     changeFeed: createChangeFeed(parts.notifications),
   };
-  const app = Fastify({ bodyLimit: BODY_LIMIT, ...options });
-  app.setErrorHandler((error, _request, reply) => {
-    const refusal = explainError(error, parts.reportError);
+  const app = Fastify(options);
+  app.setErrorHandler((error, request, reply) => {
+    const refusal =
+      error instanceof errorCodes.FST_ERR_CTP_BODY_TOO_LARGE
+        ? tooLarge(`${request.routeOptions.bodyLimit / 1000} KB`)
+        : explainError(error, parts.reportError);
+    // Closing on a sender mid-body would lose it the reason, so the rest is read and dropped.
+    request.raw.resume();
+    void reply.removeHeader('connection');
     return reply.status(HTTP_STATUS[refusal.code]).send({ errors: [refusal] });
   });
   await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await app.register(rateLimit, {
+    global: false,
+    max: requestsPerMinute,
+    keyGenerator: ({ caller, ip }) => caller?.sessionId ?? ip,
+    errorResponseBuilder: (_request, { after }) =>
+      new Refusal('TOO_MANY', `Too many requests. Try again in ${after}.`),
+  });
+
+  app.decorateRequest('caller', null);
+  app.addHook('onRequest', async (request) => {
+    request.caller = await services.authenticate(request.headers.authorization);
+  });
+  app.addHook('onRequest', app.rateLimit());
   for (const routes of ROUTES) await app.register((scope) => routes(scope, services));
   return app;
 }

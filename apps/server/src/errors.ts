@@ -31,6 +31,9 @@ export class Refusal extends Error {
   }
 }
 
+export const tooLarge = (limit: string) =>
+  new Refusal('TOO_LARGE', `The request is over the limit of ${limit}.`);
+
 export function describeIssue({ issues: [issue] }: z.ZodError): string {
   const path = issue?.path.join('.');
   return `${path ? `${path}: ` : ''}${issue?.message}`;

@@ -1,7 +1,7 @@
 import { Refusal } from './errors';
 
 /** SQL states and socket errors that mean the database is away, rather than that we are wrong. */
-const DATABASE_AWAY = /^(08|53|57P|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EHOSTUNREACH)/;
+const DATABASE_AWAY = /^(08|53|55000|57P|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EHOSTUNREACH)/;
 const DRIVER_GAVE_UP = /^(Connection terminated|timeout exceeded|Client has encountered)/;
 
 /** Turns any error into one that is safe to show, and reports those that are our own fault. */
@@ -12,7 +12,6 @@ export function explainError(error: unknown, report: (error: unknown) => void): 
     statusCode = 500,
     message = '',
   } = Object(error) as Partial<Error & { code: string; statusCode: number }>;
-  if (statusCode === 413) return new Refusal('TOO_LARGE', 'The request is too large.');
   if (statusCode < 500) return new Refusal('BAD_INPUT', message);
   if (DATABASE_AWAY.test(code) || DRIVER_GAVE_UP.test(message)) {
     return new Refusal('UNAVAILABLE', 'The server cannot reach its storage. Try again shortly.');

@@ -1,10 +1,13 @@
 import { id } from '@debris/core/input/fields';
-import type { Member } from '@debris/core/setup/rows';
 import DataLoader from 'dataloader';
 import { sql } from 'kysely';
+import type { Tables } from '../database/tables';
 import type { ServerParts } from '../services';
 
-export type Membership = Pick<Member, 'id' | 'projectId' | 'role' | 'active'>;
+export type Membership = Pick<
+  Tables['members'],
+  'id' | 'projectId' | 'role' | 'rolesHeld' | 'active'
+>;
 
 export interface Session {
   sessionId: string;
@@ -31,7 +34,8 @@ export function createAuthenticator({ db, tokens, now }: ServerParts): Authentic
       const { rows } = await sql<Session>`-- prepare: live sessions
         select s.id as session_id, s.user_id, s.device_id, u.email, u.is_server_admin,
           (select coalesce(json_agg(json_build_object(
-             'id', m.id, 'projectId', m.project_id, 'role', m.role, 'active', m.active)), '[]')
+             'id', m.id, 'projectId', m.project_id, 'role', m.role,
+             'rolesHeld', m.roles_held, 'active', m.active)), '[]')
            from members m where m.user_sub = u.id) as memberships
         from sessions s join users u on u.id = s.user_id
         where s.id = any(${ids}::uuid[]) and s.ended_at is null`.execute(db);

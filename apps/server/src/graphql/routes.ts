@@ -1,52 +1,62 @@
+import websocket from '@fastify/websocket';
 import type { GraphQLError } from 'graphql';
 import mercurius from 'mercurius';
-import { requireCaller } from '../accounts/access';
 import { HTTP_STATUS, Refusal } from '../errors';
-import { explainError } from '../explain-error';
 import type { Routes } from '../services';
 import type { Context } from './builder';
+import { explainErrors } from './explain-errors';
+import { QUERY_LIMITS, withinLimits } from './limits';
+import { BODY_LIMITS, readGraphqlBody, type GraphqlBody } from './request-body';
 import { schema } from './schema';
+import { subscriptionHandler } from './subscriptions';
 
 /** These say something about the whole request, so they set its HTTP status. */
 const WHOLE_REQUEST: Refusal['code'][] = ['UNAUTHENTICATED', 'UNAVAILABLE', 'INTERNAL'];
 
 export const graphqlRoutes: Routes = async (app, services) => {
-  function explain(error: GraphQLError): Refusal[] {
-    const cause: (Error & { errors?: unknown; statusCode?: number }) | undefined =
-      error.originalError;
-    // Errors in the query itself have no cause, or come bundled in one.
-    if (!cause) return [new Refusal('BAD_INPUT', error.message.slice(0, 500))];
-    if (cause.statusCode && Array.isArray(cause.errors)) return cause.errors.flatMap(explain);
-    return [explainError(cause, services.reportError)];
-  }
-
-  const contextFor = async (authorization: unknown): Promise<Omit<Context, 'address'>> => ({
-    services,
-    caller: await services.authenticate(authorization),
-  });
-
+  await app.register(websocket, { options: { maxPayload: BODY_LIMITS.stranger } });
   await app.register(mercurius, {
     schema,
+    routes: false,
     jit: 1,
-    context: async ({ headers, ip }): Promise<Context> => ({
-      ...(await contextFor(headers.authorization)),
-      address: ip,
-    }),
+    validationRules: [withinLimits],
+    graphql: { parseOptions: { maxTokens: QUERY_LIMITS.tokens } },
     errorFormatter({ data, errors }) {
-      const refusals = errors.flatMap(explain);
-      const whole = refusals.find(({ code }) => data === undefined || WHOLE_REQUEST.includes(code));
+      const refusals = explainErrors(errors, services.reportError);
+      const whole = refusals.find(({ code }) => WHOLE_REQUEST.includes(code));
       return {
         statusCode: whole ? HTTP_STATUS[whole.code] : 200,
         response: { data, errors: refusals.map((refusal) => refusal.toJSON()) },
       };
     },
-    subscription: {
-      context: (_socket, { ip }) => ({ address: ip }),
-      async onConnect({ payload }: { payload?: { authorization?: unknown } }) {
-        const context = await contextFor(payload?.authorization);
-        requireCaller(context.caller);
-        return context;
-      },
+  });
+
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser('application/json', readGraphqlBody);
+
+  app.post<{ Body?: GraphqlBody }>('/graphql', async ({ body, caller, ip }, reply) => {
+    const context: Context = { services, caller, address: ip };
+    const { query = '', variables, operationName } = body ?? {};
+    try {
+      return await reply.graphql(
+        query,
+        { ...context },
+        variables ?? {},
+        operationName ?? undefined,
+      );
+    } catch (error) {
+      const { code, errors = [] } = error as { code?: string; errors?: GraphQLError[] };
+      if (code !== 'MER_ERR_GQL_VALIDATION') throw error;
+      return reply.status(400).send({ errors: explainErrors(errors, services.reportError) });
+    }
+  });
+
+  app.route({
+    method: 'GET',
+    url: '/graphql',
+    wsHandler: subscriptionHandler(services),
+    handler() {
+      throw new Refusal('BAD_INPUT', 'Send queries by POST, which keeps them out of logs.');
     },
   });
 };

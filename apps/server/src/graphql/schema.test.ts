@@ -1,6 +1,5 @@
 import { readFile } from 'node:fs/promises';
-// The copy that Pothos loads: Vitest would resolve the bare name to a second one.
-import { printSchema } from 'graphql/index.js';
+import { printSchema } from 'graphql';
 import { expect, test } from 'vitest';
 import { schema } from './schema';
 

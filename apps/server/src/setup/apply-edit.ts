@@ -1,3 +1,4 @@
+import { keepsAnAdmin, LAST_ADMIN } from '@debris/core/people/last-admin';
 import type { Edit } from '@debris/core/setup/edit';
 import type { Setup } from '@debris/core/setup/rows';
 import type { ProjectWrite } from '../ledger/project-write';
@@ -28,14 +29,9 @@ function brokenRule(edit: Edit, setup: Setup): string | null {
       return others(setup.debrisTypes).some(({ code }) => code === edit.values.code)
         ? `Another debris type already has the code ${edit.values.code}.`
         : null;
-    case 'member': {
-      const member = setup.members.get(edit.rowId);
-      if (!member) return 'A member is added by e-mail, which needs a connection.';
-      const after = [...others(setup.members), { ...member, ...edit.values }];
-      return after.some(({ role, active, userSub }) => role === 'admin' && active && userSub)
-        ? null
-        : 'A project’s last admin cannot be removed.';
-    }
+    case 'member':
+      if (!setup.members.has(edit.rowId)) return 'A member is added by e-mail.';
+      return keepsAnAdmin(setup, edit.rowId, edit.values) ? null : LAST_ADMIN;
   }
 }
 

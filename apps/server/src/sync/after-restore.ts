@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { endSessions } from '../accounts/sessions';
+import { acceptRestore } from '../database/restored';
 import type { ServerParts } from '../services';
 
 /**
@@ -12,6 +13,7 @@ export function afterRestore({ db, now }: Pick<ServerParts, 'db' | 'now'>): Prom
       .updateTable('projectCounters')
       .set({ epoch: sql`gen_random_uuid()`, restoredAt: new Date(now()) })
       .execute();
+    await acceptRestore(trx);
     await endSessions(trx, {});
     await trx.deleteFrom('codes').execute();
   });

@@ -80,6 +80,22 @@ create index on tickets (truck_id, status, trip_at);
 create index on tickets (ticket_no);
 create index on tickets (back_empty_after) where back_empty_after is not null;
 
+-- Payable tickets added up by the project's day, and under the day 'infinity' for all time, so
+-- that a total takes no longer in month three than on day one.
+create table totals (
+  project_id uuid not null,
+  day date not null,
+  kind text not null,
+  debris_type_id uuid,
+  load_site_id uuid,
+  disposal_site_id uuid,
+  contractor text,
+  tickets integer not null,
+  quantity bigint not null,
+  unique nulls not distinct
+    (project_id, day, kind, debris_type_id, load_site_id, disposal_site_id, contractor)
+) with (fillfactor = 70);
+
 create table device_syncs (
   project_id uuid not null references projects,
   device_id text not null references devices,

@@ -1,7 +1,9 @@
 import type { Ticket } from '@debris/core/tickets/ticket';
 import { checkTrips, tripTime } from '@debris/core/tickets/trips';
+import { dequal } from 'dequal/lite';
 import { sql } from 'kysely';
 import type { ProjectWrite } from './project-write';
+import type { Revision } from './totals';
 
 export async function readTickets(
   { trx, projectId }: ProjectWrite,
@@ -57,13 +59,13 @@ async function readAround({ trx, projectId }: ProjectWrite, tickets: Ticket[]) {
 
 /**
  * Checks freshly derived tickets against their trucks' other trips, without reading all of those.
- * Gives the fresh tickets, and each neighbour whose findings they changed.
+ * Gives those that differ from their stored rows, and each neighbour whose findings they changed.
  */
 export async function checkWithNeighbours(
   write: ProjectWrite,
   fresh: Ticket[],
   stored: Ticket[],
-): Promise<Ticket[]> {
+): Promise<Revision[]> {
   const around = await readAround(write, [...fresh, ...stored]);
   const trips = new Map([...around.map(({ data }) => data), ...fresh].map((t) => [t.id, t]));
   const passedOver = [...trips.values()].flatMap(({ backEmptyAfter: id }) =>
@@ -75,9 +77,11 @@ export async function checkWithNeighbours(
   for (const ticket of trips.values()) {
     if (!byTruck.get(ticket.truckId)?.push(ticket)) byTruck.set(ticket.truckId, [ticket]);
   }
-  const freshIds = new Set(fresh.map(({ id }) => id));
-  const affected = new Set(around.filter((row) => row.affected).map(({ data }) => data.id));
+  const affected = around.filter((row) => row.affected).map(({ data }) => data);
+  const rechecked = new Set([...fresh, ...affected].map(({ id }) => id));
+  const rows = new Map([...stored, ...affected].map((ticket) => [ticket.id, ticket]));
   return [...byTruck.values()]
     .flatMap((tickets) => checkTrips(tickets))
-    .filter((t) => freshIds.has(t.id) || (affected.has(t.id) && t !== trips.get(t.id)));
+    .map((after) => ({ before: rows.get(after.id), after }))
+    .filter(({ before, after }) => rechecked.has(after.id) && !dequal(before, after));
 }

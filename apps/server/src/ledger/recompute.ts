@@ -2,12 +2,12 @@ import { isTicketFact, recordIdOf, type Fact } from '@debris/core/facts/fact';
 import type { Setup } from '@debris/core/setup/rows';
 import { deriveRecord } from '@debris/core/tickets/derive-ticket';
 import { deriveTruck, type Truck } from '@debris/core/trucks/truck';
-import { dequal } from 'dequal/lite';
 import { sql } from 'kysely';
 import { checkWithNeighbours, readTickets } from './neighbours';
 import type { ProjectWrite } from './project-write';
 import { readRecords, type Records } from './records';
 import { saveTickets, saveTrucks } from './rows';
+import { adjustTotals } from './totals';
 
 function truckIdOf(fact: Fact): string[] {
   if (fact.type === 'opened') return 'truck' in fact.job ? [fact.job.truck.truckId] : [];
@@ -76,10 +76,10 @@ export async function recompute(write: ProjectWrite, setup: Setup, news: News): 
     write,
     mayBeStored.map(({ id }) => id),
   );
-  const before = new Map(stored.map((ticket) => [ticket.id, ticket]));
-  const checked = await checkWithNeighbours(write, fresh, stored);
+  const revisions = await checkWithNeighbours(write, fresh, stored);
   await saveTickets(
     write,
-    checked.filter((ticket) => !dequal(ticket, before.get(ticket.id))),
+    revisions.map(({ after }) => after),
   );
+  await adjustTotals(write, revisions);
 }

@@ -3,6 +3,7 @@ import { sql, type Kysely } from 'kysely';
 import { notify } from '../database/notifications';
 import type { Tables } from '../database/tables';
 import type { ProjectWrite } from '../ledger/project-write';
+import { rebuildTotals } from '../ledger/totals';
 import { logChange } from './change-log';
 
 const TABLES = {
@@ -69,6 +70,7 @@ export async function saveRow(write: ProjectWrite, change: RowChange): Promise<v
         .insertInto(table)
         .values({ ...key, ...row })
         .execute());
+  if (row.timeZone && row.timeZone !== earlier?.timeZone) await rebuildTotals(write);
 
   const before = earlier && Object.fromEntries(Object.keys(values).map((k) => [k, earlier[k]]));
   await logChange(write, { id, authorId, entity, rowId, before, after: values });

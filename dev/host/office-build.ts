@@ -1,5 +1,5 @@
 import { fileURLToPath } from 'node:url';
-import files from '@fastify/static';
+import { webApp } from '@debris/server/production/web-app';
 import type { FastifyInstance } from 'fastify';
 import { runExpo } from './expo';
 
@@ -8,8 +8,7 @@ const FOLDER = fileURLToPath(new URL('.cache/demo', WEB_APP));
 
 /** Serves the browser build from the real server. Returns what builds it, once, when first wanted. */
 export function serveOfficeBuild(server: FastifyInstance): () => Promise<void> {
-  server.register(files, { root: FOLDER, suppressWarning: true });
-  server.setNotFoundHandler((_request, reply) => reply.sendFile('index.html'));
+  server.register(webApp, { root: FOLDER, mapOrigins: [] });
 
   let building: ReturnType<typeof runExpo> | undefined;
   return async () => {

@@ -11,9 +11,9 @@ const FIELD: Role[] = ['certifier', 'loadMonitor', 'disposalMonitor'];
 const WITH_ADMIN: Role[] = ['loadMonitor', 'disposalMonitor', 'admin'];
 
 const STEPS = [
-  ['Load', 'On the loading monitor’s phone open Scan, then press Hold tag below it.'],
+  ['Load', 'Press Hold tag under the loading monitor’s phone.'],
   ['Ticket', 'Choose a debris type and Save. Then print and write the tag.'],
-  ['Dump', 'Scan the same tag on the disposal monitor’s phone. Call the load and Save.'],
+  ['Dump', 'Hold it to the disposal monitor’s phone, choose how full, and Save.'],
   ['Go further', 'Cut the signal and haul again, or certify a truck onto a spare tag.'],
 ];
 

@@ -1,23 +1,24 @@
-/* The app always lays out at 360 × 740; the handset is scaled to fit three across. */
+/* The app always lays out 360 wide; the handset is scaled to fit three across. */
 .desk .station {
   --scale: 0.7;
-  --side: 140px;
+  --side: 146px;
+  --height: clamp(640px, (100vh - 292px) / var(--scale), 760px);
   @media (min-width: 1420px) {
     --scale: 0.8;
-    --side: 150px;
+    --side: 148px;
   }
-  @media (min-width: 1660px) and (min-height: 940px) {
+  @media (min-width: 1660px) and (min-height: 870px) {
     --scale: 0.9;
     --side: 180px;
   }
-  @media (min-width: 1860px) and (min-height: 1040px) {
+  @media (min-width: 1860px) and (min-height: 932px) {
     --scale: 1;
     --side: 216px;
   }
 
   display: grid;
-  grid-template: 'title alone' auto 'handset side' auto 'reader side' auto / auto var(--side);
-  gap: 8px;
+  grid-template: 'title alone' auto 'handset side' auto 'reader .' auto / auto var(--side);
+  gap: 8px 0;
 
   /* Out of sight but still laid out, so that its lists keep their size. */
   &[inert] {
@@ -33,7 +34,7 @@
     box-sizing: content-box;
     grid-area: handset;
     width: calc(360px * var(--scale));
-    height: calc(740px * var(--scale));
+    height: calc(var(--height) * var(--scale));
     overflow: clip;
     border: 6px solid var(--ink);
     border-radius: 16px;
@@ -41,7 +42,7 @@
   }
   iframe {
     width: 360px;
-    height: 740px;
+    height: var(--height);
     border: 0;
     transform: scale(var(--scale));
     transform-origin: 0 0;
@@ -61,8 +62,10 @@
     flex-direction: column;
     grid-area: side;
     overflow: hidden;
+    margin: 14px 0;
     border: var(--rule);
-    border-radius: 4px;
+    border-left: 0;
+    border-radius: 0 4px 4px 0;
     background: white;
     contain: size;
   }

@@ -71,7 +71,7 @@ export function createYard() {
     const store = {
       get: (key) => kept.get(key),
       set: (key, value) => kept.set(key, value),
-      keys: () => [...kept.keys()],
+      delete: (key) => kept.delete(key),
     };
     const start = () =>
       createScan({

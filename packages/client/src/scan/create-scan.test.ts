@@ -24,6 +24,7 @@ test('evidence in the first stored format is read', () => {
     `${yard.setup.project.id}/truck/${truckId}`,
     '{"v":1,"placard":{"contractor":"Hauler C","truckNumber":"9","plate":"AL 9","driverName":"Driver 9","handLoaded":false,"noTailgate":false,"truckId":"11111111-2222-4333-8444-555555555555","certificationId":"66666666-2222-4333-8444-555555555555","capacityCy":30,"certifiedAt":1799000000000,"expiresAt":1806776000000},"sightings":[{"ticketId":"11111111-2222-8500-8010-000007000000","firstSeenAt":1799300000000,"tripAt":null,"wasOnTag":true,"ended":false}]}',
   );
+  loader.store.set(`${yard.setup.project.id}/name/AL9`, truckId);
   expect(loader.type('AL9').message).toBe('Truck already has open ticket #LEE-A001-000007');
 });
 

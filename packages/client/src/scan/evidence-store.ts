@@ -1,4 +1,6 @@
 import { evidenceSchema, NO_EVIDENCE, type Evidence } from '@debris/core/scan/evidence';
+import { serialOf, type TicketSerial } from '@debris/core/tickets/ticket-id';
+import { plainName } from '@debris/core/trucks/summary';
 import { dequal } from 'dequal/lite';
 import type { Reporter } from '../ports/reporter';
 import type { KeyValueStore } from '../ports/storage';
@@ -11,26 +13,35 @@ function parse(stored: string | undefined): Evidence {
   }
 }
 
+const nameKey = (name: string) => `name/${plainName(name)}`;
+const numberKey = ({ deviceCode, sequence }: TicketSerial) => `number/${deviceCode}-${sequence}`;
+
+/** Whatever a monitor might type to mean this truck. Each such key lists the trucks that it fits. */
+const indexKeys = ({ placard, sightings }: Evidence) => [
+  ...(placard ? [placard.truckNumber, placard.plate].map(nameKey) : []),
+  ...sightings.map(({ ticketId }) => numberKey(serialOf(ticketId))),
+];
+
 /**
- * What this phone has read from one project's tags and paper, one key to a truck. Losing it costs
- * only another scan, so a full or damaged store never stops a ticket.
+ * What this phone has read from one project's tags and paper. Losing it costs only another scan,
+ * so a full or damaged store never stops a ticket.
  */
 export function createEvidenceStore(store: KeyValueStore, projectId: string, reporter: Reporter) {
-  const trucks = `${projectId}/truck/`;
-  const tags = `${projectId}/tag/`;
   const parsed = new Map<string, Evidence>();
-  let allParsed = false;
+  const read = (key: string) => store.get(`${projectId}/${key}`);
+  const listed = (key: string) => read(key)?.split(' ') ?? [];
 
   function write(key: string, value: string) {
     try {
-      store.set(key, value);
+      if (value === '') store.delete(`${projectId}/${key}`);
+      else if (value !== read(key)) store.set(`${projectId}/${key}`, value);
     } catch {
       reporter.report('storage', 'evidenceNotKept');
     }
   }
 
   function get(truckId: string): Evidence {
-    const evidence = parsed.get(truckId) ?? parse(store.get(trucks + truckId));
+    const evidence = parsed.get(truckId) ?? parse(read(`truck/${truckId}`));
     parsed.set(truckId, evidence);
     return evidence;
   }
@@ -38,21 +49,21 @@ export function createEvidenceStore(store: KeyValueStore, projectId: string, rep
   return {
     get,
     set(truckId: string, evidence: Evidence): void {
-      if (dequal(evidence, get(truckId))) return;
+      const earlier = get(truckId);
+      if (dequal(evidence, earlier)) return;
       parsed.set(truckId, evidence);
-      write(trucks + truckId, JSON.stringify(evidence));
-    },
-    all(): [truckId: string, evidence: Evidence][] {
-      for (const key of allParsed ? [] : store.keys()) {
-        if (key.startsWith(trucks)) get(key.slice(trucks.length));
+      const keys = indexKeys(evidence);
+      // The index goes first: if the app is killed in between, the next scan writes both again.
+      for (const key of new Set([...indexKeys(earlier), ...keys])) {
+        const others = listed(key).filter((id) => id !== truckId);
+        write(key, (keys.includes(key) ? [...others, truckId] : others).sort().join(' '));
       }
-      allParsed = true;
-      return [...parsed];
+      write(`truck/${truckId}`, JSON.stringify(evidence));
     },
-    truckIdOfTag: (uid: string): string | null => store.get(tags + uid) ?? null,
-    noteTag(uid: string, truckId: string): void {
-      if (store.get(tags + uid) !== truckId) write(tags + uid, truckId);
-    },
+    truckIdsNamed: (name: string) => listed(nameKey(name)),
+    truckIdsWithTicket: (serial: TicketSerial) => listed(numberKey(serial)),
+    truckIdOfTag: (uid: string): string | null => read(`tag/${uid}`) ?? null,
+    noteTag: (uid: string, truckId: string) => write(`tag/${uid}`, truckId),
   };
 }
 

@@ -1,10 +1,9 @@
 import type { Known } from '@debris/core/scan/known';
-import { serialOf } from '@debris/core/tickets/ticket-id';
-import { plainName } from '@debris/core/trucks/summary';
+import { makeTicketId } from '@debris/core/tickets/ticket-id';
 import type { ProjectData } from '../data/project-data';
 import type { EvidenceStore } from './evidence-store';
 
-/** Joins the phone's records with what it has read from tags and paper. It lists neither. */
+/** Joins the phone's records with what it has read from tags and paper. */
 export function knownHere(
   data: ProjectData,
   evidence: EvidenceStore,
@@ -20,25 +19,15 @@ export function knownHere(
     }),
     truckIdOfTag: (uid) => data.truckByTag(uid)?.id ?? evidence.truckIdOfTag(uid),
     truckIdsNamed(typed) {
-      const name = plainName(typed);
-      if (name === '') return [];
-      const onPaper = evidence
-        .all()
-        .flatMap(([, { placard }]) => placard ?? [])
-        .filter(({ truckNumber, plate }) => [truckNumber, plate].map(plainName).includes(name))
-        .map(({ truckId }) => truckId);
-      return [...new Set([...data.trucksNamed(typed).map(({ id }) => id), ...onPaper])];
+      const recorded = data.trucksNamed(typed).map(({ id }) => id);
+      return [...new Set([...recorded, ...evidence.truckIdsNamed(typed)])];
     },
-    ticketsNumbered({ deviceCode, sequence }) {
-      const recorded = data.ticketsNumbered({ deviceCode, sequence });
-      if (recorded.length > 0) return recorded;
-      return evidence
-        .all()
-        .flatMap(([truckId, { sightings }]) => sightings.map((s) => ({ id: s.ticketId, truckId })))
-        .filter(({ id }) => {
-          const serial = serialOf(id);
-          return serial.sequence === sequence && serial.deviceCode === deviceCode;
-        });
+    ticketsNumbered(serial) {
+      const recorded = data.ticketsNumbered(serial);
+      const sighted = evidence
+        .truckIdsWithTicket(serial)
+        .map((truckId) => ({ id: makeTicketId(truckId, serial), truckId }));
+      return [...recorded, ...sighted.filter(({ id }) => !data.ticket(id))];
     },
   };
 }

@@ -44,7 +44,7 @@ export function PaperScanner({ title, onCode, onClose }: Props) {
     <Sheet title={title} onClose={onClose}>
       <View style={styles.camera}>{CodeScanner && <CodeScanner onCode={read} />}</View>
       <Text color="softInk" align="center">
-        Hold the paper flat, with its largest code in view.
+        Aim at the largest code on the paper.
       </Text>
     </Sheet>
   );

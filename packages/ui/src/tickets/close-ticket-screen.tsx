@@ -112,6 +112,7 @@ export function CloseTicketScreen({ params }: ScreenProps<'CloseTicket'>) {
   const live = {
     kind: weighs ? (`${incoming.work}ByWeight` as const) : incoming.work,
     quantity: measure ? quantityOf(incoming.work, measure, incoming.truck) : null,
+    needs: weighs ? 'both weights' : incoming.truck ? 'a percent' : 'the load copy',
   };
   const otherTypes = activeDebrisTypes(setup)
     .filter(({ id }) => id !== incoming.load?.debrisTypeId || id === values.debrisTypeId)

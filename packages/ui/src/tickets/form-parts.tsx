@@ -1,11 +1,13 @@
 import type { Gps } from '@debris/core/places/gps';
 import { USUAL_DEBRIS_TYPES, type DebrisType, type Setup } from '@debris/core/setup/rows';
+import type { Kind } from '@debris/core/tickets/work';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ComponentProps, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../kit/button';
 import { Row } from '../kit/layout';
 import { Text } from '../kit/text';
+import { type } from '../kit/theme';
 import { GpsBadge } from '../scan/gps-status';
 import { Quantity } from './quantity';
 
@@ -37,7 +39,8 @@ export function Extras({ label, filled, children }: ExtrasProps) {
 interface SummaryProps {
   gps: Gps;
   siteName: string | undefined;
-  live?: ComponentProps<typeof Quantity>;
+  /** `needs` is what the quantity waits for while it is null. */
+  live?: { kind: Kind; quantity: number | null; needs: string };
 }
 
 /** Docked above Save: what the form worked out by itself. */
@@ -57,8 +60,15 @@ export function FormSummary({ gps, siteName, live }: SummaryProps) {
   }
   return (
     <Row>
-      <View role="status" aria-label="Quantity" aria-live="polite">
-        <Quantity {...live} />
+      <View role="status" aria-label="Quantity" aria-live="polite" style={styles.figure}>
+        {live.quantity === null ? (
+          <>
+            <Text kind="label">Quantity</Text>
+            <Text kind="hint">Needs {live.needs}</Text>
+          </>
+        ) : (
+          <Quantity kind={live.kind} quantity={live.quantity} />
+        )}
       </View>
       <View style={styles.place}>
         {site}
@@ -69,6 +79,7 @@ export function FormSummary({ gps, siteName, live }: SummaryProps) {
 }
 
 const styles = StyleSheet.create({
+  figure: { minHeight: type.figure.lineHeight, justifyContent: 'center' },
   place: { flexGrow: 1, flexBasis: 120, minWidth: 0, alignItems: 'flex-end', gap: 2 },
   site: { maxWidth: '100%' },
 });

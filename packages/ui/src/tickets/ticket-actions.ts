@@ -67,10 +67,10 @@ export function useTicketActions(ticket: Ticket, handOver: HandOver, justSaved: 
 
   const [main] = justSaved ? [...afterSave, ...next] : [...close, ...print];
   const all = [
-    ...next,
     ...print,
     ...write,
     ...close,
+    ...next,
     ...when(truck && !justSaved, {
       label: 'View truck',
       icon: Truck,

@@ -1,6 +1,6 @@
 import type { Fact } from '@debris/core/facts/fact';
 import { findingsAt, type Ticket } from '@debris/core/tickets/ticket';
-import { useDeferredValue } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 import { Findings } from '../app/findings';
 import { useNow } from '../app/use-now';
 import { Badge } from '../kit/badge';
@@ -8,7 +8,7 @@ import { Button } from '../kit/button';
 import { Row } from '../kit/layout';
 import { Notice } from '../kit/notice';
 import { Screen } from '../kit/screen';
-import type { ScreenProps } from '../navigation/route';
+import { useNav, type ScreenProps } from '../navigation/route';
 import { TagWriteStatus } from '../scan/tag-write-status';
 import { useTicketActions } from './ticket-actions';
 import { TicketFields, TicketHeadline } from './ticket-fields';
@@ -29,6 +29,10 @@ function Detail({ ticket, facts, justSaved }: Props) {
   const now = useNow();
   // A truck is waiting: the headline and the main action are drawn before what lies below them.
   const whole = useDeferredValue(true, !justSaved);
+  const nav = useNav();
+  useEffect(() => {
+    if (justSaved) nav.setOptions({ title: 'Ticket saved' });
+  }, [nav, justSaved]);
 
   const dock = main && (
     <>

@@ -11,12 +11,13 @@ import { formatDecimal } from '@debris/core/input/decimal';
 import type { Ticket } from '@debris/core/tickets/ticket';
 import { deviceCodeOf } from '@debris/core/tickets/ticket-id';
 import { KINDS } from '@debris/core/tickets/work';
-import { formatDateTime } from '@debris/core/time';
+import { formatDate, formatTime } from '@debris/core/time';
 import { Photos } from '../app/photos/photo';
 import { SyncBadge } from '../app/sync-status';
 import { useSetup } from '../app/use-data';
 import { Columns, Row, Section } from '../kit/layout';
-import { Cell, TitleBlock } from '../kit/title-block';
+import { Text } from '../kit/text';
+import { Cell, Figure, TitleBlock } from '../kit/title-block';
 import { Quantity } from './quantity';
 import { TicketBadges } from './ticket-badges';
 
@@ -41,19 +42,29 @@ export function TicketHeadline({ ticket }: Props) {
         <Cell full tone="red" label="Void because" value={ticket.voidReason} />
       )}
       {ticket.truckId ? (
-        <Cell kind="id" label="Truck" value={truck?.truckNumber} />
+        <Cell half kind="id" label="Truck" value={truck?.truckNumber} />
       ) : (
-        <Cell kind="id" label="Crew" value={ticket.crew} />
+        <Cell half kind="id" label="Crew" value={ticket.crew} />
       )}
-      <Cell kind="id" label="Quantity">
-        {quantity !== null && <Quantity size="id" kind={ticket.kind} quantity={quantity} />}
-      </Cell>
-      <Cell label="Debris type" value={debrisTypeId && debrisName(setup, debrisTypeId)} />
-      <Cell
-        full={measure?.by === 'weight'}
-        label={!measure || measure.by === 'volume' ? 'Load call' : 'Measured'}
-        value={measure && measureText(measure, work)}
-      />
+      {measure || !truck ? (
+        <Cell half label="Quantity" value={quantity === null ? 'Not known yet' : null}>
+          {quantity !== null && <Quantity size="id" kind={ticket.kind} quantity={quantity} />}
+        </Cell>
+      ) : (
+        <Cell half label="Truck holds">
+          <Figure kind="id" value={truck.capacityCy} unit="CY" />
+        </Cell>
+      )}
+      <Cell half label="Debris type" value={debrisTypeId && debrisName(setup, debrisTypeId)} />
+      {measure && (
+        <Cell
+          full={measure.by === 'weight'}
+          label={measure.by === 'volume' ? 'Load call' : 'Measured'}
+          value={measureText(measure, work)}
+        >
+          {measure.by === 'volume' && truck && <Text kind="hint">of {ratingText(truck)}</Text>}
+        </Cell>
+      )}
     </TitleBlock>
   );
 }
@@ -66,6 +77,7 @@ interface EndProps {
 
 function EndCells({ ticket, end, siteLabel, timeLabel }: Props & EndProps) {
   const setup = useSetup();
+  const { timeZone } = setup.project;
   const siteId = end === 'load' ? ticket.loadSiteId : ticket.disposalSiteId;
   const outside = end === 'load' ? ticket.outOfBoundaryLoad : ticket.outOfBoundaryClose;
   const [at, lat, lng] = [ticket[`${end}At`], ticket[`${end}Lat`], ticket[`${end}Lng`]];
@@ -74,7 +86,9 @@ function EndCells({ ticket, end, siteLabel, timeLabel }: Props & EndProps) {
   return (
     <>
       <Cell full label={siteLabel} value={siteId && siteName(setup, siteId)} />
-      <Cell label={timeLabel} value={at && formatDateTime(at, setup.project.timeZone)} />
+      <Cell label={timeLabel} value={at && formatTime(at, timeZone)}>
+        {at !== null && <Text kind="hint">{formatDate(at, timeZone)}</Text>}
+      </Cell>
       <Cell label="Monitor" value={by && memberName(setup, by)} />
       <Cell
         full

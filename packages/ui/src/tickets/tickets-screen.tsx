@@ -2,7 +2,6 @@ import type { Ticket } from '@debris/core/tickets/ticket';
 import { dayRange, type Day } from '@debris/core/time';
 import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SyncBanner } from '../app/sync-status';
 import { useDataStatus, useProject, useTickets } from '../app/use-data';
 import { useToday } from '../app/use-now';
 import { useCan } from '../app/use-session';
@@ -96,28 +95,25 @@ export function TicketsScreen({ params }: ScreenProps<'Tickets'>) {
   );
   const narrowed = chosen !== 'today' || Object.values(filter).some(Boolean);
   const list = (
-    <>
-      <SyncBanner />
-      <Screen
-        scroll={rows.length === 0}
-        width="full"
-        top={<TicketFilters dayPicker={dayPicker} filter={filter} onChange={setFilter} />}
-      >
-        {partial && !loading && mayBePartial(tickets, period) && (
-          <Notice
-            banner={rows.length > 0}
-            message="This list may be partial: older tickets are only on the server."
-          />
-        )}
-        {rows.length > 0 ? (
-          <List data={rows} renderItem={renderRow} keyExtractor={keyOf} getItemType={typeOf} />
-        ) : loading ? (
-          <Loading label="Loading tickets…" />
-        ) : (
-          <NoTickets narrowed={narrowed} onWiden={widen} />
-        )}
-      </Screen>
-    </>
+    <Screen
+      scroll={rows.length === 0}
+      width="full"
+      top={<TicketFilters dayPicker={dayPicker} filter={filter} onChange={setFilter} />}
+    >
+      {partial && !loading && mayBePartial(tickets, period) && (
+        <Notice
+          banner={rows.length > 0}
+          message="This list may be partial: older tickets are only on the server."
+        />
+      )}
+      {rows.length > 0 ? (
+        <List data={rows} renderItem={renderRow} keyExtractor={keyOf} getItemType={typeOf} />
+      ) : loading ? (
+        <Loading label="Loading tickets…" />
+      ) : (
+        <NoTickets narrowed={narrowed} onWiden={widen} />
+      )}
+    </Screen>
   );
   return (
     <ListDetail

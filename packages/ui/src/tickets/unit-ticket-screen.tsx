@@ -82,6 +82,8 @@ export function UnitTicketScreen() {
     values.debrisTypeId ?? types.find(({ code }) => code === debrisCode)?.id ?? null;
   const measure = unitCountSchema.safeParse(values.measure).data;
   const quantity = measure && measureFits(work, measure) ? quantityOf(work, measure, null) : null;
+  const needs = size && !values.measure.sizeIn ? 'the size' : 'the count';
+  const live = { kind: work, quantity, needs };
   const minimum = minimumSizeIn(setup.project, work);
   const site = siteAround(setup, HAULED_RULES.load.startsAt, gps.position);
 
@@ -93,10 +95,7 @@ export function UnitTicketScreen() {
   }
 
   return (
-    <FormScreen
-      form={form}
-      summary={<FormSummary gps={gps} siteName={site?.name} live={{ kind: work, quantity }} />}
-    >
+    <FormScreen form={form} summary={<FormSummary gps={gps} siteName={site?.name} live={live} />}>
       <LocationNotice gps={gps} />
       <ChoiceGrid
         label="Kind of work"

@@ -77,6 +77,9 @@ test('the next person on a shared phone sends what the last one left', async ({
   expect(await trucksOn(crew)).toEqual([]);
 
   await signIn(page, crew.loader.email);
+  await expect(page.getByRole('heading', { name: 'Projects' })).toBeVisible();
+  await expectAccessible(page);
+  await page.reload();
   await page.getByRole('button', { name: /Test County.*Active.*Loading monitor/ }).click();
   await expect(button(page, 'Up to date')).toBeVisible();
   expect(await trucksOn(crew)).toMatchObject([

@@ -1,5 +1,6 @@
 import { createClient, type Client } from '@debris/client/client';
 import { useEffect, useState, type ComponentType } from 'react';
+import { Platform } from 'react-native';
 import { Root } from './app/root';
 import type { AppPorts } from './ports';
 
@@ -17,7 +18,8 @@ export function createApp(ports: AppPorts): ComponentType {
     const [client, setClient] = useState(start);
     useEffect(() => {
       setClient(start());
-      return stop;
+      // A browser unmounts it to hand over to another tab. Android does so on Back, and syncs on.
+      return Platform.OS === 'web' ? stop : undefined;
     }, []);
     return <Root client={client} ports={ports} />;
   };

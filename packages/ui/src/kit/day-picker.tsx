@@ -11,7 +11,7 @@ import { Opener } from './select';
 import { Sheet } from './sheet';
 import { Tap } from './tap';
 import { Text } from './text';
-import { colors, size, space } from './theme';
+import { colors, size, space, type } from './theme';
 
 const spell = (day: Day, parts: Intl.DateTimeFormatOptions) =>
   new Date(day).toLocaleDateString('en-US', { ...parts, timeZone: 'UTC' });
@@ -130,7 +130,13 @@ function Month({ value, today, onChange }: Pick<DayPickerProps, 'value' | 'today
 
 const styles = StyleSheet.create({
   month: { margin: -space.m },
-  days: { flexDirection: 'row', flexWrap: 'wrap' },
+  // Room for six weeks, so that the arrows stay under the thumb from month to month.
+  days: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'flex-start',
+    minHeight: 6 * size.target + type.label.lineHeight,
+  },
   place: { width: '14.28%', justifyContent: 'center', borderRadius: size.corner },
   today: { borderWidth: size.edge, borderColor: colors.blue },
   chosen: { backgroundColor: colors.blue },

@@ -77,7 +77,11 @@ export function Drawing({ of, width = 200, reversed }: Props) {
   return (
     <View aria-hidden>
       <Svg width={width} height={width * 0.6} viewBox="0 0 200 120">
-        <G stroke={reversed ? colors.sheet : colors.blue} strokeWidth={1.8} strokeLinejoin="round">
+        <G
+          stroke={reversed ? colors.sheet : colors.blue}
+          strokeWidth={width < 100 ? 4 : 1.8}
+          strokeLinejoin="round"
+        >
           <Path d={tinted} fill={reversed ? colors.deepBlue : colors.blueTint} />
           {outlined.split(/(?=M)/).map((shape) => (
             <Path key={shape} d={shape} fill={paper} />

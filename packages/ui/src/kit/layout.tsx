@@ -1,5 +1,5 @@
 import { Children, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Heading } from './text';
 import { colors, sheet, size, space } from './theme';
 
@@ -29,10 +29,11 @@ export function Row({
 
 /** Equal columns, side by side while each has `min` points and stacked otherwise. */
 export function Columns({ children, gap = 'l', min = 320 }: Props & { min?: number }) {
+  const flexBasis = min * useWindowDimensions().fontScale;
   return (
     <View style={[styles.columns, { gap: space[gap] }]}>
       {Children.map(children, (child) =>
-        child ? <View style={[styles.column, { flexBasis: min }]}>{child}</View> : null,
+        child ? <View style={[styles.column, { flexBasis }]}>{child}</View> : null,
       )}
     </View>
   );

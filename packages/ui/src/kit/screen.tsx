@@ -4,7 +4,6 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RevealContext, useRevealer } from './reveal';
 import { colors, size, space } from './theme';
-import { useWide } from './use-wide';
 
 export interface ScreenProps {
   children?: ReactNode;
@@ -23,10 +22,9 @@ export function Screen({ children, action, top, scroll = true, width = 'column' 
   const insets = useSafeAreaInsets();
   const aboveTabs = use(BottomTabBarHeightContext) !== undefined;
   const bottom = aboveTabs ? 0 : insets.bottom;
-  const margin = useWide() ? space.xl : space.l;
   const { scroller, content, reveal } = useRevealer();
   const measure = [styles.measure, width !== 'full' && { maxWidth: size[width] }];
-  const bar = [measure, styles.bar, { paddingHorizontal: margin }];
+  const bar = [measure, styles.bar];
   const end = { paddingBottom: action ? 0 : bottom };
 
   return (
@@ -44,11 +42,7 @@ export function Screen({ children, action, top, scroll = true, width = 'column' 
           contentContainerStyle={[styles.stretch, end]}
           style={styles.scroller}
         >
-          <View
-            ref={content}
-            collapsable={false}
-            style={[measure, styles.body, { padding: margin }]}
-          >
+          <View ref={content} collapsable={false} style={[measure, styles.body]}>
             <RevealContext value={reveal}>{children}</RevealContext>
           </View>
         </ScrollView>
@@ -70,8 +64,8 @@ const styles = StyleSheet.create({
   scroller: { outlineOffset: -2 },
   stretch: { flexGrow: 1 },
   fill: { flex: 1 },
-  body: { flexGrow: 1, gap: space.l },
-  bar: { paddingVertical: space.s, gap: space.s },
+  body: { flexGrow: 1, gap: space.l, padding: space.l },
+  bar: { paddingHorizontal: space.l, paddingVertical: space.s, gap: space.s },
   top: { backgroundColor: colors.sheet, borderBottomWidth: size.rule, borderColor: colors.rule },
   dock: { backgroundColor: colors.sheet, borderTopWidth: size.rule, borderColor: colors.rule },
 });

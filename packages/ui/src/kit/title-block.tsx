@@ -25,7 +25,7 @@ interface CellProps {
   children?: ReactNode;
 }
 
-const CELL_WIDTH = 150;
+const CELL_WIDTH = 140;
 
 export function Cell({ label, value, kind = 'strong', full, half, tone, children }: CellProps) {
   const { fontScale } = useWindowDimensions();

@@ -31,7 +31,7 @@ export function Header({ route, title }: { route: Route; title: string }) {
         level={1}
         color={ink}
         numberOfLines={2}
-        style={[styles.title, !leadsBack && { paddingLeft: wide ? space.xl : space.l }]}
+        style={[styles.title, !leadsBack && styles.first]}
       >
         {title}
       </Heading>
@@ -54,5 +54,6 @@ const styles = StyleSheet.create({
     borderBottomWidth: size.rule,
     borderColor: colors.rule,
   },
+  first: { paddingLeft: space.l },
   title: { flex: 1, paddingVertical: space.s, paddingRight: space.s },
 });

@@ -8,6 +8,7 @@ import { useReopenCameraDraft } from '../app/photos/camera-draft';
 import { useSession } from '../app/use-session';
 import { colors } from '../kit/theme';
 import { useWide } from '../kit/use-wide';
+import { useOpenSetup } from '../manage/use-open-setup';
 import { ALL_ROUTES } from './all-routes';
 import { linkingOf } from './linking';
 import { Page } from './page';
@@ -49,6 +50,7 @@ const SCREENS = ALL_ROUTES.map((route) => ({ route, props: screenOf(route) }));
 function Home() {
   const { current } = useSession();
   const { usesUrls } = usePorts();
+  useOpenSetup();
   useReopenCameraDraft();
   if (!current) return null;
   return (
@@ -70,7 +72,10 @@ export function Navigator() {
   const { usesUrls } = usePorts();
   const wide = useWide();
   const home = homeOf(session);
-  const screens = SCREENS.filter(({ route }) => !isTab(route.name) && existsAt(session, route));
+  // An emptied stack opens its first screen. `initialRouteName` would be read at the start only.
+  const screens = SCREENS.filter(
+    ({ route }) => !isTab(route.name) && existsAt(session, route),
+  ).sort((a, b) => Number(b.route.name === home) - Number(a.route.name === home));
   return (
     <RoutesContext value={ALL_ROUTES}>
       <NavigationContainer
@@ -82,7 +87,6 @@ export function Navigator() {
         }}
       >
         <Stack.Navigator
-          initialRouteName={home}
           // A link that was opened while signed out is followed after sign-in.
           UNSTABLE_routeNamesChangeBehavior={usesUrls ? 'lastUnhandled' : 'firstMatch'}
           screenOptions={{ headerShown: false, animation: wide ? 'none' : 'default' }}

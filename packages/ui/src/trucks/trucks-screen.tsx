@@ -62,7 +62,7 @@ function TruckList({ chosenId }: { chosenId: string | undefined }) {
       scroll={shown.length === 0}
       top={
         trucks.length > 0 && (
-          <Columns min={150} gap="s">
+          <Columns min={140} gap="s">
             <SearchField
               label="Search trucks"
               placeholder="Search"

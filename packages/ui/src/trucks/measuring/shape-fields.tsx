@@ -1,7 +1,7 @@
 import { FORMS, type Form } from '@debris/core/trucks/capacity';
 import type { LengthStyle } from '@debris/core/trucks/length';
 import Trash from 'lucide-react-native/icons/trash-2';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { IconButton } from '../../kit/button';
 import { optionsOf } from '../../kit/choice';
 import { withFieldGroup } from '../../kit/form/use-schema-form';
@@ -19,9 +19,8 @@ type Sides = Pick<TypedShape, keyof typeof SIDES>;
 
 export const SideFields = withFieldGroup<Sides, unknown, { style: LengthStyle }>({
   render: function Sides({ group, style }) {
-    const { fontScale } = useWindowDimensions();
     return (
-      <Columns min={(style === 'feet' ? 88 : 400) * fontScale} gap="s">
+      <Columns min={style === 'feet' ? 88 : 400} gap="s">
         {optionsOf(SIDES).map(({ value: side, label }) => (
           <group.AppField key={side} name={side}>
             {() => <LengthField label={label} style={style} />}

@@ -7,6 +7,7 @@ test.each([
   ['Pen\u0303a', 'Peña'],
   ['Nguyễn Đức', 'Nguyen Duc'],
   ['Łukasz O’Neil — “Jr”', `Lukasz O'Neil - "Jr"`],
+  ['Ḥasan Ǹdongo', 'Hasan Ndongo'],
   ['Иванов', 'Ivanov'],
   ['two\nlines\u0000\u200b', 'two lines'],
   ['王 🚚', '? ?'],

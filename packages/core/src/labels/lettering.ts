@@ -1,8 +1,12 @@
 import { hex, utf8 } from '@scure/base';
-import transliterate from '@sindresorhus/transliterate';
+import slugify from 'slugify';
 
 /** Every Zebra's font 0 has Latin-1. What it has beyond that varies, and a gap prints as a box. */
 const UNPRINTABLE = /[^ -~¡-¬®-ÿ]/gu;
+
+/** The locale spells Đ as D. A letter that the table lacks may still be a known one with accents. */
+const transliterate = (letter: string) =>
+  slugify(letter, { locale: 'vi' }) || slugify(letter.normalize('NFD').charAt(0)) || '?';
 
 /** One line that any printer can draw: `Peña` stays, `Nguyễn` becomes `Nguyen`. */
 export function printable(text: string): string {
@@ -12,7 +16,8 @@ export function printable(text: string): string {
     .replace(/[\p{Cf}\p{M}]/gu, '')
     .replace(/[‘’′]/g, "'")
     .replace(/[“”″]/g, '"')
-    .replace(UNPRINTABLE, (letter) => transliterate(letter).replace(UNPRINTABLE, '?'))
+    .replace(/\p{Pd}/gu, '-')
+    .replace(UNPRINTABLE, transliterate)
     .trim();
 }
 

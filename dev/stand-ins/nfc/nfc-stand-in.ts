@@ -79,11 +79,11 @@ export function createNfcStandIn() {
     state: async () => state,
     showsSheet: false,
     openSettings: null,
-    async withTag(prompt, signal, use) {
+    async withTag(prompt, signal, work) {
       let served: Presented | undefined;
       try {
         served = await waitForTag(prompt, signal);
-        return await use(connect(served.tag));
+        return await work(connect(served.tag));
       } finally {
         served?.done();
         changed();
@@ -111,5 +111,3 @@ export function createNfcStandIn() {
     tearNextWrite: () => void (tearNext = true),
   };
 }
-
-export type NfcStandIn = ReturnType<typeof createNfcStandIn>;

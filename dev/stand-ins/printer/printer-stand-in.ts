@@ -15,7 +15,7 @@ export const PRINTER_CONDITIONS = {
   paused: 'Paused',
   bluetoothOff: 'Bluetooth off',
 } as const;
-export type PrinterCondition = keyof typeof PRINTER_CONDITIONS;
+type PrinterCondition = keyof typeof PRINTER_CONDITIONS;
 
 interface Options {
   name?: string;
@@ -110,5 +110,3 @@ export function createPrinterStandIn(options: Options = {}) {
     },
   };
 }
-
-export type PrinterStandIn = ReturnType<typeof createPrinterStandIn>;

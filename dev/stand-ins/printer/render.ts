@@ -1,8 +1,12 @@
 // Runs in Node only. The renderer and the QR reader share no code with the app.
 import jsQR from 'jsqr';
+import { createRequire } from 'node:module';
 import { PNG } from 'pngjs';
-import { ready } from 'zpl-renderer-js';
+import type * as Renderer from 'zpl-renderer-js';
 import { readLabel } from './printed-label';
+
+// Vitest would transform the 9 MB module build on every run.
+const { ready }: typeof Renderer = createRequire(import.meta.url)('zpl-renderer-js');
 
 const DOTS_PER_MM = 8;
 

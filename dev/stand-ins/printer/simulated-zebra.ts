@@ -1,7 +1,7 @@
 import { readLabel, type PrintedLabel } from './printed-label';
 import { errorReport, hostStatus, systemStatus, type ZebraStatus } from './zebra-replies';
 
-export type ZebraFault = 'paperOut' | 'coverOpen' | 'paused' | 'tooHot';
+type ZebraFault = 'paperOut' | 'coverOpen' | 'paused' | 'tooHot';
 
 /** The ways in which models and firmware differ. */
 const USUAL_MODEL = {

@@ -176,3 +176,10 @@ test('the iOS sheet ends by Cancel, after 60 s without a tag, or after 20 s with
   const session = port.withTag('Hold', new AbortController().signal, dawdle);
   expect(await withTap(session.catch((error) => error))).toMatchObject({ fault: 'tagLost' });
 });
+
+test('a message that Android cannot parse counts as blank, so that it can be repaired', async () => {
+  const { nfc, read } = start('android');
+  const error = new nfc.library.NfcError.NfcErrorBase('android.nfc.FormatException');
+  nfc.library.default.ndefHandler.getNdefMessage = () => Promise.reject(error);
+  expect((await read()).is).toBe('blankTag');
+});

@@ -26,7 +26,7 @@ const ADVICE = {
   unexpected: 'Move the phone away, then hold it to the tag again.',
 };
 
-export type TagFault = keyof typeof ADVICE;
+type TagFault = keyof typeof ADVICE;
 
 /** The client's own reason to stop, as opposed to the port's `TagError`. */
 export class TagRefusal extends Error {

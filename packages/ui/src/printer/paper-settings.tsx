@@ -28,7 +28,7 @@ export function PaperSettings({ paper, onChange }: Props) {
         hint={
           paper.media === 'continuous'
             ? undefined
-            : 'A ticket is 5 to 8 inches long, so a shorter label cuts it off.'
+            : 'A usual ticket is 4 to 8 inches long. A shorter label cuts it off.'
         }
         options={KINDS}
         value={paper.media}

@@ -1,4 +1,6 @@
 import { afterRestore } from '@debris/server/sync/after-restore';
+import { once } from 'node:events';
+import { request } from 'node:http';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { createVirtualClock } from '../../dev/stand-ins/clock';
 import { PASSWORD } from './crew';
@@ -30,8 +32,14 @@ export async function createWorld() {
   async function exchange({ url, init }: Call): Promise<Response> {
     if (!isUp || url.origin !== HOME_SERVER) dropped();
     // Once sent, a request reaches the server whether or not the phone still wants the answer.
-    const response = await fetch(world.server.url + url.pathname, { ...init, signal: null });
-    return new Response(await response.arrayBuffer(), response);
+    // `request` is lighter than `fetch`, which matters to a simulation.
+    const sent = request(world.server.url + url.pathname, {
+      method: init.method,
+      headers: init.headers as Record<string, string>,
+    });
+    const [reply] = await once(sent.end(init.body), 'response');
+    const body = Buffer.concat(await reply.toArray());
+    return new Response(body, { status: reply.statusCode, headers: reply.headers });
   }
 
   function deliver(call: Call): Promise<Response> {

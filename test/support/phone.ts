@@ -9,18 +9,12 @@ import { createPrinterStandIn } from '../../dev/stand-ins/printer/printer-stand-
 import { copyContents, createMemoryStorage, type Contents } from '../../dev/stand-ins/storage';
 import { CURB } from './county';
 import { createLink, type Deliver } from './phone-link';
+import { pictureOf } from './picture';
 
 export interface PhoneOptions {
   contents?: Contents;
   newId?(): string;
   photoBytes?: number;
-}
-
-/** Enough of a JPEG for the server, and different for each id. */
-export function pictureOf(id: string, size = 64): Uint8Array<ArrayBuffer> {
-  const bytes = new Uint8Array(size);
-  bytes.set([0xff, 0xd8, 0xff, ...Buffer.from(id)]);
-  return bytes;
 }
 
 /** The real client on stand-in hardware. Its storage, photos and link outlive the app. */
@@ -99,7 +93,7 @@ export function createPhone(time: Clock, deliver: Deliver, options: PhoneOptions
       photos: {
         take(id) {
           phone.whileInCamera();
-          return app.alive ? Promise.resolve(develop(id)) : new Promise(() => {});
+          return ifAlive(develop)(id);
         },
         recover: ifAlive(develop),
         uri: async (id) => (photoFiles.has(id) ? `file:///photos/${id}.jpg` : null),

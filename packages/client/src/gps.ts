@@ -5,12 +5,15 @@ import { createStore } from 'zustand/vanilla';
 import type { ClientPorts } from './ports';
 import type { Stop } from './ports/clock';
 
+interface Ports extends Pick<ClientPorts, 'location' | 'clock'> {
+  system: Pick<ClientPorts['system'], 'onForeground'>;
+}
+
 /** The receiver stays on between screens, since a cold fix can take minutes without signal. */
 const LINGER = MINUTE;
 
 /** One watch of the phone's position, shared by every screen that wants it. */
-export function createGpsWatcher(ports: Pick<ClientPorts, 'location' | 'clock' | 'system'>) {
-  const { location, clock, system } = ports;
+export function createGpsWatcher({ location, clock, system }: Ports) {
   const seen: GpsWatch = { access: null, fix: null, startedAt: clock.now() };
   const store = createStore(() => ({ gps: judgeGps(seen, clock.now()) }));
   const watchers = new Set<object>();

@@ -14,9 +14,12 @@ import { createTransport, type CallOptions } from './transport';
 
 const GRAPHQL = '/graphql';
 
-function dataOf<Data>({ data, error }: Pick<OperationResult<Data>, 'data' | 'error'>): Data {
+function dataOf<Data>({ data, error, operation }: OperationResult<Data>): Data {
   if (error) throw toClientError(error);
-  if (!data) throw badReply();
+  const asked = operation.query.definitions
+    .flatMap((part) => (part.kind === 'OperationDefinition' ? part.selectionSet.selections : []))
+    .flatMap((field) => (field.kind === 'Field' ? (field.alias ?? field.name).value : []));
+  if (!data || !asked.some((name) => Object.hasOwn(data, name))) throw badReply();
   return data;
 }
 

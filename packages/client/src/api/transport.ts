@@ -8,6 +8,8 @@ import { parseStored } from '../storage/section';
 export interface CallOptions {
   /** How long the server may take, on top of the time that the upload needs. */
   patience?: number;
+  /** Asked when the time is up. True waits as long again. */
+  persist?(): boolean;
   signal?: AbortSignal | null;
   /** In place of the current sign-in. */
   as?: { serverUrl: string; token: string | null };
@@ -44,7 +46,7 @@ export function createTransport(ports: Pick<ClientPorts, 'network' | 'clock'>, a
     path: string,
     init: RequestInit,
     read: (response: Response) => Promise<T>,
-    { patience = 2 * MINUTE, signal = init.signal, as }: CallOptions = {},
+    { patience = 2 * MINUTE, persist, signal = init.signal, as }: CallOptions = {},
   ): Promise<T> {
     if (signal?.aborted) throw unreachable();
     const { serverUrl, token } = as ?? { ...account.store.getState(), token: account.token() };
@@ -58,7 +60,10 @@ export function createTransport(ports: Pick<ClientPorts, 'network' | 'clock'>, a
     });
     signal?.addEventListener('abort', abort);
     const deadline = patience + Math.ceil(sizeOf(init.body) / SLOWEST_BYTES_PER_MS);
-    const stopDeadline = ports.clock.after(deadline, abort);
+    let stopDeadline = ports.clock.after(deadline, function timeUp() {
+      if (persist?.()) stopDeadline = ports.clock.after(deadline, timeUp);
+      else abort();
+    });
 
     async function exchange() {
       // A browser's `fetch` refuses to be called as a method of anything else.

@@ -39,6 +39,11 @@ export function createProjectData(current: CurrentReplica, api: Api) {
     return visitor ?? family(id)?.all.find((found) => found.id === id) ?? null;
   }
 
+  function boundaryRow() {
+    const replica = current.get();
+    return replica?.view.rows('boundary').get(replica.scope.projectId);
+  }
+
   function trucksThatMayBe(name: string): Truck[] {
     const replica = current.get();
     if (!replica) return [];
@@ -52,10 +57,8 @@ export function createProjectData(current: CurrentReplica, api: Api) {
     ticket,
     setup: (): Setup | null => store.getState().setup,
 
-    boundary(): Boundary | null {
-      const replica = current.get();
-      return replica?.view.rows('boundary').get(replica.scope.projectId)?.geometry ?? null;
-    },
+    boundary: (): Boundary | null => boundaryRow()?.geometry ?? null,
+    boundaryVersion: (): number => boundaryRow()?.version ?? 0,
 
     /** By truck number. */
     trucks: (): readonly Truck[] =>

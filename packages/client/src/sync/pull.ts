@@ -1,17 +1,19 @@
 import type { Changes } from '@debris/core/sync/wire';
-import { MINUTE, SECOND } from '@debris/core/time';
+import { SECOND } from '@debris/core/time';
 import { Pull } from '../api/documents';
-import { badReply, toClientError } from '../client-error';
+import { toClientError } from '../client-error';
 import type { Replica } from '../data/replica';
-import { sameScope } from '../outbox/progress';
+import { sameScope, sendable } from '../outbox/progress';
 import { adaptiveSize, type Pass, type SyncParts } from './pass';
 
 /** A page of this many records is parsed within a frame or two. */
 const PAGE = 200;
+const PATIENCE = 30 * SECOND;
+const MOST_EXTENSIONS = 10;
 
 export function createPull({ api, time, outbox, account, current }: SyncParts) {
   const size = adaptiveSize(10, PAGE);
-  let failures = 0;
+  let timeouts = 0;
 
   /** Roles and project names change by pull, so the session follows without another request. */
   function followMembership({ project, member }: Changes): void {
@@ -29,19 +31,20 @@ export function createPull({ api, time, outbox, account, current }: SyncParts) {
   async function fetchPage({ signal }: Pass, { scope, cursor }: Replica) {
     const unsent = [...outbox.queue.entries].filter((entry) => sameScope(entry, scope)).length;
     const variables = { projectId: scope.projectId, cursor: cursor(), unsent, limit: size.get() };
-    // A boundary cannot be split into pages, so a link that keeps failing is given longer.
-    const patience = Math.min(5 * MINUTE, 30 * SECOND * (failures + 1));
+    // A boundary cannot be split into pages, so a slow link is given longer while nothing waits.
+    let extensions = Math.min(timeouts, MOST_EXTENSIONS);
+    const persist = () =>
+      extensions-- > 0 && sendable(outbox.queue.entries, scope.server).length === 0;
     const askedAt = time.now();
     try {
-      const { pull } = await api.query(Pull, variables, { signal, patience });
-      if (!pull?.cursor) throw badReply();
+      const { pull } = await api.query(Pull, variables, { signal, patience: PATIENCE, persist });
       time.meet(pull.serverTime, askedAt);
       if (pull.token && !signal.aborted) account.setToken(pull.token);
-      failures = 0;
+      timeouts = 0;
       size.grow();
       return pull;
     } catch (error) {
-      if (time.now() - askedAt >= patience) failures++;
+      if (time.now() - askedAt >= PATIENCE) timeouts++;
       size.shrinkFrom(variables.limit);
       throw error;
     }

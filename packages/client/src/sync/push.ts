@@ -45,7 +45,7 @@ export function createPush(parts: SyncParts) {
   async function ask({ signal }: Pass, projectId: string, items: unknown[]): Promise<Answer> {
     const askedAt = time.now();
     const { push } = await api.mutate(Push, { projectId, items }, { signal, patience: PATIENCE });
-    if (push?.results?.length !== items.length) throw badReply();
+    if (push.results.length !== items.length) throw badReply();
     time.meet(push.serverTime, askedAt);
     return push;
   }

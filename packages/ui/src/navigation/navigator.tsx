@@ -10,7 +10,7 @@ import { colors } from '../kit/theme';
 import { useWide } from '../kit/use-wide';
 import { useOpenSetup } from '../manage/use-open-setup';
 import { ALL_ROUTES } from './all-routes';
-import { linkingOf } from './linking';
+import { useLinking } from './linking';
 import { Page } from './page';
 import type { Route } from './route';
 import { SideBar } from './side-bar';
@@ -26,18 +26,18 @@ const THEME: Theme = {
   ...DefaultTheme,
   colors: { ...DefaultTheme.colors, primary: colors.blue, background: colors.ground },
 };
-const LINKING = linkingOf(ALL_ROUTES);
 
 /** A route as React Navigation takes it. */
 function screenOf(route: Route) {
   const { name, title, screen: Content } = route;
+  // `route()` has checked that the screen takes the parameters declared under its name.
+  const RouteScreen = (props: { route: { params?: object } }) => (
+    <Content params={props.route.params as never} />
+  );
   return {
     name,
     options: { title },
-    // `route()` has checked that the screen takes the parameters declared under its name.
-    component: (props: { route: { params?: object } }) => (
-      <Content params={props.route.params as never} />
-    ),
+    component: RouteScreen,
     layout: ({ options, children }: { options: { title?: string }; children: ReactNode }) => (
       <Page route={route} title={options.title ?? title}>
         {children}
@@ -69,7 +69,7 @@ function Home() {
 
 export function Navigator() {
   const session = useSession();
-  const { usesUrls } = usePorts();
+  const linking = useLinking();
   const wide = useWide();
   const home = homeOf(session);
   // An emptied stack opens its first screen. `initialRouteName` would be read at the start only.
@@ -80,15 +80,13 @@ export function Navigator() {
     <RoutesContext value={ALL_ROUTES}>
       <NavigationContainer
         theme={THEME}
-        linking={usesUrls ? LINKING : undefined}
+        {...linking}
         documentTitle={{
           formatter: (options) =>
             [options?.title, 'Debris Operations Field'].filter(Boolean).join(' · '),
         }}
       >
         <Stack.Navigator
-          // A link that was opened while signed out is followed after sign-in.
-          UNSTABLE_routeNamesChangeBehavior={usesUrls ? 'lastUnhandled' : 'firstMatch'}
           screenOptions={{ headerShown: false, animation: wide ? 'none' : 'default' }}
           layout={({ state, navigation, children }) => (
             <View style={styles.frame}>

@@ -66,6 +66,18 @@ test('on a shared phone the next person hands in field work, and the rest waits 
   expect(await crew.tickets()).toMatchObject([{ status: 'void' }]);
 });
 
+test('work that the server will not count from the next person still counts from its author', async () => {
+  const { crew, loader, truckId, load, agreed } = await newCrew();
+  await load(loader, truckId);
+  loader.contents.secrets.clear();
+  loader.restart();
+  await world.signIn(loader, crew.tower);
+  expect([await crew.tickets(), statusOf(loader).pending]).toEqual([[], 1]);
+
+  await loader.client.session.signOut();
+  expect(findingsOf(await agreed(await world.signIn(loader, crew.loader)))).toEqual([['handedIn']]);
+});
+
 test('work waits on a phone that passes to someone from another project', async () => {
   const { crew, loader, truckId, load, agreed } = await newCrew();
   await load(loader, truckId, { photoId: (await loader.client.photos.take())! });

@@ -5,19 +5,16 @@ import { createStore } from 'zustand/vanilla';
 import type { ClientPorts } from './ports';
 import type { Stop } from './ports/clock';
 
-interface Ports extends Pick<ClientPorts, 'location' | 'clock'> {
-  system: Pick<ClientPorts['system'], 'onForeground'>;
-}
-
 /** The receiver stays on between screens, since a cold fix can take minutes without signal. */
 const LINGER = MINUTE;
 
 /** One watch of the phone's position, shared by every screen that wants it. */
-export function createGpsWatcher({ location, clock, system }: Ports) {
+export function createGpsWatcher({ location, clock }: Pick<ClientPorts, 'location' | 'clock'>) {
   const seen: GpsWatch = { access: null, fix: null, startedAt: clock.now() };
   const store = createStore(() => ({ gps: judgeGps(seen, clock.now()) }));
   const watchers = new Set<object>();
-  const running: Partial<Record<'fixes' | 'tick' | 'foreground' | 'linger', Stop>> = {};
+  const running: Partial<Record<'fixes' | 'tick' | 'linger', Stop>> = {};
+  let questions = 0;
 
   function end(...names: (keyof typeof running)[]) {
     for (const name of names) {
@@ -25,7 +22,7 @@ export function createGpsWatcher({ location, clock, system }: Ports) {
       delete running[name];
     }
   }
-  const stop = () => end('fixes', 'tick', 'foreground', 'linger');
+  const stop = () => end('fixes', 'tick', 'linger');
 
   function current(): Gps {
     // Otherwise a clock that is set back would stretch the wait for a fix by as much.
@@ -37,12 +34,16 @@ export function createGpsWatcher({ location, clock, system }: Ports) {
 
   function tick() {
     running.tick = clock.after(SECOND, tick);
+    // Android's quick settings switch location on and off without the app hearing of it.
+    if (questions === 0) void check(location.access());
     current();
   }
 
   async function check(asking: Promise<LocationAccess>) {
+    questions++;
     const access = await asking.catch(() => 'denied' as const);
-    if (!running.tick) return;
+    // While the system's prompt is open, the permission reads as denied.
+    if (--questions > 0 || !running.tick) return;
     if (access !== seen.access) end('fixes');
     seen.access = access;
     if (access === 'denied' || access === 'servicesOff') seen.fix = null;
@@ -65,13 +66,10 @@ export function createGpsWatcher({ location, clock, system }: Ports) {
       const watcher = {};
       watchers.add(watcher);
       end('linger');
-      if (running.tick) void check(location.access());
-      else {
+      if (!running.tick) {
         seen.startedAt = clock.now();
-        // The user may be coming back from the system's settings.
-        running.foreground = system.onForeground(() => void check(location.access()));
-        tick();
         void check(location.requestAccess());
+        tick();
       }
       return () => {
         const wasLast = watchers.delete(watcher) && watchers.size === 0;

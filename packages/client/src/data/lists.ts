@@ -47,6 +47,7 @@ export function createLists(records: Records, clock: Clock, publish: () => void)
       if (clock.elapsed() - drawnAt > REDRAW_MS) {
         drawnAt = clock.elapsed();
         // Merging as it goes spares the first reader one long sort.
+        trucks.items();
         tickets.items();
         publish();
       }

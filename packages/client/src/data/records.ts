@@ -2,7 +2,7 @@ import type { Fact } from '@debris/core/facts/fact';
 import { historyOf } from '@debris/core/facts/history';
 import { deriveRecord } from '@debris/core/tickets/derive-ticket';
 import type { Ticket } from '@debris/core/tickets/ticket';
-import { ownerPrefix } from '@debris/core/tickets/ticket-id';
+import { ownerPrefix, recordIdOfTicket } from '@debris/core/tickets/ticket-id';
 import { checkTrips } from '@debris/core/tickets/trips';
 import { deriveTruck, type Truck } from '@debris/core/trucks/truck';
 import type { Cache, RecordKind } from './cache';
@@ -77,6 +77,8 @@ export function createRecords(cache: Cache, own: OwnWork, view: SetupView) {
     truckIds: () => cache.ids('truck').concat(own.ids('truck')),
     history: (kind: RecordKind, id: string) =>
       remembered(histories, id, () => historyOf(read(kind, id))),
+
+    isCached: (ticketId: string) => cache.text('ticket', recordIdOfTicket(ticketId)) !== undefined,
 
     /** Parses the cached record only if its text holds the id, since a truck has many trips. */
     findFact(kind: RecordKind, recordId: string, factId: string): Fact | undefined {

@@ -1,5 +1,6 @@
 import { recordIdOf, type Fact } from '@debris/core/facts/fact';
 import { LIMITS } from '@debris/core/limits';
+import { isOutside } from '@debris/core/places/boundary';
 import type { Changes } from '@debris/core/sync/wire';
 import { ownerPrefix, recordIdOfTicket } from '@debris/core/tickets/ticket-id';
 import { unreachable } from '../client-error';
@@ -130,6 +131,14 @@ export function openReplica({
     trimAbove = Math.max(LIMITS.recentTickets, records.ticketCount()) + TRIM_SLACK;
   }
 
+  /** A county's boundary takes several frames to parse and index, which no save should wait for. */
+  async function prepareBoundary() {
+    await pause(clock);
+    const boundary = closed ? undefined : view.rows('boundary').get(scope.projectId)?.geometry;
+    await pause(clock);
+    if (boundary) isOutside(boundary, { lat: 0, lng: 0 });
+  }
+
   return {
     scope,
     memberId,
@@ -140,6 +149,7 @@ export function openReplica({
     lists,
     visitors,
     touchAll,
+    warm: () => prepareBoundary().then(lists.warm),
     cursor: () => bookmark?.cursor ?? null,
     isFilled: () => bookmark?.filled ?? false,
 
@@ -161,6 +171,7 @@ export function openReplica({
         bookmark = { server: scope.server, cursor, filled: bookmark?.filled || !hasMore, echoedAt };
         cache.setBookmark(bookmark);
         if (changes.tickets?.length) await trim();
+        if (changes.boundary?.length) void prepareBoundary();
       } finally {
         publish();
       }

@@ -2,18 +2,8 @@ interface Source<T> {
   groups(): string[];
   /** Null if time ran out first. */
   read(group: string, hasTime: () => boolean): readonly T[] | null;
+  /** Zero only for an item and itself. */
   compare(a: T, b: T): number;
-}
-
-function merge<T>(sorted: readonly T[], added: readonly T[], compare: Source<T>['compare']): T[] {
-  const merged: T[] = [];
-  let next = 0;
-  for (const item of sorted) {
-    while (next < added.length && compare(added[next] as T, item) < 0)
-      merged.push(added[next++] as T);
-    merged.push(item);
-  }
-  return merged.concat(added.slice(next));
 }
 
 /** A long list that is filled a little at a time, and after a change rereads only that group. */
@@ -23,6 +13,28 @@ export function createSortedList<T>({ groups, read, compare }: Source<T>) {
   let list: readonly T[] = [];
   const listed = new Map<string, readonly T[]>();
   const fresh = new Map<string, readonly T[]>();
+
+  function placeOf(item: T): number {
+    let low = 0;
+    for (let high = list.length; low < high;) {
+      const middle = (low + high) >> 1;
+      if (compare(list[middle] as T, item) < 0) low = middle + 1;
+      else high = middle;
+    }
+    return low;
+  }
+
+  /** Copies the stretches between the changes whole, so that one save compares few items. */
+  function change(how: 'add' | 'remove', items: T[]): void {
+    const stretches: (readonly T[])[] = [];
+    let from = 0;
+    for (const item of items.sort(compare)) {
+      const place = placeOf(item);
+      stretches.push(list.slice(from, place), how === 'add' ? [item] : []);
+      from = how === 'add' ? place : place + 1;
+    }
+    list = ([] as T[]).concat(...stretches, list.slice(from));
+  }
 
   return {
     /** Every group has been read at least once. */
@@ -45,9 +57,9 @@ export function createSortedList<T>({ groups, read, compare }: Source<T>) {
     /** All that has been read so far. */
     items(): readonly T[] {
       if (fresh.size === 0) return list;
-      const replaced = new Set([...fresh.keys()].flatMap((group) => listed.get(group) ?? []));
-      const kept = replaced.size > 0 ? list.filter((item) => !replaced.has(item)) : list;
-      list = merge(kept, [...fresh.values()].flat().sort(compare), compare);
+      const replaced = [...fresh.keys()].flatMap((group) => listed.get(group) ?? []);
+      change('remove', replaced);
+      change('add', [...fresh.values()].flat());
       for (const [group, items] of fresh) listed.set(group, items);
       fresh.clear();
       return list;

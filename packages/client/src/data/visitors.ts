@@ -11,20 +11,30 @@ interface Visit {
   fromOtherTrips: Finding[];
 }
 
+interface Shown {
+  ticket: Ticket;
+  facts: readonly Fact[];
+}
+
 /** Tickets fetched one at a time because they are older than the cache. They are not stored. */
 export function createVisitors(records: Records) {
   const visits = new Map<string, Visit>();
-  const shown = new Map<string, { ticket: Ticket | null; facts: readonly Fact[] }>();
+  const shown = new Map<string, Shown | undefined>();
 
   const derive = (id: string, facts: readonly Fact[]) =>
     records.derive(recordIdOfTicket(id), facts).find((ticket) => ticket.id === id);
 
-  function show(id: string, visit: Visit) {
+  function show(id: string, visit: Visit): Shown | undefined {
     const facts = historyOf([...visit.facts, ...records.read('ticket', recordIdOfTicket(id))]);
     const ticket = derive(id, facts);
-    if (!ticket) return { ticket: null, facts };
-    const voided = records.family(ownerPrefix(id)).trips.filter(({ status }) => status === 'void');
-    const standing = visit.fromOtherTrips.filter((f) => !voided.some((v) => v.id === subjectOf(f)));
+    const involved = [id, ticket?.backEmptyAfter, ...visit.fromOtherTrips.map(subjectOf)];
+    if (!ticket || involved.every((other) => !other || records.isCached(other))) return undefined;
+
+    const isVoid = (other: string | null) =>
+      records.family(ownerPrefix(id)).trips.some((t) => t.id === other && t.status === 'void');
+    const standing = visit.fromOtherTrips.filter(
+      (f) => ticket.status !== 'void' && !isVoid(subjectOf(f)),
+    );
     return {
       ticket: { ...ticket, ...standingOf([...ticket.findings, ...standing], [ticket]) },
       facts,
@@ -32,8 +42,8 @@ export function createVisitors(records: Records) {
   }
 
   return {
-    /** With whatever has been recorded or pulled since it was fetched. */
-    get(id: string) {
+    /** With whatever has been recorded or pulled since. Undefined where the cache knows as much. */
+    get(id: string): Shown | undefined {
       const visit = visits.get(id);
       return visit && remembered(shown, id, () => show(id, visit));
     },

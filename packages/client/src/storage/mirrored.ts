@@ -23,7 +23,8 @@ export function mirrored<T>({ stores }: StoragePort, name: string) {
     set(key: string, value: T): void {
       const text = JSON.stringify(value);
       own.set(key, text);
-      mirror.set(key, text);
+      // With one copy stored it is saved, and saying otherwise would have it entered twice.
+      tryWrite(() => mirror.set(key, text));
     },
     delete(key: string): void {
       own.delete(key);

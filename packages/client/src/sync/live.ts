@@ -7,7 +7,7 @@ import type { SyncParts } from './pass';
 const BURST = 60;
 /** On a busy project the phone hangs up for this long, and the regular sync does the work. */
 const REST = 10 * MINUTE;
-const BURST_AFTER_REST = 2;
+const BURST_AFTER_REST = 3;
 /** A change made while the socket was opening is announced to nobody. */
 const OPENING = 2 * SECOND;
 
@@ -43,15 +43,14 @@ export function createLiveUpdates(
       const isResting = clock.elapsed() < countedAt;
       if (!network.WebSocket || isResting || following?.projectId === projectId) return;
       stop();
-      const mine = (following = { projectId, stops: [clock.after(OPENING, prompt)] });
+      const mine = (following = { projectId, stops: [clock.after(OPENING, onChange)] });
       const { unsubscribe } = api.urql
         .subscription(OnTicketChanged, { projectId })
         .subscribe(({ error, hasNext }) => {
           if (following !== mine) return;
           if (error || !hasNext) stop();
-          else onChange();
-          // The server ends a subscription when access ends, which a sync will explain.
-          if (!error && !hasNext) prompt();
+          // The server also ends a subscription when access ends, which a sync will explain.
+          if (!error) onChange();
         });
       mine.stops.push(unsubscribe);
     },

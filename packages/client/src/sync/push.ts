@@ -1,5 +1,5 @@
 import { LIMITS } from '@debris/core/limits';
-import type { PushItem } from '@debris/core/sync/wire';
+import type { PushItem, PushOutcome } from '@debris/core/sync/wire';
 import { SECOND } from '@debris/core/time';
 import type { ResultOf } from 'gql.tada';
 import { Push, RenewDevice } from '../api/documents';
@@ -23,6 +23,13 @@ export function createPush(parts: SyncParts) {
   /** The server says so only once, so it is kept until the device has a new id. */
   const clonedId = paired<string | null>(ports.storage, 'cloned');
 
+  function isAnothers(item: PushItem | undefined): boolean {
+    const { memberships } = account.store.getState();
+    return memberships.some(
+      (m) => m.project.id === item?.projectId && m.memberId !== item.authorId,
+    );
+  }
+
   /** Edits of one row must arrive in the order they were made. Facts may arrive in any. */
   const waitsForEarlier = (item: PushItem | undefined, batch: Batch) =>
     item?.type === 'edit' &&
@@ -36,7 +43,8 @@ export function createPush(parts: SyncParts) {
       bytes += queue.text(entry).length;
       if (batch.size === size.get() || (batch.size > 0 && bytes > BATCH_BYTES)) break;
       const item = queue.item(entry);
-      if (!waitsForEarlier(item, batch)) batch.set(entry, item);
+      if (item?.type === 'edit' && isAnothers(item)) entry.blocked = 'needsAuthor';
+      else if (!waitsForEarlier(item, batch)) batch.set(entry, item);
     }
     const allWait = batch.size === 0 && line.length > 0;
     return allWait ? nextBatch(waiting.filter((entry) => !line.includes(entry))) : batch;
@@ -50,27 +58,36 @@ export function createPush(parts: SyncParts) {
     return push;
   }
 
+  function whyKept(item: PushItem | undefined, outcome: PushOutcome | undefined): Entry['blocked'] {
+    switch (outcome) {
+      case 'stored':
+      case 'notApplied':
+        return null;
+      case 'setAside':
+        // What does not count from this sender may still count from its author.
+        return isAnothers(item) ? 'needsAuthor' : null;
+      case 'needsAuthor':
+        return outcome;
+      default:
+        return 'refused';
+    }
+  }
+
   /** Each item is somewhere else before it leaves the queue, so a kill can only repeat it. */
   function settle(scope: Scope, batch: Batch, answer: Answer): void {
     if (answer.deviceIsCloned) clonedId.set(account.store.getState().deviceId);
-    const results = [...batch].map(([entry, item], at) => ({ entry, item, ...answer.results[at] }));
-    const withOutcome = (...outcomes: string[]) =>
-      results.filter(({ outcome }) => outcomes.includes(outcome ?? ''));
-
-    const kept = withOutcome('stored', 'setAside').flatMap(({ item }) => item ?? []);
-    if (kept.length > 0) outbox.sent.add(scope, answer, kept);
-    outbox.notices.add(
-      withOutcome('notApplied', 'setAside').flatMap(({ item, message }) =>
-        item ? { item, message: message ?? '' } : [],
-      ),
-    );
-    const done = withOutcome('stored', 'notApplied', 'setAside').map(({ entry }) => entry);
-    done.forEach(queue.remove);
-    // An outcome that only a newer app would know leaves its item queued.
-    for (const { entry, outcome } of results) {
-      entry.blocked = outcome === 'needsAuthor' ? outcome : 'refused';
-    }
-    outbox.announce(done);
+    const done = [...batch].flatMap(([entry, item], at) => {
+      const { outcome, message } = answer.results[at] ?? {};
+      entry.blocked = whyKept(item, outcome);
+      return entry.blocked ? [] : { entry, item, outcome, message: message ?? '' };
+    });
+    const readable = done.flatMap(({ item, ...result }) => (item ? { item, ...result } : []));
+    const held = readable.filter(({ outcome }) => outcome !== 'notApplied').map(({ item }) => item);
+    if (held.length > 0) outbox.sent.add(scope, answer, held);
+    outbox.notices.add(readable.filter(({ outcome }) => outcome !== 'stored'));
+    const entries = done.map(({ entry }) => entry);
+    entries.forEach(queue.remove);
+    outbox.announce(entries);
   }
 
   async function send(pass: Pass, batch: Batch, waiting: Entry[]): Promise<void> {

@@ -65,7 +65,7 @@ export function createWaitingList({ ports, account, outbox, current }: SyncParts
     }
     if (unsent.blocked === 'needsAuthor') {
       const author = current.get()?.view.rows('member').get(authorId)?.displayName;
-      return `Waits for ${author ?? 'the admin who made it'} to sign in on this phone.`;
+      return `Waits for ${author ?? 'its author'} to sign in on this phone.`;
     }
     if (unsent.blocked === 'needsMember') return 'Waits for a member of its project to sign in.';
     if (unsent.sending) return 'Sending now.';

@@ -6,8 +6,10 @@ import { checked, Refusal } from '../errors';
 
 const longEnough = (typed: string) => checked(z.object({ password }), { password: typed }).password;
 
-const askUnseen = (prompt: string) =>
-  read({ prompt, silent: true, output: process.stderr, terminal: true });
+function askUnseen(prompt: string): Promise<string> {
+  const output = process.stderr;
+  return read({ prompt, output, silent: true, terminal: true }).finally(() => output.write('\n'));
+}
 
 /** Asks twice at a terminal, without echo. From a script it takes standard input's first line. */
 export async function askPassword(): Promise<string> {

@@ -18,7 +18,7 @@ export interface ProjectDevice {
   unsent: number | null;
 }
 
-/** Each device that has synced this project, or could. The longest unheard from come last. */
+/** Each device that has synced this project, or could. Those with unsent work come first. */
 export async function listDevices(db: Db, projectId: string): Promise<ProjectDevice[]> {
   const { rows } = await sql<ProjectDevice>`
     with synced as (select * from device_syncs where project_id = ${projectId}),
@@ -35,7 +35,7 @@ export async function listDevices(db: Db, projectId: string): Promise<ProjectDev
     from synced full join live using (device_id)
     join devices d on d.id = device_id
     left join members m on m.project_id = ${projectId} and m.id = synced.member_id
-    order by synced.synced_at desc nulls last, d.id`.execute(db);
+    order by synced.unsent > 0 desc nulls last, synced.synced_at desc, d.id`.execute(db);
   return rows;
 }
 

@@ -19,11 +19,10 @@ const sheetSchema = z.object({
   codes: z.array(accessCode).min(1).max(MAX_NEW_MEMBERS),
 });
 
-export const peopleRoutes: Routes = async (app, { authenticate, db, now }) => {
+export const peopleRoutes: Routes = async (app, { db, now }) => {
   app.post('/projects/:projectId/invitations.pdf', {
     bodyLimit: 50_000,
-    async onRequest({ headers, params }) {
-      const caller = await authenticate(headers.authorization);
+    async onRequest({ caller, params }) {
       requireMember(caller, checked(paramsSchema, params).projectId, 'manage');
     },
     async handler({ params, body }, reply) {

@@ -1,5 +1,5 @@
+import { labelOf, wordsFor } from '@debris/core/setup/field-words';
 import type { Setup } from '@debris/core/setup/rows';
-import { labelOf, spaced, wordsFor } from './field-words';
 
 export type Values = Record<string, unknown>;
 
@@ -36,8 +36,8 @@ function summaryOf(change: Change, setup: Setup): string {
   const { entity, before, after, notApplied } = change;
   if (typeof after.summary === 'string') return after.summary;
   const name = nameOf(change, setup);
-  const subject =
-    name && entity !== 'project' ? `${spaced(entity)} ${name}` : `the ${spaced(entity)}`;
+  const noun = labelOf(entity).toLowerCase();
+  const subject = name && entity !== 'project' ? `${noun} ${name}` : `the ${noun}`;
   if (notApplied) return `Tried to ${after.active === false ? 'deactivate' : 'change'} ${subject}`;
   if (!before) return `${entity === 'project' ? 'Created' : 'Added'} ${subject}`;
   if (after.userSub && !before.userSub) return `${name} joined the project`;

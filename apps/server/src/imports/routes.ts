@@ -27,7 +27,7 @@ const querySchema = z.object({
   choices: jsonText.pipe(importChoicesSchema).default({}),
 });
 
-export const importRoutes: Routes = async (app, { authenticate }) => {
+export const importRoutes: Routes = async (app) => {
   const inTurn = pLimit(1);
   let uploads = 0;
 
@@ -38,7 +38,7 @@ export const importRoutes: Routes = async (app, { authenticate }) => {
     bodyLimit: LIMITS.importBytes,
     // Runs before the body is read, so that only an admin can make the server hold a file.
     async onRequest(request, reply) {
-      const caller = requireCaller(await authenticate(request.headers.authorization));
+      const caller = requireCaller(request.caller);
       const { kind } = checked(paramsSchema, request.params);
       const { projectId } = checked(querySchema, request.query);
       if (projectId) requireMember(caller, projectId, 'manage');

@@ -58,6 +58,12 @@ describe('a table', () => {
     expect(await read(readSites, content, { columns })).toEqual({ values: [SITE], errors: [] });
   });
 
+  test('with no headings keeps its first row', async () => {
+    const content = 'a@x.example,loader\nb@x.example,tower,Tower 1\nc@x.example,admin';
+    const { values } = await read(readMembers, content, { columns: { email: 0, role: 1 } });
+    expect(values.map(({ email }) => email[0])).toEqual(['a', 'b', 'c']);
+  });
+
   test('does not choose between two columns of one heading', async () => {
     const { errors } = await read(readMembers, 'Email,Role,E-mail\na@x.example,admin,b@x.example');
     expect(errors).toEqual(['Several columns could be “E-mail”.']);

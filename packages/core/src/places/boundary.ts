@@ -40,14 +40,8 @@ function toRuns(ring: Ring): Run[] {
   const runs: Run[] = [];
   for (let from = 0; from < ring.length - 1; from += EDGES_PER_RUN) {
     const corners = ring.slice(from, from + EDGES_PER_RUN + 1);
-    let south = Infinity;
-    let north = -Infinity;
-    for (let index = 0; index < corners.length; index++) {
-      const lat = corners[index]?.[1] ?? 0;
-      if (lat < south) south = lat;
-      if (lat > north) north = lat;
-    }
-    runs.push({ corners, south, north });
+    const lats = corners.map((corner) => corner[1]);
+    runs.push({ corners, south: Math.min(...lats), north: Math.max(...lats) });
   }
   return runs;
 }

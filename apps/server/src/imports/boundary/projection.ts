@@ -17,6 +17,10 @@ const REMEDY = 'Export it in WGS 84 (EPSG:4326), or as a zipped shapefile with i
 
 /** Takes a PROJ string, or the text of a .prj file. */
 export function projectionFrom(definition: string): ToDegrees {
+  // Without the survey grids, proj4 would leave this datum up to 100 m off and say nothing.
+  if (/NAD_?(19)?27|American_(Datum_)?1927/i.test(definition)) {
+    throw new UnreadableFile('The file is in the old NAD27 datum. Export it in NAD83 or WGS 84.');
+  }
   try {
     const converter = proj4(definition.trim(), 'WGS84');
     return (corner) => converter.forward(corner.slice(0, 2));

@@ -28,6 +28,8 @@ const MERCATOR = box(-9128198.245, 2999080.943, -9016878.754, 3123471.749);
 const KML = `<kml xmlns="http://www.opengis.net/kml/2.2"><Document xsi:schemaLocation="a b"><Placemark><name>Lee</name><Polygon><outerBoundaryIs><LinearRing><coordinates>
   ${RING.map((corner) => `${corner},0`).join('\n')}
 </coordinates></LinearRing></outerBoundaryIs></Polygon></Placemark></Document></kml>`;
+const WGS_84 =
+  'GEOGCS["GCS_WGS_1984",DATUM["D_WGS_1984",SPHEROID["WGS_1984",6378137.0,298.257223563]],PRIMEM["Greenwich",0.0],UNIT["Degree",0.0174532925199433]]';
 const FLORIDA_WEST_FEET =
   'PROJCS["NAD_1983_StatePlane_Florida_West_FIPS_0902_Feet",GEOGCS["GCS_North_American_1983",DATUM["D_North_American_1983",SPHEROID["GRS_1980",6378137.0,298.257222101]],PRIMEM["Greenwich",0.0],UNIT["Degree",0.0174532925199433]],PROJECTION["Transverse_Mercator"],PARAMETER["False_Easting",656166.6666666665],PARAMETER["False_Northing",0.0],PARAMETER["Central_Meridian",-82.0],PARAMETER["Scale_Factor",0.9999411764705882],PARAMETER["Latitude_Of_Origin",24.33333333333333],UNIT["Foot_US",0.3048006096012192]]';
 /** Its south-west corner is the projection's origin, 24° 20′ N 82° W. */
@@ -48,6 +50,11 @@ test.each(
     CRS84: declared('urn:ogc:def:crs:OGC:1.3:CRS84', RING),
     'Web Mercator': declared('EPSG:3857', MERCATOR),
     KML,
+    'a shapefile in degrees': zipOf({ 'a.shp': shapefileOf('Lee', RING).shp, 'a.prj': WGS_84 }),
+    'a shapefile in Web Mercator': zipOf({
+      'a.shp': shapefileOf('Lee', MERCATOR).shp,
+      'a.prj': `PROJCS["WGS_1984_Web_Mercator_Auxiliary_Sphere",${WGS_84},PROJECTION["Mercator_Auxiliary_Sphere"],PARAMETER["False_Easting",0.0],PARAMETER["False_Northing",0.0],PARAMETER["Central_Meridian",0.0],PARAMETER["Standard_Parallel_1",0.0],PARAMETER["Auxiliary_Sphere_Type",0.0],UNIT["Meter",1.0]]`,
+    }),
     KMZ: zipOf({ 'doc.kml': KML }),
   }),
 )('%s gives the same boundary', (_, content) => {
@@ -100,6 +107,7 @@ test.each([
   ['does not name their projection', polygon(MERCATOR)],
   ['does not name their projection', zipOf({ 'zone.shp': shp })],
   ['The projection in the .prj file', zipOf({ 'zone.shp': shp, 'zone.prj': 'local grid' })],
+  ['NAD27', zipOf({ 'zone.shp': shp, 'zone.prj': FLORIDA_WEST_FEET.replaceAll('1983', '1927') })],
   ['EPSG:2237, is not one that can be read', declared('EPSG:2237', MERCATOR)],
   ['Zip it with its .prj', shp],
   ['look swapped', polygon(box(26, -82, 27, -81))],

@@ -3,7 +3,7 @@ import { dequal } from 'dequal';
 import { UnreadableFile } from '../import-file';
 import { aboutCell } from './cells';
 import type { Column, Fail, TableFormat } from './format';
-import { gridsOf } from './grids';
+import { gridsOf, type Grid } from './grids';
 import { findHeadings, placesOf } from './headings';
 
 const MAX_ERRORS = 200;
@@ -14,6 +14,16 @@ class BadRow extends Error {}
 const fail: Fail = (message) => {
   throw new BadRow(message);
 };
+
+function faultOf(readRow: () => unknown): string | null {
+  try {
+    readRow();
+    return null;
+  } catch (error) {
+    if (error instanceof BadRow) return error.message;
+    throw error;
+  }
+}
 
 function placeColumns(wanted: Record<string, Column>, headings: string[], choice: ColumnChoice) {
   const chosenByHand = Object.values(choice);
@@ -36,7 +46,7 @@ function placeColumns(wanted: Record<string, Column>, headings: string[], choice
   return { columns, errors: problems.map((message) => ({ row: null, message })) };
 }
 
-function linesUnder(found: ReturnType<typeof findHeadings>, maxRows: number) {
+function linesUnder(found: { grid: Grid; index: number; headings?: string[] }, maxRows: number) {
   const lines: { cells: string[]; row: number }[] = [];
   found.grid.eachRow((cells, index) => {
     // Lists that were pasted together repeat their headings.
@@ -68,6 +78,9 @@ export async function readTable<Key extends string, Row>(
       preview.columns.map(({ key, index }) => [key, index === null ? '' : (cells[index] ?? '')]),
     ) as Record<Key, string>;
   const headingsByKey = byKey(headings);
+  // In a list with no headings, the row that stood in for them must not be lost.
+  const isBare =
+    found.known === 0 && !faultOf(() => format.readRow(headingsByKey, fail, byKey([])));
   const seen = new Map<string, TablePreview<Row>['rows'][number]>();
 
   function take(cells: string[], row: number) {
@@ -81,7 +94,7 @@ export async function readTable<Key extends string, Row>(
         `${aboutCell('The text', garbled)} is not UTF-8. Save the file as CSV UTF-8 or as .xlsx.`,
       );
     }
-    const values = format.readRow(used, fail, headingsByKey);
+    const values = format.readRow(used, fail, isBare ? byKey([]) : headingsByKey);
     if (values === null) return;
     if (format.identity) {
       const earlier = seen.get(format.identity.of(values));
@@ -93,18 +106,13 @@ export async function readTable<Key extends string, Row>(
     preview.rows.push({ row, values });
   }
 
-  for (const { cells, row } of linesUnder(found, format.maxRows)) {
+  for (const { cells, row } of linesUnder(isBare ? { grid, index: -1 } : found, format.maxRows)) {
     if (preview.errors.length === MAX_ERRORS) {
       preview.errors.push({ row, message: `Reading stopped here, after ${MAX_ERRORS} errors.` });
       break;
     }
-    try {
-      take(cells, row);
-    } catch (error) {
-      if (!(error instanceof BadRow)) throw error;
-      if (TOTALS.test(cells.find(Boolean) ?? '')) continue;
-      preview.errors.push({ row, message: error.message });
-    }
+    const message = faultOf(() => take(cells, row));
+    if (message && !TOTALS.test(cells.find(Boolean) ?? '')) preview.errors.push({ row, message });
   }
   if (preview.rows.length + preview.errors.length === 0) {
     preview.errors.push({ row: null, message: 'There are no rows under the headings.' });

@@ -64,7 +64,7 @@ const STEPS: Record<Need, Step> = {
   },
   crew: {
     title: 'Invite the crew',
-    detail: 'Certifiers and monitors, by e-mail or from a list.',
+    detail: 'Certifiers and monitors.',
     open: (nav) => nav.navigate('Members'),
   },
 };

@@ -1,7 +1,7 @@
 import { useNav } from '../navigation/route';
 
-/** Leaves a page after a save. A page opened by its address has nothing behind it but Home. */
+/** Leaves a page after a save: for the hub if it was opened from there, and otherwise for its list. */
 export function useGoBack(list: 'Manage' | 'Sites' | 'DebrisTypes'): () => void {
   const nav = useNav();
-  return () => (nav.getState().routes.length > 2 ? nav.goBack() : nav.popTo(list));
+  return () => nav.popTo(nav.getState().routes.at(-2)?.name === 'Manage' ? 'Manage' : list);
 }

@@ -8,7 +8,7 @@ import { Rule } from '../../kit/layout';
 import { Notice } from '../../kit/notice';
 import { Sheet } from '../../kit/sheet';
 import { Text } from '../../kit/text';
-import { counted } from '../counted';
+import { counted } from '../../kit/counted';
 import { formatSquareMiles } from './describe-boundary';
 import type { Use } from './draft';
 import { ShapeButtons } from './shape-buttons';

@@ -21,7 +21,7 @@ import { boundsOf } from '../../map/bounds';
 import type { MapMarker } from '../../map/map-provider';
 import { siteMarker } from '../../map/markers';
 import { ProjectMap } from '../../map/project-map';
-import { counted } from '../counted';
+import { counted } from '../../kit/counted';
 import { useLocate } from '../use-locate';
 import { describeBoundary } from './describe-boundary';
 import {

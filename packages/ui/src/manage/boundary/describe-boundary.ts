@@ -1,7 +1,7 @@
 import { formatDecimal } from '@debris/core/input/decimal';
 import type { Boundary } from '@debris/core/places/boundary';
 import { squareMilesOf } from '@debris/core/places/boundary-shapes';
-import { counted } from '../counted';
+import { counted } from '../../kit/counted';
 
 export function formatSquareMiles(squareMiles: number): string {
   const decimals = squareMiles < 1 ? 2 : squareMiles < 100 ? 1 : 0;

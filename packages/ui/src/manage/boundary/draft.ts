@@ -8,7 +8,7 @@ import {
 } from '@debris/core/places/boundary-corners';
 import { shapeBoundary } from '@debris/core/places/boundary-shapes';
 import type { Point } from '@debris/core/places/point';
-import { counted } from '../counted';
+import { counted } from '../../kit/counted';
 
 /** One step of the editor's history. */
 export type Draft =

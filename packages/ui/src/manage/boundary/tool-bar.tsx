@@ -38,6 +38,7 @@ const styles = StyleSheet.create({
   bar: { flexDirection: 'row', flexWrap: 'wrap', backgroundColor: colors.sheet },
   tool: {
     flexGrow: 1,
+    minWidth: '25%',
     alignItems: 'center',
     justifyContent: 'center',
     padding: space.s,

@@ -14,7 +14,7 @@ import { Screen } from '../../kit/screen';
 import { Empty, Failed, Loading } from '../../kit/states';
 import { colors, size, space } from '../../kit/theme';
 import { Cell, TitleBlock } from '../../kit/title-block';
-import { counted } from '../counted';
+import { counted } from '../../kit/counted';
 import { ColumnChoices } from './column-choices';
 import { useTableFile } from './use-table-file';
 
@@ -89,16 +89,16 @@ export function TableImport<Kind extends keyof ImportRows>(props: Props<Kind>) {
       <TitleBlock>
         <Cell label="File" value={file.name} />
       </TitleBlock>
-      <Row>
-        {ready && <Button grow label="Another file" onPress={pick} />}
-        {ofTable.length === 0 && (
+      {ofTable.length === 0 && (
+        <Row>
+          {ready && <Button grow label="Another file" onPress={pick} />}
           <Button
             grow
             label={columnsWanted ? 'Hide columns' : 'Columns'}
             onPress={() => setColumnsWanted(!columnsWanted)}
           />
-        )}
-      </Row>
+        </Row>
+      )}
       {ofTable.length > 0 && (
         <Notice tone="amber" title="Check the columns" message={ofTable.join(' ')} />
       )}

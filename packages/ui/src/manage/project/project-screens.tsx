@@ -6,7 +6,7 @@ import { useClient } from '../../app/client-context';
 import { useSetup } from '../../app/use-data';
 import { useDialogs } from '../../kit/dialogs';
 import { Section } from '../../kit/layout';
-import { counted } from '../counted';
+import { counted } from '../../kit/counted';
 import { sitesInUse } from '../sites/describe-site';
 import { useGoBack } from '../use-go-back';
 import { ProjectForm } from './project-form';

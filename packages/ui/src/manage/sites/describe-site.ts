@@ -1,6 +1,6 @@
 import { formatDecimal } from '@debris/core/input/decimal';
 import type { Setup, SetupValues, Site } from '@debris/core/setup/rows';
-import { counted } from '../counted';
+import { counted } from '../../kit/counted';
 
 export const sitesInUse = ({ sites }: Setup): Site[] =>
   [...sites.values()].filter(({ active }) => active);

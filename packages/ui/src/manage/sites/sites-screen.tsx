@@ -12,6 +12,7 @@ import { ListRow } from '../../kit/list-row';
 import { Screen } from '../../kit/screen';
 import { Empty } from '../../kit/states';
 import { boundsOf } from '../../map/bounds';
+import { Legend } from '../../map/legend';
 import { siteMarker } from '../../map/markers';
 import { ProjectMap } from '../../map/project-map';
 import { useNav } from '../../navigation/route';
@@ -33,14 +34,16 @@ function SitesMap({ sites, onOpen }: { sites: Site[]; onOpen(site: Site): void }
     };
   }, [sites, boundary]);
   return (
-    <ProjectMap
-      label="Map of sites"
-      {...drawn}
-      onPress={(_point, markerId) => {
-        const pressed = sites.find((site) => siteMarker(site).id === markerId);
-        if (pressed) onOpen(pressed);
-      }}
-    />
+    <Screen scroll={false} width="full" top={<Legend looks={['loading', 'disposal']} />}>
+      <ProjectMap
+        label="Map of sites"
+        {...drawn}
+        onPress={(_point, markerId) => {
+          const pressed = sites.find((site) => siteMarker(site).id === markerId);
+          if (pressed) onOpen(pressed);
+        }}
+      />
+    </Screen>
   );
 }
 

@@ -4,14 +4,13 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { Role } from '@debris/core/permissions';
 import type { SetupValues } from '@debris/core/setup/rows';
-import { createPageServer, type Bundler } from '../../../dev/host/page-server';
-import { startDemo } from '../../../dev/host/start-demo';
+import type { Bundler } from '../../../dev/host/page-server';
 import type { PhoneProfile } from '../../../dev/page/profile';
 import { createTag } from '../../../dev/stand-ins/nfc/simulated-tag';
 import { CURB, DUMP } from '../../support/county';
 import { createCrew, PASSWORD, type Crew } from '../../support/crew';
 import { createScratchDatabase } from '../../support/database';
-import { startServer, type TestServer } from '../../support/server';
+import type { TestServer } from '../../support/server';
 import { switchOn, type Phone } from './phone';
 import { test as base, type Viewport } from './windows';
 
@@ -39,7 +38,7 @@ interface PerWorker {
   bundler: Bundler;
   server: TestServer;
   devPage: { url: string; phones: Map<string, PhoneProfile> };
-  demo: Awaited<ReturnType<typeof startDemo>>;
+  demo: { pageUrl: string; serverUrl: string };
 }
 
 async function memberOf(crew: Crew, role: Role): Promise<Person> {
@@ -49,6 +48,7 @@ async function memberOf(crew: Crew, role: Role): Promise<Person> {
     : { admin, certifier, loadMonitor, disposalMonitor }[role];
 }
 
+// Servers are imported where they start, so that the process that lists the tests loads none.
 export const test = base.extend<PerTest, PerWorker>({
   bundler: [
     { metroUrl: process.env.METRO_URL!, bundle: () => readFile(process.env.PAGE_BUNDLE!) },
@@ -59,6 +59,7 @@ export const test = base.extend<PerTest, PerWorker>({
     // Playwright reads a fixture's needs from this pattern.
     // eslint-disable-next-line no-empty-pattern
     async ({}, provide) => {
+      const { startServer } = await import('../../support/server');
       const server = await startServer();
       await provide(server);
       await server.stop();
@@ -68,6 +69,7 @@ export const test = base.extend<PerTest, PerWorker>({
 
   devPage: [
     async ({ bundler, server }, provide) => {
+      const { createPageServer } = await import('../../../dev/host/page-server');
       const phones = new Map<string, PhoneProfile>();
       const app = createPageServer({ ...bundler, serverUrl: server.url, phones });
       await provide({ url: await app.listen({ host: '127.0.0.1', port: 0 }), phones });
@@ -78,6 +80,7 @@ export const test = base.extend<PerTest, PerWorker>({
 
   demo: [
     async ({ bundler }, provide) => {
+      const { startDemo } = await import('../../../dev/host/start-demo');
       const database = await createScratchDatabase();
       const photoFolder = await mkdtemp(join(tmpdir(), 'debris-photos-'));
       try {

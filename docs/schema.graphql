@@ -11,6 +11,15 @@ type AddedMember {
   outcome: AddOutcome!
 }
 
+type Cause {
+  """As `flag`, it makes a search list them."""
+  cause: String!
+
+  """Counting stopped at `tickets`."""
+  more: Boolean!
+  tickets: Int!
+}
+
 type ChangeLogEntry {
   at: Instant!
   author: String!
@@ -83,6 +92,13 @@ input CreateTicketInput {
   truckId: UUID!
 }
 
+type DayTotal {
+  day: String!
+  debrisTypeId: UUID
+  kind: Kind!
+  quantity: Float!
+}
+
 type Device {
   id: String!
   lastSyncAt: Instant
@@ -107,6 +123,14 @@ input DeviceInput {
 
 """A fact with its receipt, as JSON."""
 scalar FactData
+
+type FoundTickets {
+  """The cursor of the next page. Even a short or empty page may have one."""
+  older: String
+
+  """Newest first."""
+  tickets: [TicketData!]!
+}
 
 """Milliseconds since 1970, UTC."""
 scalar Instant
@@ -187,6 +211,9 @@ type Mutation {
   """Redeems an invitation to the caller’s own address."""
   joinProject(code: String!): Boolean!
 
+  """Takes an item that was set aside off the review queue."""
+  markDealtWith(digest: String!, note: String!, projectId: UUID!): Boolean!
+
   """
   Takes a phone’s queue of facts and edits. Repeating an item is a success.
   """
@@ -211,6 +238,20 @@ type Mutation {
   Closes or voids a ticket. On a stale `version` a void is refused with CONFLICT; a close is kept, and the earliest close counts.
   """
   updateTicket(input: UpdateTicketInput!): Ticket!
+}
+
+type Overview {
+  balances: [SiteBalance!]!
+  contractors: [Share!]!
+
+  """The last 30."""
+  days: [DayTotal!]!
+  debrisTypes: [Share!]!
+  quietPhones: [QuietPhone!]!
+
+  """By disposal site."""
+  sites: [Share!]!
+  today: String!
 }
 
 type Project {
@@ -264,6 +305,9 @@ type PushResult {
 type Query {
   """What admins did, newest first, 50 entries a page."""
   changeLog(cursor: String, projectId: UUID!): ChangeLogPage!
+
+  """Those that have payable tickets."""
+  contractors(projectId: UUID!): [String!]!
   devices(projectId: UUID!): [Device!]!
   listTickets(
     first: Int! = 1000
@@ -285,6 +329,7 @@ type Query {
   Which of these photos the server lacks, so that a phone resends no others.
   """
   missingPhotos(photoIds: [UUID!]!, projectId: UUID!): [UUID!]!
+  overview(projectId: UUID!): Overview!
 
   """
   What changed after a cursor. Without one: set-up, trucks, open and recent tickets.
@@ -298,7 +343,29 @@ type Query {
     unsent: Int
     updatedAfter: String
   ): PullResult!
+  reviewQueue(projectId: UUID!): ReviewQueue!
+  searchTickets(cursor: String, filter: JSON!, limit: Int! = 50, projectId: UUID!): FoundTickets!
+
+  """Up to 100 items that were kept but not counted, those that wait first."""
+  setAside(projectId: UUID!): [SetAsideItem!]!
   ticketRecord(projectId: UUID!, ticketId: UUID!): TicketRecord!
+
+  """Each tower monitor’s load calls over the week that ends with `day`."""
+  towerCalls(day: String!, projectId: UUID!): [TowerCalls!]!
+}
+
+type QuietPhone {
+  deviceId: String!
+  memberId: UUID!
+  syncedAt: Instant!
+  unsent: Int!
+}
+
+type ReviewQueue {
+  causes: [Cause!]!
+
+  """Items that nobody has dealt with."""
+  setAside: Int!
 }
 
 enum Role {
@@ -309,12 +376,49 @@ enum Role {
   loadMonitor
 }
 
+type SetAsideItem {
+  dealtWithAt: Instant
+  dealtWithBy: String
+  details: [String!]!
+  deviceCode: String!
+  digest: String!
+  note: String
+  reason: String!
+  receivedAt: Instant!
+
+  """Its JSON, up to 20,000 characters."""
+  sent: String!
+  sentBy: String!
+  title: String!
+}
+
+"""Payable tickets of one kind. Quantities are in hundredths of its unit."""
+type Share {
+  """An id, or a contractor’s name."""
+  key: String
+  kind: Kind!
+  quantity: Float!
+  quantityToday: Float!
+  tickets: Int!
+  ticketsToday: Int!
+}
+
 type SignedIn {
   deviceId: String!
   deviceSecret: String!
   me: Me!
   serverTime: Instant!
   token: String!
+}
+
+type SiteBalance {
+  burnedCy: Float!
+  groundCy: Float!
+  inCy: Float!
+  inTons: Float!
+  outCy: Float!
+  outTons: Float!
+  siteId: UUID!
 }
 
 type Subscription {
@@ -391,6 +495,15 @@ enum TicketStatus {
   closed
   open
   void
+}
+
+type TowerCalls {
+  average: Float!
+  calls: Int!
+  monitorId: UUID!
+
+  """What other monitors call on like loads."""
+  others: Float!
 }
 
 """A truck under its current certification."""

@@ -1,1 +1,3 @@
-export {};
+import './overview-resolvers';
+import './review-resolvers';
+import './search-resolvers';

@@ -1,0 +1,101 @@
+import { FACT_FORMAT } from '@debris/core/facts/envelope';
+import type { Fact } from '@debris/core/facts/fact';
+import {
+  compareCalls,
+  DAYS_COMPARED,
+  highDays,
+  type CallTally,
+  type MonitorDay,
+} from '@debris/core/office/high-calls';
+import { addDays, MINUTE, type Day } from '@debris/core/time';
+import { sql } from 'kysely';
+import { randomUUID } from 'node:crypto';
+import type { Db } from '../database/database';
+import { openIntake } from '../ledger/intake';
+import { writeProject } from '../ledger/project-write';
+import { recompute } from '../ledger/recompute';
+import type { ServerParts } from '../services';
+import { readSetup } from '../setup/read-setup';
+import { readProgress, saveProgress } from './progress';
+import { readProject } from './read-project';
+import { ticketCondition, type SearchedProject } from './ticket-condition';
+
+type Parts = Pick<ServerParts, 'db' | 'now'>;
+
+/** A few changes cannot move an average, so they wait a while for company. */
+const DUE_AFTER = { changes: 25, time: 5 * MINUTE };
+const NOTES_PER_TRANSACTION = 500;
+const SERVER = { memberId: '00000000-0000-0000-0000-000000000000', deviceId: 'SRVR' };
+
+const callsOf = (project: SearchedProject, from: Day, to: Day) =>
+  sql`${ticketCondition(project, { from, to, status: 'closed' }, 0)} and percent_full is not null`;
+
+async function readTallies(db: Db, project: SearchedProject, from: Day, to: Day) {
+  const { rows } = await sql<CallTally>`
+    select close_by as monitor_id, (at at time zone ${project.timeZone})::date as day, contractor,
+      concat(kind, debris_type_id) as cargo, count(*) as calls, sum(percent_full),
+      sum(percent_full * percent_full) as sum_of_squares
+    from tickets where ${callsOf(project, from, to)}
+    group by 1, 2, 3, kind, debris_type_id`.execute(db);
+  return rows;
+}
+
+/** Every tower monitor over the week that ends with `day`, the highest first. */
+export async function readTowerCalls(db: Db, project: SearchedProject, day: Day) {
+  const monitors = compareCalls(
+    await readTallies(db, project, addDays(day, 1 - DAYS_COMPARED), day),
+  );
+  return monitors.sort((a, b) => b.average - b.others - (a.average - a.others));
+}
+
+/** Notes the finding on each of that day's calls as a fact, so that phones and exports show it. */
+async function noteCalls(parts: Parts, project: SearchedProject, { monitorId, day }: MonitorDay) {
+  const finding = `highCalls:${monitorId}` as const;
+  const unnoted = sql<{ id: string }>`
+    select id from tickets
+    where ${callsOf(project, day, day)} and close_by = ${monitorId}
+      and ${finding} <> all(findings) and not (data -> 'accepted')::jsonb ? ${finding}
+    limit ${NOTES_PER_TRANSACTION}`;
+  let more = (await unnoted.execute(parts.db)).rows.length > 0;
+  while (more) {
+    more = await writeProject(parts, project.id, async (write) => {
+      const { at, projectId, trx } = write;
+      // Read again under the lock, since another server may have been first.
+      const { rows } = await unnoted.execute(trx);
+      const by = { authorId: SERVER.memberId, deviceId: SERVER.deviceId };
+      const envelope = { v: FACT_FORMAT, projectId, ...by, at, offset: 0, syncedAt: at } as const;
+      const notes = rows.map(({ id }): Fact => ({
+        id: randomUUID(),
+        ...envelope,
+        type: 'noted',
+        ticketId: id,
+        finding,
+      }));
+      const intake = await openIntake(write, project.shortCode, notes);
+      for (const note of notes) intake.add(note, SERVER, []);
+      const setup = await readSetup(trx, projectId);
+      await recompute(write, setup, { ...(await intake.store()), createdRowIds: [] });
+      return rows.length === NOTES_PER_TRANSACTION;
+    });
+  }
+}
+
+/** Compares the tower monitors again in each week whose calls have changed. */
+export async function checkCalls(parts: Parts, projectId: string): Promise<void> {
+  const { db, now } = parts;
+  const { done, latest, at } = await readProgress(db, projectId, 'calls');
+  const recent = at !== null && now() - at.getTime() < DUE_AFTER.time;
+  if (latest - done < (recent ? DUE_AFTER.changes : 1)) return;
+
+  const project = await readProject(db, projectId);
+  const { rows: weeks } = await sql<{ first: Day; last: Day }>`
+    select min(day) as first, max(day) as last
+    from tickets, cast(at at time zone ${project.timeZone} as date) days(day)
+    where project_id = ${projectId} and seq > ${done} and percent_full is not null
+    group by date_trunc('week', day::timestamp)`.execute(db);
+  for (const { first, last } of weeks) {
+    const tallies = await readTallies(db, project, addDays(first, 1 - DAYS_COMPARED), last);
+    for (const high of highDays(tallies)) await noteCalls(parts, project, high);
+  }
+  await saveProgress(db, projectId, 'calls', latest, now());
+}

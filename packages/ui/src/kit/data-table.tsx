@@ -77,6 +77,7 @@ export function DataTable<Item>(props: Props<Item>) {
       )}
       {scroll ? (
         <List
+          role={tabular ? 'rowgroup' : undefined}
           data={rows}
           keyExtractor={keyOf}
           renderItem={({ item }) => draw(item)}

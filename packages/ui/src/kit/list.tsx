@@ -8,6 +8,7 @@ const SHOW_NEW_ROWS = { disabled: true };
 export function List<Item>(props: FlashListProps<Item>) {
   return (
     <FlashList
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={SHOW_NEW_ROWS}
       ItemSeparatorComponent={Rule}

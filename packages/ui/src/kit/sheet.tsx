@@ -51,7 +51,12 @@ export function Sheet(props: Props) {
               {closeButton && <IconButton label="Close" icon={X} color={ink} onPress={onClose} />}
             </View>
             {top ? <View style={styles.top}>{top}</View> : null}
-            <ScrollView ref={scroller} keyboardShouldPersistTaps="handled" style={styles.scroller}>
+            <ScrollView
+              ref={scroller}
+              tabIndex={closeButton ? 0 : undefined}
+              keyboardShouldPersistTaps="handled"
+              style={styles.scroller}
+            >
               <View
                 ref={content}
                 collapsable={false}

@@ -16,7 +16,7 @@ export const MARKER_LOOKS = {
 } as const;
 export type MarkerLook = keyof typeof MARKER_LOOKS;
 
-export interface Marker extends MapMarker {
+interface Marker extends MapMarker {
   look: MarkerLook;
 }
 

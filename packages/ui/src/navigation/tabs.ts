@@ -7,7 +7,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import Truck from 'lucide-react-native/icons/truck';
 import type { TabParams } from './route';
 
-export type TabName = keyof TabParams;
+type TabName = keyof TabParams;
 
 export const TAB_ICONS: Record<TabName, LucideIcon> = {
   Tickets: ReceiptText,

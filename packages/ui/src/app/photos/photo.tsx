@@ -9,7 +9,7 @@ import { Text } from '../../kit/text';
 import { colors, sheet, space } from '../../kit/theme';
 import { useClient } from '../client-context';
 
-export const THUMBNAIL = 104;
+const THUMBNAIL = 104;
 
 /** Undefined while it is looked for. A photo that is missing is looked for again after each sync. */
 function usePhotoUri(id: string): string | null | undefined {

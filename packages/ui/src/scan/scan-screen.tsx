@@ -23,7 +23,7 @@ import { useNfcState, useTagListener, type TagRead } from './use-nfc';
 import { useScanRoute } from './use-scan-route';
 
 /** Starts the GPS, so that it has a fix by the time a truck is scanned. */
-function Whereabouts({ projectName }: { projectName: string }) {
+function Whereabouts({ projectName, brief }: { projectName: string; brief: boolean }) {
   const gps = useGps();
   return (
     <>
@@ -35,7 +35,7 @@ function Whereabouts({ projectName }: { projectName: string }) {
         </Stack>
         <GpsBadge gps={gps} />
       </Row>
-      <LocationNotice gps={gps} />
+      {!brief && <LocationNotice gps={gps} />}
     </>
   );
 }
@@ -100,7 +100,7 @@ export function ScanScreen() {
         }
       >
         {active && (can('openTicket') || can('closeTicket')) && (
-          <Whereabouts projectName={project.name} />
+          <Whereabouts projectName={project.name} brief={halt !== null} />
         )}
         {misread && <Notice tone="red" title={misread.message} message={misread.advice} />}
         {halt ? (

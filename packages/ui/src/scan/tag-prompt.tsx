@@ -55,7 +55,7 @@ const styles = StyleSheet.create({
     maxHeight: 420,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: space.xs,
+    gap: space.s,
     padding: space.m,
   },
   ready: { backgroundColor: colors.blue, borderRadius: size.corner },

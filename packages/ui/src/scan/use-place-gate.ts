@@ -1,6 +1,7 @@
 import type { Client } from '@debris/client/client';
 import { isOutside } from '@debris/core/places/boundary';
 import type { Gps, Position } from '@debris/core/places/gps';
+import { useEffect } from 'react';
 import { useClient } from '../app/client-context';
 import { useBoundary } from '../app/use-data';
 import { useDialogs, type Question } from '../kit/dialogs';
@@ -12,7 +13,7 @@ const HELD = 'The ticket will be held until an admin accepts it.';
 const DOUBTS = {
   weak: {
     title: 'Weak GPS – wait or continue',
-    message: 'The position may be more than 50 m out. Open sky usually mends it in a few seconds.',
+    message: 'The position may be more than 50 m out. It usually improves under open sky.',
     cancel: 'Wait',
   },
   noFix: {
@@ -64,8 +65,9 @@ export function usePlaceGate(): () => Promise<Place | null> {
   const client = useClient();
   const dialogs = useDialogs();
   const nav = useNav();
-  // Read while the form is being filled in, so that Save does not wait for a county to be parsed.
   const boundary = useBoundary();
+  // The first test of a boundary indexes it. That is done now, so that Save does not wait.
+  useEffect(() => void isOutside(boundary, { lat: 0, lng: 0 }), [boundary]);
 
   return async () => {
     const gps = await afterSearch(client);

@@ -125,7 +125,12 @@ export function CloseTicketScreen({ params }: ScreenProps<'CloseTicket'>) {
       guard={[grossLb, tareLb, receiptNo, values.receiptPhotoId, values.photoId].some(Boolean)}
       summary={<FormSummary gps={gps} siteName={sites.site?.name} live={live} />}
     >
-      <IncomingLoad target={params} incoming={incoming} onLoadCopy={(to) => nav.setParams(to)} />
+      <IncomingLoad
+        target={params}
+        incoming={incoming}
+        weighed={weighs}
+        onLoadCopy={(to) => nav.setParams(to)}
+      />
       {status !== 'open' && !form.state.isSubmitting && (
         <Notice tone="red" title={`This ticket is already ${status}`} />
       )}

@@ -18,11 +18,13 @@ import { TruckCard } from './truck-card';
 interface Props {
   target: CloseTarget;
   incoming: Incoming;
+  weighed: boolean;
   /** The load copy outranks the tag, so it may name another ticket of this truck. */
   onLoadCopy(target: CloseTarget): void;
 }
 
-export function IncomingLoad({ target, incoming: { truck, load, work }, onLoadCopy }: Props) {
+export function IncomingLoad({ target, incoming, weighed, onLoadCopy }: Props) {
+  const { truck, load, work } = incoming;
   const { scan } = useClient();
   const { CodeScanner } = usePorts();
   const { project, debrisTypes } = useSetup();
@@ -53,6 +55,7 @@ export function IncomingLoad({ target, incoming: { truck, load, work }, onLoadCo
     <Stack gap="s">
       <TruckCard
         withPhoto
+        weighed={weighed}
         truck={truck}
         lines={[
           ticketNoOf(project.shortCode, target.ticketId),

@@ -2,6 +2,8 @@ import { formatQuantity } from '@debris/core/tickets/units';
 import { KINDS, type Kind } from '@debris/core/tickets/work';
 import { Figure } from '../kit/title-block';
 
+const LONGEST_FIGURE = '99.9 CY'.length;
+
 interface Props {
   kind: Kind;
   quantity: number;
@@ -9,6 +11,7 @@ interface Props {
 }
 
 export function Quantity({ kind, quantity, size }: Props) {
-  const [amount = '', unit] = formatQuantity(quantity, KINDS[kind].unit).split(' ');
-  return <Figure kind={size} value={amount} unit={unit} />;
+  const text = formatQuantity(quantity, KINDS[kind].unit);
+  const [amount = '', unit] = text.split(' ');
+  return <Figure kind={text.length > LONGEST_FIGURE ? 'id' : size} value={amount} unit={unit} />;
 }

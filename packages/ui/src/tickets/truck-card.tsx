@@ -13,13 +13,16 @@ interface Props {
   lines: (string | null | undefined)[];
   /** Shows the truck as it was certified, so that a swapped one is noticed. */
   withPhoto?: boolean;
+  /** No reduction applies on a scale. */
+  weighed?: boolean;
 }
 
-export function TruckCard({ truck, lines, withPhoto }: Props) {
+export function TruckCard({ truck, lines, withPhoto, weighed }: Props) {
   const photoId = useTruck(truck?.truckId ?? null)?.certifications.find(
     ({ certificationId }) => certificationId === truck?.certificationId,
   )?.photoIds[0];
-  const reductions = truck ? reductionsOf(truck).map((r) => `${r.label}: pays ${r.percent}%`) : [];
+  const reductions =
+    truck && !weighed ? reductionsOf(truck).map((r) => `${r.label}: pays ${r.percent}%`) : [];
   return (
     <View role="group" aria-label="Truck" style={styles.card}>
       {withPhoto && photoId ? <Photo id={photoId} label="Truck as certified" size={76} /> : null}

@@ -1,16 +1,6 @@
-/** Packages that ship only ES modules or untranspiled source. */
-const TRANSFORMED = [
-  'react-native',
-  '@react-native',
-  '@react-navigation',
-  'standard-navigation',
-  'expo',
-  '@expo',
-  '@sentry',
-  '@maplibre',
-  '@scure',
-  '@shopify/flash-list',
-];
+/** Everything else is transformed, as Metro does. These are large and run as they are. */
+const PLAIN =
+  'zod|graphql|react|react-reconciler|@babel|@testing-library|@react-native/babel-preset';
 
 module.exports = {
   testTimeout: 120_000,
@@ -24,9 +14,6 @@ module.exports = {
       '^lucide-react-native/icons/(.*)':
         '<rootDir>/../../node_modules/lucide-react-native/dist/cjs/icons/$1',
     },
-    transformIgnorePatterns: [
-      `/node_modules/(?!${TRANSFORMED.join('|')})`,
-      '/node_modules/@react-native/babel-preset/',
-    ],
+    transformIgnorePatterns: [`/node_modules/(${PLAIN})/`, '/node_modules/.*/cjs/'],
   })),
 };

@@ -33,11 +33,15 @@ export function fakeNativeModules() {
     keychain: createFakeSecureStore(os),
     network: createFakeNetwork(globalThis.expo),
     sentry: createFakeNativeSentry(),
-    tasks: { defineTask: jest.fn(), isTaskDefined: () => true, isTaskRegisteredAsync: () => true },
+    tasks: { defineTask: jest.fn() },
   };
 
   const libraries = {
     '@react-native-community/netinfo': { default: { configure() {}, addEventListener() {} } },
+    'expo-background-task': {
+      BackgroundTaskResult: { Success: 1, Failed: 2 },
+      async registerTaskAsync() {},
+    },
     'expo-constants': { default: { expoConfig: { extra: { settings: SETTINGS } } } },
     'expo-crypto': {
       randomUUID: () => crypto.randomUUID(),
@@ -74,5 +78,7 @@ export function fakeNativeModules() {
     static CLOSED = 3;
     close() {}
   };
+  // On a phone this handler ends the app; under Jest it would throw.
+  ErrorUtils.setGlobalHandler(() => {});
   return phone;
 }

@@ -11,3 +11,8 @@ body {
 #root {
   display: flex;
 }
+
+#root .maplibregl-ctrl-group button {
+  width: 56px;
+  height: 56px;
+}

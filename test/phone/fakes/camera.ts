@@ -16,15 +16,20 @@ export function createFakeCamera(os, { File, Paths }) {
   const shots = new Map();
   let pending = null;
 
-  function cacheFile(length) {
+  /** A JPEG's header, which gives its size, and then zeros. */
+  function cacheFile({ width, height }, length) {
     const file = new File(Paths.cache, `${randomUUID()}.jpg`);
-    writeFileSync(file.path, new Uint8Array(length));
+    const jpeg = Buffer.alloc(length);
+    jpeg.write('ffd8ffe00002ffc0001108', 'hex');
+    jpeg.writeUInt16BE(height, 11);
+    jpeg.writeUInt16BE(width, 13);
+    writeFileSync(file.path, jpeg);
     return file.uri;
   }
 
   function shoot() {
     if (!camera.shot) return { canceled: true, assets: null };
-    const uri = cacheFile(100);
+    const uri = cacheFile(camera.shot, 100);
     shots.set(uri, camera.shot);
     // The size that the picker gives may be the sensor's, before the picture is turned upright.
     const { width: height, height: width } = camera.shot;
@@ -42,7 +47,9 @@ export function createFakeCamera(os, { File, Paths }) {
     let size = { width: Math.round(width * scale), height: Math.round(height * scale) };
     async function saveAsync({ compress }) {
       camera.saved = size;
-      return { uri: cacheFile(Math.round(size.width * size.height * camera.detail * compress)) };
+      return {
+        uri: cacheFile(size, Math.round(size.width * size.height * camera.detail * compress)),
+      };
     }
     const context = shared({
       resize(to) {

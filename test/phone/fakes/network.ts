@@ -5,10 +5,11 @@ export const SERVER_URL = 'https://debris.example.org';
 
 /**
  * The native half of Expo's `fetch`. It carries requests for `SERVER_URL` to `loopbackUrl`, and
- * refuses every other address. While `failure` is set, each request fails with that text.
+ * refuses every other address. While `failure` is set, each request fails with that text; while
+ * `serverFault` is, each is answered with that error.
  */
 export function createFakeNetwork({ SharedObject }) {
-  const network = { loopbackUrl: '', failure: null, answered: [] };
+  const network = { loopbackUrl: '', failure: null, serverFault: null, answered: [] };
   const answers = new WeakMap();
 
   class NativeResponse extends SharedObject {
@@ -37,6 +38,12 @@ export function createFakeNetwork({ SharedObject }) {
     async start(url, { method, headers }, body) {
       if (!url.startsWith(`${SERVER_URL}/`)) throw new Error('No such host');
       if (network.failure) throw new Error(network.failure);
+      if (network.serverFault) {
+        const errors = [{ message: network.serverFault, extensions: { code: 'INTERNAL' } }];
+        const bytes = Buffer.from(JSON.stringify({ errors }));
+        const _rawHeaders = [['content-type', 'application/json']];
+        return void answers.set(this.response, { url, status: 500, _rawHeaders, bytes });
+      }
       const path = url.slice(SERVER_URL.length);
       const options = { method, headers: Object.fromEntries(headers), agent: false };
       const answer = await new Promise((resolve, reject) =>

@@ -1,0 +1,173 @@
+import { photoKey } from '@debris/core/facts/photos';
+import { webApp } from '@debris/server/production/web-app';
+import proxy from '@fastify/http-proxy';
+import type { Page, Route } from '@playwright/test';
+import Fastify from 'fastify';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { PNG } from 'pngjs';
+import { runExpo } from '../../dev/host/expo';
+import { CURB } from '../support/county';
+import { PASSWORD } from '../support/crew';
+import { expectAccessible } from './support/accessible';
+import { expect, test } from './support/fixtures';
+
+const site = Fastify({ forceCloseConnections: true });
+let build: string, url: string;
+test.describe.configure({ mode: 'default' });
+test.beforeAll(async ({ server }) => {
+  test.setTimeout(600_000);
+  build = await mkdtemp(join(tmpdir(), 'debris-web-'));
+  process.env.EXPO_PUBLIC_BASE_MAP_URL = '/base-map.json';
+  const command = ['export', '--platform', 'web', '--output-dir', build];
+  const { succeeded, output } = await runExpo(new URL('../../apps/web/', import.meta.url), command)
+    .ended;
+  expect(succeeded, output).toBe(true);
+
+  site.register(webApp, { root: build, mapOrigins: [] });
+  site.register(proxy, {
+    upstream: server.url,
+    websocket: true,
+    routes: ['/graphql', '/projects/*'],
+  });
+  url = await site.listen({ host: '127.0.0.1', port: 0 });
+});
+test.afterAll(() => Promise.all([site.close(), rm(build, { recursive: true })]));
+
+const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+
+async function signIn(page: Page, email: string) {
+  const context = page.context();
+  await context.addInitScript(() =>
+    addEventListener('securitypolicyviolation', ({ blockedURI }) => console.error(blockedURI)),
+  );
+  await context.grantPermissions(['geolocation']);
+  await context.setGeolocation({ latitude: CURB.lat, longitude: CURB.lng, accuracy: 8 });
+  await page.goto(url);
+  await page.getByLabel('E-mail').fill(email);
+  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
+  await button(page, 'Sign in').click();
+  await page.getByRole('button', { name: /Test County/ }).click();
+}
+
+async function startTicket(page: Page, truckNumber: string) {
+  await expect(page.getByText('No NFC on this device')).toBeVisible();
+  await page.getByLabel('Truck, plate or ticket number').fill(truckNumber);
+  await button(page, 'Find').click();
+  await page.getByRole('radio', { name: /^Vegetative/ }).click();
+  await button(page, 'Address, notes or photo').click();
+  await page.getByLabel('Notes').fill(`Load of ${truckNumber}`);
+}
+
+async function save(page: Page) {
+  await button(page, 'Save').click();
+  await expect(button(page, 'Next truck')).toBeVisible();
+}
+
+test('two tabs take turns, lose nothing and never share a ticket number', async ({
+  openWindow,
+  server,
+  crew,
+}) => {
+  const { certifier, loader, projectId } = crew;
+  await certifier.push(
+    ...['101', '102'].map((truckNumber) =>
+      certifier.facts.certified({ truckNumber, plate: `P${truckNumber}` }),
+    ),
+  );
+  const first = await openWindow();
+  await signIn(first, loader.email);
+  await startTicket(first, '101');
+  // With the server refusing, the browser's storage is all that the tabs share.
+  await first.context().route('**/graphql', (route) => route.fulfill({ status: 429 }));
+
+  const noise = new PNG({ width: 2400, height: 1800 });
+  noise.data.forEach((_, i) => (noise.data[i] = i % 4 === 3 ? 255 : Math.imul(i, i) % 251));
+  const choosing = first.waitForEvent('filechooser');
+  await button(first, 'Take photo').click();
+  await (
+    await choosing
+  ).setFiles({ name: 'load.png', mimeType: 'image/png', buffer: PNG.sync.write(noise) });
+  await expect(button(first, 'Remove')).toBeVisible();
+
+  const second = await first.context().newPage();
+  await second.goto(`${url}/scan`);
+  await expect(second.getByText('A form is unfinished in another tab')).toBeVisible();
+  await expectAccessible(second);
+  await save(first);
+
+  await button(second, 'Use here anyway').click();
+  await expect(first.getByText('Open in another tab')).toBeVisible();
+  await startTicket(second, '102');
+  await save(second);
+
+  await button(first, 'Use here').click();
+  await expect(second.getByText('Open in another tab')).toBeVisible();
+  await first.context().unroute('**/graphql');
+  await first.reload();
+  await expect
+    .poll(async () =>
+      (await crew.tickets()).map(({ ticketNo, notes }) => [ticketNo.slice(-6), notes]),
+    )
+    .toEqual([
+      ['000001', 'Load of 101'],
+      ['000002', 'Load of 102'],
+    ]);
+
+  const [{ photos }] = await crew.tickets();
+  const key = photoKey(projectId, photos[0].id);
+  await expect.poll(() => server.photos.has(key)).toBe(true);
+  expect((await server.photos.get(key)).length).toBeLessThanOrEqual(400_000);
+});
+
+test('a tab takes over from one that sleeps with the lock', async ({ openWindow }) => {
+  const asleep = await openWindow();
+  await asleep.route('**/asleep', (route) =>
+    route.fulfill({ contentType: 'text/html', body: '<link rel=icon href=data:,>' }),
+  );
+  await asleep.goto(`${url}/asleep`);
+  await asleep.evaluate(
+    () =>
+      new Promise((held) =>
+        navigator.locks
+          .request('debris-operations-field', () => new Promise(() => held(true)))
+          .catch(() => {}),
+      ),
+  );
+  const page = await asleep.context().newPage();
+  await page.goto(url);
+  await expect(button(page, 'Sign in')).toBeVisible();
+});
+
+test('MapLibre draws a boundary of 100,000 corners, with and without its base map', async ({
+  openWindow,
+  crew,
+}) => {
+  const ring = Array.from({ length: 100_000 }, (_, i) => {
+    const angle = (2 * Math.PI * i) / 100_000;
+    const radius = 0.2 + 0.01 * Math.cos(40 * angle);
+    return [CURB.lng + radius * Math.cos(angle), CURB.lat + radius * Math.sin(angle)];
+  });
+  const geometry = { type: 'MultiPolygon', coordinates: [[[...ring, ring[0]]]] };
+  await crew.admin.push(crew.admin.edit('boundary', crew.projectId, { geometry }, 1));
+  const page = await openWindow();
+  const baseMapRequests: Route[] = [];
+  await page.route('**/base-map.json', (route) => void baseMapRequests.push(route));
+  await signIn(page, crew.admin.email);
+  await page.getByRole('tab', { name: 'Map' }).click();
+
+  const map = page.locator('.maplibregl-map[aria-busy=false]');
+  async function shareWithRed(wanted: number) {
+    const { data, width, height } = PNG.sync.read(await map.screenshot());
+    const filled = data.filter((red, i) => i % 4 === 0 && Math.abs(red - wanted) <= 2);
+    return filled.length / (width * height);
+  }
+  const [FILL_ON_PLAIN, FILL_ON_GREY] = [218, 116];
+  await expect.poll(() => shareWithRed(FILL_ON_PLAIN)).toBeGreaterThan(0.25);
+  const layers = [{ id: 'land', type: 'background', paint: { 'background-color': 'grey' } }];
+  await baseMapRequests[0].fulfill({ json: { version: 8, sources: {}, layers } });
+  await expect.poll(() => shareWithRed(FILL_ON_GREY)).toBeGreaterThan(0.25);
+  await map.click();
+  await expect(page.getByRole('dialog')).toContainText('Zone 1');
+});

@@ -33,6 +33,11 @@ export async function issueCodes(
   memberIds: string[],
 ): Promise<IssuedCode[]> {
   if (memberIds.length === 0) return [];
+  await trx
+    .deleteFrom('codes')
+    .where('projectId', '=', projectId)
+    .where('expiresAt', '<', new Date(at))
+    .execute();
   const expiresAt = at + CODE_LIFETIMES[purpose];
   const issued = memberIds.map((memberId) => ({
     memberId,

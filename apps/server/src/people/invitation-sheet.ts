@@ -23,7 +23,7 @@ function drawCard(pdf: Pdf, serverUrl: string, invitation: Invitation): void {
     writeLine(pdf, text, { x: CARD.padding, width, ...line });
   };
 
-  pdf.lineWidth(0.5).dash(3, { space: 3 }).rect(0, 0, CARD.width, CARD.height).stroke(INKS.rule);
+  pdf.lineWidth(0.5).rect(0, 0, CARD.width, CARD.height).stroke(INKS.rule);
   write('DEBRIS OPERATIONS FIELD', { y: 21, size: 7, ink: 'softInk' });
   write(projectName, { y: 35, size: 10, font: 'bold', ink: 'blue' });
   write(displayName, { y: 66, size: 15, font: 'bold' });

@@ -49,8 +49,10 @@ function summaryOf(change: Change, setup: Setup): string {
 /** A logged change in plain words, with each value that it changed. */
 export function describeChange(change: Change, setup: Setup): Description {
   const { entity, before, after } = change;
+  // A new row's blanks say nothing, and its name is in the summary.
+  const needless = before ? [] : ['', entity === 'project' ? '' : nameOf(change, setup)];
   const values = Object.keys(after)
-    .filter((field) => !UNLISTED.includes(field) && (before || after[field] !== ''))
+    .filter((field) => !UNLISTED.includes(field) && !needless.includes(after[field]))
     .map((field) => ({
       label: labelOf(field),
       before: before && wordsFor(field, before[field]),

@@ -1,6 +1,6 @@
 import { graphql } from '@debris/client/api/graphql';
 import { deviceCodeOf } from '@debris/core/tickets/ticket-id';
-import { formatDateTime } from '@debris/core/time';
+import { formatDate, formatTime } from '@debris/core/time';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useClient } from '../../app/client-context';
 import { useProject } from '../../app/use-data';
@@ -55,7 +55,13 @@ export function DeviceSheet({ device, onSignedOut, onClose }: Props) {
         </Cell>
         <Cell
           label="Last sync"
-          value={lastSyncAt ? formatDateTime(lastSyncAt, project.timeZone) : 'Never'}
+          value={
+            lastSyncAt
+              ? [formatDate, formatTime]
+                  .map((format) => format(lastSyncAt, project.timeZone))
+                  .join('\n')
+              : 'Never'
+          }
         />
         <Cell label="Unsent then" value={unsent} />
         <Cell label="Device ID" value={id} full />

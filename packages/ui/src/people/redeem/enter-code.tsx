@@ -93,7 +93,7 @@ export function EnterCode({
           {(f) => (
             <f.Text
               label="Server address"
-              hint="It is under the code."
+              hint="It comes with your code."
               inputMode="url"
               autoCapitalize="none"
               submits

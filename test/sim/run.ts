@@ -3,6 +3,7 @@ import { MINUTE } from '@debris/core/time';
 import { createCrew } from '../support/crew';
 import type { World } from '../support/phone-world';
 import { createChance } from './chance';
+import { auditCursors } from './cursor-audit';
 import { FAULTS, type Day, type Fault } from './day';
 import { troublePhone, troubleServer } from './mishaps';
 import { hireMonitor, type Staff } from './monitor';
@@ -52,6 +53,8 @@ export async function simulate(world: World, seed: number, faults?: readonly Fau
 
   for (const monitor of monitors)
     void troublePhone(day, chance.fork(`${monitor.name}'s luck`), monitor);
+  const cursors = auditCursors(day);
+  monitors.forEach(cursors.watch);
   const stuck: string[] = [];
   let isWorking = true;
   void Promise.allSettled([
@@ -79,6 +82,7 @@ export async function simulate(world: World, seed: number, faults?: readonly Fau
   }
 
   const verdict = await judge(day, monitors);
+  verdict.diverged.push(...cursors.skipped);
   await world.retirePhones().catch((crash) => stuck.push(String(crash)));
   const hardwareWorked = !HARDWARE.some((fault) => day.faults.has(fault));
   const failures = { ...verdict, refused: hardwareWorked ? day.refusals : [], stuck };

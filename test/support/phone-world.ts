@@ -42,11 +42,13 @@ export async function createWorld() {
     return new Response(body, { status: reply.statusCode, headers: reply.headers });
   }
 
-  function deliver(call: Call): Promise<Response> {
-    const reply = exchange(call).finally(() => inFlight.delete(reply));
-    inFlight.add(reply);
-    return reply;
+  /** Holds the clock still until some real work is done. */
+  function track<T>(work: Promise<T>): Promise<T> {
+    const tracked = work.finally(() => inFlight.delete(tracked));
+    inFlight.add(tracked);
+    return tracked;
   }
+  const deliver = (call: Call) => track(exchange(call));
 
   /** Waits until every phone is idle or waiting for the clock. Real requests take no virtual time. */
   async function settle(): Promise<void> {
@@ -60,6 +62,7 @@ export async function createWorld() {
     clock,
     server: await start(),
     settle,
+    track,
     pass: (ms: number) => clock.advance(ms, settle),
 
     /** A fresh install. */

@@ -9,13 +9,11 @@ const { world, newCrew } = await openField();
 
 const takeCalls = ({ link }: Phone) => link.calls.splice(0).map(({ name }) => name);
 
-/** Gives the phone live updates, and lists the sockets that it opens. */
+/** Gives the phone live updates. */
 async function listen(phone: Phone) {
-  const sockets: WebSocket[] = [];
   class LoopbackSocket extends WebSocket {
     constructor(_url: string, protocol: string) {
       super(`${world.server.url.replace('http', 'ws')}/graphql`, protocol);
-      sockets.push(this);
     }
   }
   Object.assign(phone.link.port, { WebSocket: LoopbackSocket });
@@ -26,7 +24,6 @@ async function listen(phone: Phone) {
   follow.mockRestore();
   await world.pass(5 * SECOND);
   takeCalls(phone);
-  return sockets;
 }
 
 test('a sync with nothing new is one request, with under 1 KB of body both ways', async () => {
@@ -80,13 +77,17 @@ test('a save syncs at once, and its print and tag write share one push', async (
   expect(loader.client.data.ticket(id)).toMatchObject({ printCount: 1, tagged: true });
 });
 
-test('on a quiet project, another phone’s work and the end of access arrive without waiting', async () => {
+test('on a quiet project, another phone’s work arrives without waiting', async () => {
   const { crew, loader, tower, truckId, load } = await newCrew();
   await listen(tower);
   const id = await load(loader, truckId);
   await sync(loader);
   await vi.waitFor(() => expect(tower.client.data.ticket(id)).not.toBeNull(), 30_000);
+});
 
+test('on a quiet project, the end of access arrives without waiting', async () => {
+  const { crew, tower } = await newCrew();
+  await listen(tower);
   const values = { displayName: 'Tower 1', role: 'disposalMonitor', active: false } as const;
   await crew.admin.push(crew.admin.edit('member', crew.tower.memberId, values, 1));
   await vi.waitFor(() => expect(sessionOf(tower).current).toBeNull(), 30_000);

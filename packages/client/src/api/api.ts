@@ -45,7 +45,12 @@ export function createApi(ports: Pick<ClientPorts, 'network' | 'clock'>, account
           connectionParams: { authorization: `Bearer ${account.token()}` },
           retryAttempts: 0,
         });
-        return { unsubscribe: socket.subscribe({ query, variables }, sink) };
+        function complete() {
+          // urql would end a subscription that has had no result without telling its subscriber.
+          sink.next({ data: null, hasNext: false });
+          sink.complete();
+        }
+        return { unsubscribe: socket.subscribe({ query, variables }, { ...sink, complete }) };
       },
     }),
   });

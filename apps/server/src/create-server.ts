@@ -8,6 +8,7 @@ import { explainError } from './explain-error';
 import { graphqlRoutes } from './graphql/routes';
 import { importRoutes } from './imports/routes';
 import { createLedger } from './ledger/ledger';
+import { officeUpkeep } from './office/upkeep';
 import { peopleRoutes } from './people/routes';
 import { photoRoutes } from './photos/routes';
 import { reportRoutes } from './reports/routes';
@@ -29,6 +30,7 @@ const ROUTES = [
   photoRoutes,
   importRoutes,
   peopleRoutes,
+  officeUpkeep,
   billingRoutes,
   reportRoutes,
 ];

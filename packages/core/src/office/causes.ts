@@ -14,7 +14,7 @@ export interface Cause {
   more: boolean;
 }
 
-const under = (cause: Finding, findings: readonly Finding[]) =>
+export const under = (cause: Finding, findings: readonly Finding[]) =>
   findings.filter((finding) => finding === cause || codeOf(finding) === cause);
 
 export const certificationsUnder = (cause: Finding, trucks: readonly Truck[]): Certification[] =>

@@ -1,0 +1,97 @@
+import { siteName } from '@debris/core/facts/timeline';
+import { quantityText, type Ticket } from '@debris/core/tickets/ticket';
+import { KINDS } from '@debris/core/tickets/work';
+import { formatDateTime } from '@debris/core/time';
+import { useSetup } from '../../app/use-data';
+import { DataTable, type Column } from '../../kit/data-table';
+import { Row } from '../../kit/layout';
+import { List } from '../../kit/list';
+import { Text } from '../../kit/text';
+import { useWide } from '../../kit/use-wide';
+import { TicketBadges } from '../../tickets/ticket-badges';
+import { TicketRow } from '../../tickets/ticket-row';
+
+interface Props {
+  tickets: readonly Ticket[];
+  /** The ticket shown beside the table, which leaves room for fewer columns. */
+  shownId: string | undefined;
+  onOpen(ticket: Ticket): void;
+}
+
+const twoLines = (first: string | null | undefined, second?: string | null, strong = false) => (
+  <>
+    <Text kind={strong ? 'strong' : 'body'}>{first ?? '—'}</Text>
+    {second ? (
+      <Text kind="hint" numberOfLines={1}>
+        {second}
+      </Text>
+    ) : null}
+  </>
+);
+
+export function TicketTable({ tickets, shownId, onOpen }: Props) {
+  const setup = useSetup();
+  const site = (id: string | null) => id && siteName(setup, id);
+  const keyOf = ({ id }: Ticket) => id;
+  if (!useWide()) {
+    return (
+      <List
+        data={tickets}
+        keyExtractor={keyOf}
+        renderItem={({ item }) => <TicketRow ticket={item} onPress={onOpen} />}
+      />
+    );
+  }
+
+  const columns: (Column<Ticket> & { roomy?: true })[] = [
+    {
+      title: 'Ticket',
+      flex: 1.3,
+      cell: (t) => twoLines(t.ticketNo, formatDateTime(t.at, setup.project.timeZone), true),
+    },
+    {
+      title: 'Truck or crew',
+      flex: 1.2,
+      roomy: true,
+      cell: (t) => twoLines(t.truck?.truckNumber ?? t.crew, t.contractor),
+    },
+    {
+      title: 'Debris',
+      flex: 0.9,
+      roomy: true,
+      cell: (t) => twoLines(setup.debrisTypes.get(t.debrisTypeId ?? '')?.code, KINDS[t.kind].label),
+    },
+    {
+      title: 'From and to',
+      flex: 1.4,
+      roomy: true,
+      cell: (t) => twoLines(site(t.loadSiteId), site(t.disposalSiteId)),
+    },
+    {
+      title: 'Status',
+      flex: 1.3,
+      cell: (t) => (
+        <Row gap="xs">
+          <TicketBadges ticket={t} />
+        </Row>
+      ),
+    },
+    {
+      title: 'Quantity',
+      flex: 0.8,
+      align: 'right',
+      cell: (t) => twoLines(quantityText(t), null, true),
+    },
+  ];
+  return (
+    <DataTable
+      scroll
+      label="Tickets"
+      columns={columns.filter(({ roomy }) => !roomy || !shownId)}
+      rows={tickets}
+      keyOf={keyOf}
+      selectedKey={shownId}
+      onPress={onOpen}
+    />
+  );
+}

@@ -99,6 +99,12 @@ type DayTotal {
   quantity: Float!
 }
 
+enum DecisionType {
+  approved
+  discarded
+  withdrawn
+}
+
 type Device {
   id: String!
   lastSyncAt: Instant
@@ -134,6 +140,65 @@ type FoundTickets {
 
 """Milliseconds since 1970, UTC."""
 scalar Instant
+
+type Invoice {
+  approval: InvoiceDecision
+  billedCents: Float
+
+  """Empty for all contractors."""
+  contractor: String!
+  decisions: [InvoiceDecision!]!
+  fileName: String!
+  id: UUID!
+  importedAt: Instant!
+  importedBy: UUID!
+  number: String!
+  rowCount: Int!
+  status: InvoiceStatus!
+  through: String
+}
+
+type InvoiceChanges {
+  differenceCents: Float!
+  invoiceId: UUID!
+  page: [TicketChangedSinceApproval!]!
+  tickets: Int!
+  unpriced: Int!
+}
+
+type InvoiceCheck {
+  approvedCents: Float!
+  billedCents: Float!
+
+  """For `approveInvoice`."""
+  fingerprint: String!
+  groups: [VerdictGroup!]!
+}
+
+type InvoiceDecision {
+  amountCents: Float
+  at: Instant!
+  authorId: UUID!
+  id: UUID!
+  reason: String
+  type: DecisionType!
+}
+
+type InvoiceLine {
+  approvedCents: Float!
+  billedCents: Float
+  notes: [String!]!
+  price: Price
+  row: Int!
+  ticketId: UUID
+  ticketNo: String!
+}
+
+enum InvoiceStatus {
+  approved
+  discarded
+  waiting
+}
 
 """The server keeps only a hash, so it cannot show a code again."""
 type IssuedCode {
@@ -186,6 +251,18 @@ type Mutation {
   """
   addMembers(members: [MemberInput!]!, projectId: UUID!): [AddedMember!]!
 
+  """
+  Refuses if the check would no longer pay what it did when it had this fingerprint.
+  """
+  approveInvoice(
+    fingerprint: String!
+
+    """New for each decision. A repeat does nothing."""
+    id: UUID!
+    invoiceId: UUID!
+    projectId: UUID!
+  ): Invoice!
+
   """Ends the account’s other sign-ins."""
   changePassword(currentPassword: String!, newPassword: String!): Boolean!
 
@@ -199,6 +276,13 @@ type Mutation {
 
   """Opens a load ticket. A load that breaks a rule is kept, with findings."""
   createTicket(input: CreateTicketInput!): Ticket!
+  discardInvoice(
+    """New for each decision. A repeat does nothing."""
+    id: UUID!
+    invoiceId: UUID!
+    projectId: UUID!
+    reason: String!
+  ): Invoice!
 
   """
   Adds or updates all of these sites, matched by kind and name, or none. Gives how many changed.
@@ -223,11 +307,17 @@ type Mutation {
   Sets the password and signs in. An invitation to an account that exists takes its present password.
   """
   redeemCode(code: String!, device: DeviceInput!, password: String!): SignedIn!
+  removeRate(baseVersion: Int!, id: UUID!, projectId: UUID!): Boolean!
 
   """
   Gives a phone that turned out to be a copy of another an identity of its own.
   """
   renewDevice: SignedIn!
+
+  """
+  Adds a rate, from base version 0, or changes one. A repeat does nothing.
+  """
+  saveRate(baseVersion: Int!, id: UUID!, projectId: UUID!, values: JSON!): Boolean!
   signIn(device: DeviceInput!, email: String!, password: String!): SignedIn!
   signOut: Boolean!
 
@@ -238,6 +328,15 @@ type Mutation {
   Closes or voids a ticket. On a stale `version` a void is refused with CONFLICT; a close is kept, and the earliest close counts.
   """
   updateTicket(input: UpdateTicketInput!): Ticket!
+  withdrawApproval(
+    approvalId: UUID!
+
+    """New for each decision. A repeat does nothing."""
+    id: UUID!
+    invoiceId: UUID!
+    projectId: UUID!
+    reason: String!
+  ): Invoice!
 }
 
 type Overview {
@@ -252,6 +351,15 @@ type Overview {
   """By disposal site."""
   sites: [Share!]!
   today: String!
+}
+
+type Price {
+  amountCents: Float!
+  per: String!
+
+  """In hundredths of `per`."""
+  quantity: Int!
+  rateCents: Int!
 }
 
 type Project {
@@ -306,9 +414,25 @@ type Query {
   """What admins did, newest first, 50 entries a page."""
   changeLog(cursor: String, projectId: UUID!): ChangeLogPage!
 
+  """The approved invoices whose tickets have changed since."""
+  changedInvoices(projectId: UUID!): [InvoiceChanges!]!
+
   """Those that have payable tickets."""
   contractors(projectId: UUID!): [String!]!
   devices(projectId: UUID!): [Device!]!
+  invoice(invoiceId: UUID!, projectId: UUID!): Invoice!
+  invoiceChanges(afterRow: Int! = 0, invoiceId: UUID!, projectId: UUID!): InvoiceChanges!
+
+  """
+  As it was approved, or else against the tickets and rates of this moment.
+  """
+  invoiceCheck(invoiceId: UUID!, projectId: UUID!): InvoiceCheck!
+
+  """The next 50 rows with one verdict."""
+  invoiceLines(afterRow: Int! = 0, invoiceId: UUID!, projectId: UUID!, verdict: Verdict!): [InvoiceLine!]!
+
+  """Newest first."""
+  invoices(projectId: UUID!): [Invoice!]!
   listTickets(
     first: Int! = 1000
     projectId: UUID!
@@ -343,6 +467,7 @@ type Query {
     unsent: Int
     updatedAfter: String
   ): PullResult!
+  rates(projectId: UUID!): [Rate!]!
   reviewQueue(projectId: UUID!): ReviewQueue!
   searchTickets(cursor: String, filter: JSON!, limit: Int! = 50, projectId: UUID!): FoundTickets!
 
@@ -352,6 +477,12 @@ type Query {
 
   """Each tower monitor’s load calls over the week that ends with `day`."""
   towerCalls(day: String!, projectId: UUID!): [TowerCalls!]!
+
+  """
+  Payable tickets that are neither on this invoice nor paid. Oldest first, 50 a page.
+  """
+  unbilledTickets(afterId: UUID, invoiceId: UUID!, projectId: UUID!): [UnbilledTicket!]!
+  unbilledTotal(invoiceId: UUID!, projectId: UUID!): UnbilledTotal!
 }
 
 type QuietPhone {
@@ -359,6 +490,25 @@ type QuietPhone {
   memberId: UUID!
   syncedAt: Instant!
   unsent: Int!
+}
+
+type Rate {
+  bands: [RateBand!]!
+  contractor: String
+  debrisTypeId: UUID
+  id: UUID!
+  kind: Kind!
+  perStump: Boolean!
+  version: Int!
+}
+
+type RateBand {
+  cents: Int!
+
+  """
+  Its upper bound, included: tenths of a mile, or inches. Null for no limit.
+  """
+  upTo: Int
 }
 
 type ReviewQueue {
@@ -476,6 +626,17 @@ type TicketChange {
   ticketIds: [UUID!]!
 }
 
+type TicketChangedSinceApproval {
+  approvedCents: Float!
+
+  """Null for no rate."""
+  differenceCents: Float
+  notes: [String!]!
+  row: Int!
+  ticketId: UUID!
+  ticketNo: String!
+}
+
 """A whole ticket, as JSON."""
 scalar TicketData
 
@@ -546,6 +707,22 @@ enum TruckStatus {
 """A UUID in lower case."""
 scalar UUID
 
+type UnbilledTicket {
+  at: Instant!
+
+  """Null for no rate."""
+  price: Price
+  ticketId: UUID!
+  ticketNo: String!
+  truckNumber: String
+}
+
+type UnbilledTotal {
+  amountCents: Float!
+  tickets: Int!
+  unpriced: Int!
+}
+
 """Give either `close` or `voidReason`."""
 input UpdateTicketInput {
   at: Instant!
@@ -557,4 +734,28 @@ input UpdateTicketInput {
   requestId: UUID!
   version: Int!
   voidReason: String
+}
+
+enum Verdict {
+  credit
+  differs
+  earlier
+  held
+  match
+  noRate
+  open
+  otherContractor
+  repeat
+  unknown
+  void
+}
+
+type VerdictGroup {
+  approvedCents: Float!
+  billedCents: Float!
+
+  """The first 50."""
+  lines: [InvoiceLine!]!
+  rows: Int!
+  verdict: Verdict!
 }

@@ -1,1 +1,2 @@
-export {};
+import './invoice-resolvers';
+import './rate-resolvers';

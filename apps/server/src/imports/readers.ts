@@ -10,6 +10,7 @@ const READERS: { [K in ImportKind]: () => Promise<Reader<K>> } = {
   boundary: async () => (await import('./boundary/read-boundary')).readBoundary,
   sites: async () => (await import('./sites')).readSites,
   members: async () => (await import('./members')).readMembers,
+  invoice: async () => (await import('../billing/file/read-invoice')).readInvoiceFile,
 };
 
 export const IMPORT_KINDS = Object.keys(READERS) as ImportKind[];

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { InvoiceRow } from '../billing/invoice';
 import type { Role } from '../permissions';
 import type { Boundary } from '../places/boundary';
 import type { SiteImport } from './site-import';
@@ -52,6 +53,7 @@ export interface MemberImport {
 export interface ImportRows {
   sites: SiteImport;
   members: MemberImport;
+  invoice: InvoiceRow;
 }
 
 export type ImportPreviews = { [K in keyof ImportRows]: TablePreview<ImportRows[K]> } & {

@@ -13,8 +13,15 @@ export type Fail = (message: string) => never;
 export interface TableFormat<Key extends string, Row> {
   columns: Record<Key, Column>;
   maxRows: number;
+  /** Sees every row before any is read, for what only the whole file shows. */
+  survey?(rows: Record<Key, string>[]): void;
   /** Cells come trimmed, and empty where their column is absent. Null skips a row, such as totals. */
-  readRow(cells: Record<Key, string>, fail: Fail, headings: Record<Key, string>): Row | null;
+  readRow(
+    cells: Record<Key, string>,
+    fail: Fail,
+    headings: Record<Key, string>,
+    wholeRow: string[],
+  ): Row | null;
   /** Rows with one identity count once if they agree, and are an error if they differ. */
   identity?: { label: string; of(row: Row): string };
 }
@@ -25,4 +32,6 @@ export const asWord = (text: string): string =>
     .normalize('NFKD')
     .toLowerCase()
     .replaceAll('#', 'no')
+    // Or else `$/CY`, a price, would be `CY`, a quantity.
+    .replace(/^\$ ?\//, 'per')
     .replace(/[^\p{L}\p{N}]/gu, '');

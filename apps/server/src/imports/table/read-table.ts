@@ -80,7 +80,7 @@ export async function readTable<Key extends string, Row>(
   const headingsByKey = byKey(headings);
   // In a list with no headings, the row that stood in for them must not be lost.
   const isBare =
-    found.known === 0 && !faultOf(() => format.readRow(headingsByKey, fail, byKey([])));
+    found.known === 0 && !faultOf(() => format.readRow(headingsByKey, fail, byKey([]), headings));
   const seen = new Map<string, TablePreview<Row>['rows'][number]>();
 
   function take(cells: string[], row: number) {
@@ -94,7 +94,7 @@ export async function readTable<Key extends string, Row>(
         `${aboutCell('The text', garbled)} is not UTF-8. Save the file as CSV UTF-8 or as .xlsx.`,
       );
     }
-    const values = format.readRow(used, fail, isBare ? byKey([]) : headingsByKey);
+    const values = format.readRow(used, fail, isBare ? byKey([]) : headingsByKey, cells);
     if (values === null) return;
     if (format.identity) {
       const earlier = seen.get(format.identity.of(values));
@@ -106,7 +106,9 @@ export async function readTable<Key extends string, Row>(
     preview.rows.push({ row, values });
   }
 
-  for (const { cells, row } of linesUnder(isBare ? { grid, index: -1 } : found, format.maxRows)) {
+  const lines = linesUnder(isBare ? { grid, index: -1 } : found, format.maxRows);
+  format.survey?.(lines.map(({ cells }) => byKey(cells)));
+  for (const { cells, row } of lines) {
     if (preview.errors.length === MAX_ERRORS) {
       preview.errors.push({ row, message: `Reading stopped here, after ${MAX_ERRORS} errors.` });
       break;

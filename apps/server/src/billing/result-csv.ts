@@ -1,0 +1,90 @@
+import { CHANGED_AFTER_APPROVAL, NOT_BILLED, VERDICTS, type Line } from '@debris/core/billing/line';
+import { formatDifference } from '@debris/core/billing/money';
+import { NO_RATE, type Priced } from '@debris/core/billing/price';
+import { stringify } from 'csv-stringify/sync';
+import type { Db } from '../database/database';
+import { changedTickets, type ChangedTicket } from './changes';
+import type { Invoice } from './invoices';
+import { linesOf } from './lines';
+import { unbilledTickets, type UnbilledTicket } from './unbilled';
+
+const HEADINGS = {
+  row: 'Invoice row',
+  ticketNo: 'Ticket number',
+  result: 'Result',
+  notes: 'Explanation',
+  truck: 'Truck',
+  quantity: 'Billed quantity',
+  rateCents: 'Billed rate',
+  amountCents: 'Billed amount',
+  ticketQuantity: 'Ticket quantity',
+  per: 'Unit',
+  ticketRate: 'Contract rate',
+  ticketAmount: 'Ticket amount',
+  approvedCents: 'Amount to approve',
+};
+
+/** A number counts hundredths. */
+type Entry = { [Key in keyof typeof HEADINGS]?: string | number | null };
+
+const csvOf = (entries: Entry[]) =>
+  stringify(entries, {
+    columns: Object.keys(HEADINGS),
+    record_delimiter: 'windows',
+    quoted_match: /[\n\r;\t]/,
+    escape_formulas: true,
+    // The minus of a credit starts no formula.
+    cast: { number: (value) => ({ value: (value / 100).toFixed(2), escape_formulas: false }) },
+  });
+
+const priced = (price: Omit<Priced, 'is'> | null): Entry =>
+  price
+    ? {
+        ticketQuantity: price.quantity,
+        per: price.per,
+        ticketRate: price.rateCents,
+        ticketAmount: price.amountCents,
+      }
+    : {};
+
+const ofLine = (line: Line): Entry => ({
+  ...line,
+  ticketAmount: line.verdict === 'noRate' ? NO_RATE : null,
+  ...priced(line.basis),
+  row: String(line.row),
+  result: VERDICTS[line.verdict].label,
+  notes: line.notes.join(' '),
+});
+
+const ofChanged = ({ row, ticketNo, notes, nowCents, differenceCents }: ChangedTicket): Entry => ({
+  row: String(row),
+  ticketNo,
+  result: CHANGED_AFTER_APPROVAL,
+  notes: notes.join(' ') + (differenceCents ? ` (${formatDifference(differenceCents)})` : ''),
+  ticketAmount: nowCents ?? NO_RATE,
+});
+
+const ofUnbilled = ({ ticketNo, truckNumber, quantity, price }: UnbilledTicket): Entry => ({
+  ticketNo,
+  result: NOT_BILLED,
+  truck: truckNumber,
+  ticketQuantity: quantity,
+  ticketAmount: NO_RATE,
+  ...priced(price),
+});
+
+/** The answer to the hauler: each row, the total, then the tickets that are no part of it. */
+export async function* resultCsv(db: Db, invoice: Invoice): AsyncIterable<string> {
+  yield `\ufeff${csvOf([{ ...HEADINGS, ...(invoice.approval && { approvedCents: 'Approved amount' }) }])}`;
+  const total = { result: 'Total', amountCents: 0, approvedCents: 0 };
+  for await (const lines of linesOf(db, invoice)) {
+    for (const line of lines) {
+      total.amountCents += line.amountCents ?? 0;
+      total.approvedCents += line.approvedCents;
+    }
+    yield csvOf(lines.map(ofLine));
+  }
+  yield csvOf([total]);
+  for await (const tickets of changedTickets(db, invoice)) yield csvOf(tickets.map(ofChanged));
+  for await (const tickets of unbilledTickets(db, invoice)) yield csvOf(tickets.map(ofUnbilled));
+}

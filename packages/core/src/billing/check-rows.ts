@@ -1,0 +1,117 @@
+import { codeOf, holds } from '../findings/finding';
+import { FINDINGS } from '../findings/table';
+import { differencesOf } from './differences';
+import { billsFor, type InvoiceHead, type NumberedRow } from './invoice';
+import { ALL_VERDICTS, basisOf, type BilledTicket, type Line, type Verdict } from './line';
+import { amountOf, formatMoney } from './money';
+import type { PriceOf } from './price';
+
+/** A ticket that has a row's number. A copied phone can give two tickets one number. */
+export interface Candidate extends BilledTicket {
+  /** What an approved invoice pays for it, less any credits since. */
+  paid: { invoiceNo: string; cents: number } | null;
+}
+
+interface Terms {
+  invoice: Pick<InvoiceHead, 'contractor'>;
+  priceOf: PriceOf;
+  /** For each number that has a credit on this invoice, the sum of all its rows. */
+  netOfCredits: ReadonlyMap<string, number>;
+}
+
+function refused(
+  row: NumberedRow,
+  ticket: Candidate | undefined,
+  verdict: Verdict,
+  note: string,
+): Line {
+  return {
+    ...row,
+    verdict,
+    notes: [note],
+    ticketId: ticket?.id ?? null,
+    basis: null,
+    approvedCents: 0,
+  };
+}
+
+export function whyHeld({ findings }: BilledTicket): string {
+  const titles = findings.filter(holds).map((finding) => FINDINGS[codeOf(finding)].title);
+  return `${[...new Set(titles)].join('. ') || 'Its quantity is not known'}.`;
+}
+
+function checkCharge(row: NumberedRow, ticket: Candidate, terms: Terms, net?: number): Line {
+  const refuse = (verdict: Verdict, note: string) => refused(row, ticket, verdict, note);
+  if (ticket.paid) {
+    const { cents, invoiceNo } = ticket.paid;
+    return refuse('earlier', `${formatMoney(cents)} was approved on invoice ${invoiceNo}.`);
+  }
+  if (ticket.status === 'void') return refuse('void', ticket.voidReason ?? 'Voided.');
+  if (ticket.contractor !== null && !billsFor(terms.invoice, ticket.contractor)) {
+    return refuse('otherContractor', `The ticket names ${ticket.contractor}.`);
+  }
+  if (ticket.status === 'open') return refuse('open', 'The load has not been closed.');
+  const price = terms.priceOf(ticket);
+  if (price.is === 'notPayable') return refuse('held', whyHeld(ticket));
+  if (price.is === 'noRate') return refuse('noRate', price.why);
+
+  // A row with a quantity alone is billed at the contract's rate.
+  const amountCents = row.amountCents ?? amountOf(row.quantity ?? 0, price.rateCents);
+  const billed = { ...row, amountCents };
+  const notes = differencesOf(billed, ticket, price);
+  const asked = Math.max(0, net ?? amountCents);
+  if (asked !== amountCents)
+    notes.push(`With its credit, the ticket is billed at ${formatMoney(asked)}.`);
+  return {
+    ...billed,
+    verdict: notes.length > 0 ? 'differs' : 'match',
+    notes,
+    ticketId: ticket.id,
+    basis: basisOf(ticket, price),
+    approvedCents: Math.min(asked, price.amountCents),
+  };
+}
+
+/** Gives the function that checks an invoice's rows, each once and in the file's order. */
+export function rowChecker(terms: Terms) {
+  const billedOnRow = new Map<string, number>();
+  const credited = new Set<string>();
+  const netLeft = new Map(terms.netOfCredits);
+
+  function checkCredit(row: NumberedRow, cents: number, tickets: readonly Candidate[]): Line {
+    const ticket = tickets.find(({ paid }) => paid) ?? tickets[0];
+    const credit = (approvedCents: number, note: string) => ({
+      ...refused(row, ticket, 'credit', note),
+      approvedCents,
+    });
+    if (!ticket) return credit(cents, 'Taken off in full.');
+    const net = terms.netOfCredits.get(row.ticketNo) ?? cents;
+    if (net >= 0 || credited.has(row.ticketNo))
+      return credit(0, 'Counted on the ticket’s other row.');
+    credited.add(row.ticketNo);
+    if (!ticket.paid?.cents) return credit(0, 'Nothing stands approved for this ticket.');
+    const { cents: paid, invoiceNo } = ticket.paid;
+    return credit(Math.max(net, -paid), `Against ${formatMoney(paid)} on invoice ${invoiceNo}.`);
+  }
+
+  return (row: NumberedRow, tickets: readonly Candidate[]): Line => {
+    if (row.amountCents !== null && row.amountCents < 0)
+      return checkCredit(row, row.amountCents, tickets);
+    const [first] = tickets;
+    if (!first) {
+      const note = row.ticketNo ? 'No ticket has this number.' : 'The row names no ticket.';
+      return refused(row, first, 'unknown', note);
+    }
+    const net = netLeft.get(row.ticketNo);
+    const [best] = tickets
+      .filter(({ id }) => !billedOnRow.has(id))
+      .map((ticket) => checkCharge(row, ticket, terms, net))
+      .sort((a, b) => ALL_VERDICTS.indexOf(a.verdict) - ALL_VERDICTS.indexOf(b.verdict));
+    if (!best?.ticketId) {
+      return refused(row, first, 'repeat', `Already billed on row ${billedOnRow.get(first.id)}.`);
+    }
+    billedOnRow.set(best.ticketId, row.row);
+    if (net !== undefined) netLeft.set(row.ticketNo, net - best.approvedCents);
+    return best;
+  };
+}

@@ -167,3 +167,26 @@ test('a half-written ticket comes back after the app is killed', async ({ openPh
   await loader.page.reload();
   await expectScreen(loader, 'Scan');
 });
+
+test('a long list draws only what is in view, also while covered, and keeps its place', async ({
+  openPhone,
+  crew,
+}) => {
+  const { facts, push } = crew.loader;
+  const truck = crew.certifier.facts.certified();
+  await push(...Array.from({ length: 200 }, () => facts.opened(truck)));
+  const admin = await openPhone('admin');
+  const drawn = admin.page.getByText(`${crew.shortCode}-`);
+  const top = await drawn.first().innerText();
+  await drawn.first().hover();
+  await admin.page.mouse.wheel(0, 5000);
+  await expect(admin.page.getByText(top)).toHaveCount(0);
+
+  await admin.page.mouse.click(180, 400, { delay: 200 });
+  const ticketNo = await savedTicketNo(admin);
+  await press(admin, 'Print');
+  await admin.nextLabel();
+  expect(await drawn.count()).toBeLessThan(40);
+  await press(admin, 'Back');
+  await expect(row(admin, ticketNo)).toBeInViewport();
+});

@@ -14,7 +14,7 @@ const rows = (...list) => new Map(list.map((row) => [row.id, row]));
 const position = { lat: 26.64, lng: -81.87, accuracyM: 5, at: 0 };
 export const TAG_UID = '04A1B2C3D4E5F6';
 
-export function createYard() {
+function createYard() {
   const project = {
     id: randomUUID(),
     shortCode: 'LEE',

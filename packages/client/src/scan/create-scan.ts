@@ -19,8 +19,8 @@ type Opening = Omit<FactBody<'opened'>, 'type' | 'ticketId' | 'entered'>;
 type Haul = Extract<Opening['job'], { truck: unknown }>;
 type Entry = Omit<Opening, 'job' | 'address' | 'notes'> & { address?: string; notes?: string };
 
-export type LoadEntry = Entry & Omit<Haul, 'truck'> & { truckId: string };
-export type UnitEntry = Entry & { job: Exclude<Opening['job'], Haul> };
+type LoadEntry = Entry & Omit<Haul, 'truck'> & { truckId: string };
+type UnitEntry = Entry & { job: Exclude<Opening['job'], Haul> };
 export type CloseEntry = Omit<FactBody<'closed'>, 'type' | 'paper' | 'entered'>;
 export type Saving = { to: 'saved'; ticketId: string } | Halt;
 

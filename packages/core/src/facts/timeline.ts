@@ -15,7 +15,7 @@ import type { Fact, FactOf, FactType } from './fact';
 import { happenedAt, historyOf, recordedAt } from './history';
 import type { Correction } from './ticket-facts';
 
-export interface TimelineEntry {
+interface TimelineEntry {
   id: string;
   type: FactType;
   at: number;

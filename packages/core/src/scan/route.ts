@@ -4,7 +4,7 @@ import type { TicketSerial } from '../tickets/ticket-id';
 import type { TruckSummary } from '../trucks/summary';
 
 /** A truck or ticket that was chosen on a screen rather than scanned. */
-export type Picked =
+type Picked =
   { is: 'truck'; truckId: string } | { is: 'ticket'; ticketId: string; truckId: string | null };
 
 export type Scanned = Code | Picked;

@@ -1,4 +1,7 @@
+import { useIsFocused } from '@react-navigation/native';
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { Activity } from 'react';
+import { Platform } from 'react-native';
 import { Rule } from './layout';
 
 /** Newest rows come first here, and must push the others down rather than arrive out of sight. */
@@ -6,14 +9,18 @@ const SHOW_NEW_ROWS = { disabled: true };
 
 /** A long, ruled list. It needs a parent of fixed height, such as `<Screen scroll={false}>`. */
 export function List<Item>(props: FlashListProps<Item>) {
+  // A browser gives the rows of a covered screen no height, so FlashList would draw them all.
+  const covered = !useIsFocused() && Platform.OS === 'web';
   return (
-    <FlashList
-      tabIndex={0}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={SHOW_NEW_ROWS}
-      ItemSeparatorComponent={Rule}
-      ListFooterComponent={props.data?.length ? Rule : null}
-      {...props}
-    />
+    <Activity mode={covered ? 'hidden' : 'visible'}>
+      <FlashList
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={SHOW_NEW_ROWS}
+        ItemSeparatorComponent={Rule}
+        ListFooterComponent={props.data?.length ? Rule : null}
+        {...props}
+      />
+    </Activity>
   );
 }

@@ -1,3 +1,4 @@
+import { formatDecimal } from '@debris/core/input/decimal';
 import type { Ticket, TicketStatus } from '@debris/core/tickets/ticket';
 import type { Kind } from '@debris/core/tickets/work';
 
@@ -11,7 +12,7 @@ export const NO_FILTER: TicketFilter = { siteId: null, debrisTypeId: null, kind:
 
 const TITLES: Record<TicketStatus, string> = { open: 'Open', closed: 'Closed', void: 'Void' };
 
-export type Period = { from: number; to: number };
+type Period = { from: number; to: number };
 export const isWithin = ({ from, to }: Period, at: number): boolean => from <= at && at < to;
 
 /** Each group's heading, then its tickets. An open ticket is listed whatever its date. */
@@ -29,7 +30,7 @@ export function groupTickets(
   );
   return Object.entries(TITLES).flatMap(([status, title]) => {
     const group = shown.filter((ticket) => ticket.status === status);
-    return group.length > 0 ? [`${title} · ${group.length}`, ...group] : [];
+    return group.length > 0 ? [`${title} · ${formatDecimal(group.length, 0)}`, ...group] : [];
   });
 }
 

@@ -1,6 +1,6 @@
 import { quantityText, type Ticket } from '@debris/core/tickets/ticket';
 import { KINDS } from '@debris/core/tickets/work';
-import { formatDateTime, formatTime } from '@debris/core/time';
+import { formatDate, formatTime } from '@debris/core/time';
 import { memo } from 'react';
 import { SyncBadge } from '../app/sync-status';
 import { useSetup } from '../app/use-data';
@@ -23,7 +23,7 @@ export const TicketRow = memo(function TicketRow({ ticket, timeOnly, selected, o
     ticket.truck && `Truck ${ticket.truck.truckNumber}`,
     work !== 'load' && KINDS[work].label,
     ticket.crew ? `Crew ${ticket.crew}` : debrisTypes.get(ticket.debrisTypeId ?? '')?.code,
-    (timeOnly ? formatTime : formatDateTime)(ticket.at, project.timeZone),
+    (timeOnly ? formatTime : formatDate)(ticket.at, project.timeZone),
   ];
   return (
     <ListRow

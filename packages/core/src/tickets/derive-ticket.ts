@@ -42,7 +42,9 @@ function deriveTicket(
   const haul = opened && 'truck' in opened.job ? opened.job : undefined;
   const unit = opened && 'measure' in opened.job ? opened.job : undefined;
   const closed = unit ? undefined : halves.closed;
-  const first = opened ?? closed;
+  // When its only half was moved away, it is void until a half of its own arrives.
+  const emptied = opened || closed ? undefined : ofType(history, 'closeMoved').at(-1);
+  const first = opened ?? closed ?? (emptied && ofType(history, 'closed')[0]);
   if (!first) return null;
 
   const load = opened ? loadOf(opened) : closed?.paper?.load;
@@ -70,7 +72,7 @@ function deriveTicket(
   const measure = observed ? (corrected.measure ?? observed) : null;
   const metres =
     load?.point && closed?.position ? metresBetween(load.point, closed.position) : null;
-  const voided = ofType(history, 'voided')[0];
+  const voided = ofType(history, 'voided')[0] ?? emptied;
 
   const ticket = {
     id,

@@ -6,6 +6,7 @@ import { createLedger } from '@debris/server/ledger/ledger';
 import type { ServerParts } from '@debris/server/services';
 import { createCanvas } from '@napi-rs/canvas';
 import { drawPicture, PICTURE, type Scene } from '../stand-ins/camera/picture';
+import { seedBilling } from './invoices';
 import { DEMO_CODE, setStage } from './set-stage';
 import { workWeek } from './week';
 
@@ -25,8 +26,8 @@ function groupBy<K>(facts: Fact[], keyOf: (fact: Fact) => K): [K, Fact[]][] {
   ]);
 }
 
-/** The server lives through the week on a clock of its own, and each phone uploads on the hour. */
-async function replay(base: ServerParts): Promise<string> {
+/** Submits the demo's facts on a simulated server clock, in one batch per device and hour. */
+async function replayWeek(base: ServerParts): Promise<string> {
   const now = base.now();
   let serverTime = now - PROJECT_AGE;
   const parts = { ...base, now: () => serverTime };
@@ -46,10 +47,14 @@ async function replay(base: ServerParts): Promise<string> {
     for (const [deviceId, queue] of groupBy(recorded, (fact) => fact.deviceId)) {
       const sender = { deviceId, memberId: queue[0]!.authorId };
       const { results } = await ledger.submit(projectId, sender, queue);
-      const refused = results.find(({ outcome }) => outcome !== 'stored');
-      if (refused) throw new Error(`The server refused part of the demo: ${refused.message}`);
+      const rejected = results.find(({ outcome }) => outcome !== 'stored');
+      if (rejected)
+        throw new Error(
+          `The ledger rejected a demo fact from device ${deviceId}: ${rejected.message}`,
+        );
     }
   }
+  await seedBilling(parts, stage);
   return projectId;
 }
 
@@ -67,5 +72,7 @@ export async function seedDemo(parts: ServerParts): Promise<string> {
     .select('id')
     .where('shortCode', '=', DEMO_CODE)
     .executeTakeFirst();
-  return existing?.id ?? db.transaction().execute((trx) => replay({ ...parts, db: joining(trx) }));
+  return (
+    existing?.id ?? db.transaction().execute((trx) => replayWeek({ ...parts, db: joining(trx) }))
+  );
 }

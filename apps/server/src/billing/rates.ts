@@ -1,6 +1,7 @@
 import { MAX_RATES, scopeOf, type Rate, type RateValues } from '@debris/core/billing/rate';
 import {
-  bandName,
+  ANY_CONTRACTOR,
+  formatBandName,
   debrisScope,
   paidPer,
   rateName,
@@ -31,24 +32,32 @@ export async function readRates(db: Db, projectId: string): Promise<Rate[]> {
   return latest.flatMap(({ removed, data, ...row }) => (removed ? [] : { ...data, ...row }));
 }
 
-function pricesOf(rate: RateValues): Record<string, string> {
+function formatBandPrices(rate: RateValues): Record<string, string> {
   return Object.fromEntries(
-    rate.bands.map(({ cents }, index) => [bandName(rate, index), rateText(cents, paidPer(rate))]),
+    rate.bands.map(({ cents }, index) => [
+      formatBandName(rate, index),
+      rateText(cents, paidPer(rate)),
+    ]),
   );
 }
 
-function describe(was: RateValues | undefined, rate: RateValues, removed: boolean, setup: Setup) {
-  const verb = removed ? 'Removed' : was ? 'Changed' : 'Added';
+function describeRateChange(
+  previous: RateValues | undefined,
+  rate: RateValues,
+  removed: boolean,
+  setup: Setup,
+) {
+  const verb = removed ? 'Removed' : previous ? 'Changed' : 'Added';
   const summary = `${verb} the rate for ${rateName(rate, setup.debrisTypes)}`;
-  if (!was || removed) return { before: null, after: { summary, ...pricesOf(rate) } };
-  const inWords = (values: RateValues) => ({
+  if (!previous || removed) return { before: null, after: { summary, ...formatBandPrices(rate) } };
+  const formatRate = (values: RateValues) => ({
     kindOfWork: KINDS[values.kind].label,
     debrisType: debrisScope(values.debrisTypeId, setup.debrisTypes),
-    contractor: values.contractor ?? 'Any contractor',
-    ...pricesOf(values),
+    contractor: values.contractor ?? ANY_CONTRACTOR,
+    ...formatBandPrices(values),
   });
-  const before = inWords(was);
-  const after: Record<string, string | null> = { summary, ...inWords(rate) };
+  const before = formatRate(previous);
+  const after: Record<string, string | null> = { summary, ...formatRate(rate) };
   for (const band in before) after[band] ??= null;
   return { before, after };
 }
@@ -97,6 +106,10 @@ export function saveRate(parts: Parts, author: Author, { id, baseVersion, values
       .insertInto('rates')
       .values({ projectId, ...next })
       .execute();
-    return { entity: 'rate', rowId: id, ...describe(stored?.data, data, next.removed, setup) };
+    return {
+      entity: 'rate',
+      rowId: id,
+      ...describeRateChange(stored?.data, data, next.removed, setup),
+    };
   });
 }

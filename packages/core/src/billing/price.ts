@@ -1,7 +1,7 @@
 import { isPayable, type Ticket } from '../tickets/ticket';
 import { amountOf } from './money';
 import { bandedBy, scopeOf, type RateValues } from './rate';
-import { bandName, milesText, paidPer } from './rate-words';
+import { formatBandName, milesText, paidPer } from './rate-words';
 
 /** The parts of a ticket that decide its price. */
 export type Priceable = Pick<
@@ -48,7 +48,7 @@ function priceAt(rate: RateValues, ticket: Priceable): Price {
     per: paidPer(rate),
     quantity,
     amountCents: amountOf(quantity, band.cents),
-    band: bandName(rate, index),
+    band: formatBandName(rate, index),
   };
 }
 

@@ -1,9 +1,9 @@
 import { formatDecimal } from '../input/decimal';
 import type { Setup } from '../setup/rows';
 import { formatQuantity, UNITS, type Unit } from '../tickets/units';
-import { KINDS } from '../tickets/work';
+import { KINDS, type Kind } from '../tickets/work';
 import { formatMoney } from './money';
-import { bandedBy, type RateValues } from './rate';
+import { bandedBy, type Band, type RateValues } from './rate';
 
 type DebrisTypes = Setup['debrisTypes'];
 
@@ -16,14 +16,20 @@ export const paidPer = ({ kind, perStump }: Pick<RateValues, 'kind' | 'perStump'
 export const rateText = (cents: number, per: string): string => `${formatMoney(cents)} per ${per}`;
 
 /** `Up to 15 miles`, `Over 15 to 30 miles`, `Over 30 miles` or `Any distance`. */
-export function bandName({ kind, bands }: Pick<RateValues, 'kind' | 'bands'>, index: number) {
-  const by = bandedBy(kind);
-  if (!by) return 'Each';
-  const [unit, parts] = by === 'distance' ? ['miles', 10] : ['in', 1];
-  const [over, upTo] = [bands[index - 1], bands[index]].map((band) => (band?.upTo ?? 0) / parts);
-  if (over) return `Over ${over}${upTo ? ` to ${upTo}` : ''} ${unit}`;
-  return upTo ? `Up to ${upTo} ${unit}` : `Any ${by}`;
+export function formatBandName(
+  { kind, bands }: { kind: Kind; bands: Pick<Band, 'upTo'>[] },
+  index: number,
+) {
+  const dimension = bandedBy(kind);
+  if (!dimension) return 'Each';
+  const [unit, scale] = dimension === 'distance' ? ['miles', 10] : ['in', 1];
+  const lowerBound = (bands[index - 1]?.upTo ?? 0) / scale;
+  const upperBound = (bands[index]?.upTo ?? 0) / scale;
+  if (lowerBound) return `Over ${lowerBound}${upperBound ? ` to ${upperBound}` : ''} ${unit}`;
+  return upperBound ? `Up to ${upperBound} ${unit}` : `Any ${dimension}`;
 }
+
+export const ANY_CONTRACTOR = 'Any contractor';
 
 export const debrisScope = (debrisTypeId: string | null, types: DebrisTypes): string =>
   debrisTypeId === null ? 'Any debris' : (types.get(debrisTypeId)?.label ?? 'Unknown debris');

@@ -16,7 +16,7 @@ import { colors, size, space } from '../../kit/theme';
 import { Cell, TitleBlock } from '../../kit/title-block';
 import { counted } from '../../kit/counted';
 import { ColumnChoices } from './column-choices';
-import { useTableFile } from './use-table-file';
+import { useTableFile, type TableSource } from './use-table-file';
 
 export interface RowDescription {
   title: string;
@@ -35,20 +35,22 @@ interface Props<Kind extends keyof ImportRows> {
   describe(values: ImportRows[Kind]): RowDescription;
   /** Shown above rows that can be imported: a map or totals. */
   overview?(rows: ImportRows[Kind][]): ReactNode;
-  onApply(rows: ImportRows[Kind][]): Promise<unknown>;
+  /** Overrides the default "Import N rows" when `onApply` does not save yet. */
+  applyLabel?: string;
+  onApply(rows: ImportRows[Kind][], source: TableSource): unknown;
 }
 
-const FAULT: BadgeProps = { label: 'Error', tone: 'red' };
+const ERROR_BADGE: BadgeProps = { label: 'Error', tone: 'red' };
 
 /** A screen that takes a CSV or XLSX file, shows what it holds, and applies all of it or none. */
 export function TableImport<Kind extends keyof ImportRows>(props: Props<Kind>) {
-  const { kind, title, noun, help, example, describe, overview, onApply } = props;
+  const { kind, title, noun, help, example, describe, overview, applyLabel, onApply } = props;
   const { files } = useClient().ports;
-  const { reading, pick, retry, choose } = useTableFile(kind);
-  const [columnsWanted, setColumnsWanted] = useState(false);
-  const pickButton = <Button kind="main" label="Choose file" icon={FileUp} onPress={pick} />;
+  const { fileState, pickFile, retryPreview, selectColumn } = useTableFile(kind);
+  const [columnsVisible, setColumnsVisible] = useState(false);
+  const pickButton = <Button kind="main" label="Choose file" icon={FileUp} onPress={pickFile} />;
 
-  if (!reading) {
+  if (!fileState) {
     const file = {
       name: `${kind}-example.csv`,
       bytes: new TextEncoder().encode(`\ufeff${example}`),
@@ -65,14 +67,14 @@ export function TableImport<Kind extends keyof ImportRows>(props: Props<Kind>) {
       </Screen>
     );
   }
-  const { file, preview, busy, failure } = reading;
+  const { file, preview, busy, failure } = fileState;
   if (!preview) {
     return (
       <Screen action={!busy && pickButton}>
         {busy ? (
           <Loading label={`Reading ${file.name}…`} />
         ) : (
-          <Failed title={`${file.name} was not read`} message={failure} onRetry={retry} />
+          <Failed title={`${file.name} was not read`} message={failure} onRetry={retryPreview} />
         )}
       </Screen>
     );
@@ -80,41 +82,41 @@ export function TableImport<Kind extends keyof ImportRows>(props: Props<Kind>) {
 
   const rows = preview.rows.map(({ values }) => values);
   const ready = preview.errors.length === 0;
-  const ofTable = preview.errors.flatMap(({ row, message }) => (row === null ? [message] : []));
-  const faults = preview.errors.flatMap(({ row, message }) =>
-    row === null ? [] : [{ title: `Row ${row}`, detail: message, status: FAULT }],
+  const tableErrors = preview.errors.flatMap(({ row, message }) => (row === null ? [message] : []));
+  const rowErrors = preview.errors.flatMap(({ row, message }) =>
+    row === null ? [] : [{ title: `Row ${row}`, detail: message, status: ERROR_BADGE }],
   );
-  const head = (
-    <View style={styles.head}>
+  const header = (
+    <View style={styles.header}>
       <TitleBlock>
         <Cell label="File" value={file.name} />
       </TitleBlock>
-      {ofTable.length === 0 && (
+      {tableErrors.length === 0 && (
         <Row>
-          {ready && <Button grow label="Another file" onPress={pick} />}
+          {ready && <Button grow label="Another file" onPress={pickFile} />}
           <Button
             grow
-            label={columnsWanted ? 'Hide columns' : 'Columns'}
-            onPress={() => setColumnsWanted(!columnsWanted)}
+            label={columnsVisible ? 'Hide columns' : 'Columns'}
+            onPress={() => setColumnsVisible(!columnsVisible)}
           />
         </Row>
       )}
-      {ofTable.length > 0 && (
-        <Notice tone="amber" title="Check the columns" message={ofTable.join(' ')} />
+      {tableErrors.length > 0 && (
+        <Notice tone="amber" title="Check the columns" message={tableErrors.join(' ')} />
       )}
-      {(columnsWanted || ofTable.length > 0) && (
+      {(columnsVisible || tableErrors.length > 0) && (
         <ColumnChoices
           {...preview}
           onChoose={(key, index) => {
-            setColumnsWanted(true);
-            choose(key, index);
+            setColumnsVisible(true);
+            selectColumn(key, index);
           }}
         />
       )}
-      {faults.length > 0 && (
+      {rowErrors.length > 0 && (
         <Notice
           tone="red"
-          title={counted(faults.length, 'row has an error', 'rows have errors')}
+          title={counted(rowErrors.length, 'row has an error', 'rows have errors')}
           message="Nothing is imported until every row is right. Correct the file and choose it again."
         />
       )}
@@ -124,19 +126,19 @@ export function TableImport<Kind extends keyof ImportRows>(props: Props<Kind>) {
   const applyButton = (
     <Button
       kind="main"
-      label={`Import ${counted(rows.length, ...noun)}`}
+      label={applyLabel ?? `Import ${counted(rows.length, ...noun)}`}
       busy={busy}
-      onPress={() => onApply(rows)}
+      onPress={() => onApply(rows, fileState)}
     />
   );
   return (
     <Screen scroll={false} action={ready ? applyButton : pickButton}>
       <List
         tabIndex={0}
-        data={ready ? rows.map(describe) : faults}
-        ListHeaderComponent={head}
-        renderItem={({ item: { status, ...words } }) => (
-          <ListRow {...words} aside={status && <Badge {...status} />} />
+        data={ready ? rows.map(describe) : rowErrors}
+        ListHeaderComponent={header}
+        renderItem={({ item: { status, ...rowProps } }) => (
+          <ListRow {...rowProps} aside={status && <Badge {...status} />} />
         )}
       />
     </Screen>
@@ -144,5 +146,10 @@ export function TableImport<Kind extends keyof ImportRows>(props: Props<Kind>) {
 }
 
 const styles = StyleSheet.create({
-  head: { gap: space.m, padding: space.l, borderBottomWidth: size.rule, borderColor: colors.rule },
+  header: {
+    gap: space.m,
+    padding: space.l,
+    borderBottomWidth: size.rule,
+    borderColor: colors.rule,
+  },
 });

@@ -7,42 +7,51 @@ import { useProject } from '../../app/use-data';
 import { messageOf } from '../../kit/failure';
 import { previewFile } from './preview-file';
 
-interface Reading<Row> {
+export interface TableSource {
   file: NamedFile;
   columns: ColumnChoice;
+}
+
+interface FileState<Row> extends TableSource {
   /** While `busy`, the preview from before the last choice of column. */
   preview: TablePreview<Row> | null;
   busy: boolean;
   failure?: string;
 }
 
-/** The file that an admin picked, and what the server last made of it. */
+/** Holds the picked file and its latest server preview. Responses to superseded requests are ignored. */
 export function useTableFile<Kind extends keyof ImportRows>(kind: Kind) {
   type Preview = TablePreview<ImportRows[Kind]>;
   const client = useClient();
   const projectId = useProject().id;
-  const [reading, setReading] = useState<Reading<ImportRows[Kind]> | null>(null);
-  const turns = useRef(0);
+  const [fileState, setFileState] = useState<FileState<ImportRows[Kind]> | null>(null);
+  const latestRequestId = useRef(0);
 
-  async function read(file: NamedFile, columns: ColumnChoice, meanwhile: Preview | null = null) {
-    const turn = ++turns.current;
-    setReading({ file, columns, preview: meanwhile, busy: true });
+  async function loadPreview(
+    file: NamedFile,
+    columns: ColumnChoice,
+    previousPreview: Preview | null = null,
+  ) {
+    const requestId = ++latestRequestId.current;
+    setFileState({ file, columns, preview: previousPreview, busy: true });
     const outcome = await previewFile(client, { kind, file, projectId, choices: { columns } }).then(
       (preview) => ({ preview: preview as Preview }),
       (error: unknown) => ({ preview: null, failure: messageOf(error) }),
     );
-    if (turn === turns.current) setReading({ file, columns, busy: false, ...outcome });
+    if (requestId === latestRequestId.current)
+      setFileState({ file, columns, busy: false, ...outcome });
   }
 
   return {
-    reading,
-    async pick() {
+    fileState,
+    async pickFile() {
       const file = await client.ports.files.pick(LIMITS.importBytes);
-      if (file) await read(file, {});
+      if (file) await loadPreview(file, {});
     },
-    retry: () => reading && read(reading.file, reading.columns),
-    choose(key: string, index: number | null) {
-      if (reading) void read(reading.file, { ...reading.columns, [key]: index }, reading.preview);
+    retryPreview: () => fileState && loadPreview(fileState.file, fileState.columns),
+    selectColumn(key: string, index: number | null) {
+      if (fileState)
+        void loadPreview(fileState.file, { ...fileState.columns, [key]: index }, fileState.preview);
     },
   };
 }

@@ -11,7 +11,7 @@ const ROUGH_ABOVE_M = 500;
 /** Over a straight line, so a real truck would have had to go faster still. */
 const TOP_SPEED_MPH = 75;
 
-function positionFindings({ position, entered, deviceId, type }: Opened | Closed): Finding[] {
+function getPositionFindings({ position, entered, deviceId, type }: Opened | Closed): Finding[] {
   if (entered) return [];
   if (!position) return [`noFix:${type}`];
   if (position.mocked) return [`mockLocation:${deviceId}`];
@@ -19,12 +19,18 @@ function positionFindings({ position, entered, deviceId, type }: Opened | Closed
   return rough ? [`roughPosition:${deviceId}`] : [];
 }
 
+/** Returns the findings caused by the server receipt and the GPS position of `half`. */
+export const getHalfFindings = (half: Opened | Closed): Finding[] => [
+  ...arrivalFindings(half),
+  ...getPositionFindings(half),
+];
+
 type Checked = Omit<Ticket, 'findings' | 'accepted' | 'held'>;
 
-function tooFast(ticket: Checked, metres: number | null): boolean {
+function exceedsTopSpeed(ticket: Checked, metres: number | null): boolean {
   if (ticket.loadAt === null || ticket.closeAt === null) return false;
-  const doubt = (ticket.loadAccuracyM ?? 0) + (ticket.closeAccuracyM ?? 0);
-  const miles = Math.max(0, (metres ?? 0) - doubt) / METRES_PER_MILE;
+  const uncertaintyM = (ticket.loadAccuracyM ?? 0) + (ticket.closeAccuracyM ?? 0);
+  const miles = Math.max(0, (metres ?? 0) - uncertaintyM) / METRES_PER_MILE;
   return miles > (TOP_SPEED_MPH * (ticket.closeAt - ticket.loadAt + CLOCK_TOLERANCE)) / HOUR;
 }
 
@@ -35,31 +41,31 @@ interface Evidence extends Halves {
   setup: Pick<Setup, 'sites' | 'debrisTypes'>;
 }
 
-/** What a ticket's own facts show to be wrong with it. */
+/** Returns the findings that follow from the facts of `ticket` alone. */
 export function checkTicket(ticket: Checked, evidence: Evidence): Finding[] {
   const { opened, closed, otherCloses, chosenByAdmin, history, metres, setup } = evidence;
-  const found = ofType(history, 'noted').map(({ finding }) => finding);
+  const findings = ofType(history, 'noted').map(({ finding }) => finding);
   for (const half of [opened, closed]) {
-    if (half) found.push(...arrivalFindings(half), ...positionFindings(half));
+    if (half) findings.push(...getHalfFindings(half));
   }
   for (const siteId of [ticket.loadSiteId, ticket.disposalSiteId]) {
-    if (siteId && !setup.sites.has(siteId)) found.push(`unknownSite:${siteId}`);
+    if (siteId && !setup.sites.has(siteId)) findings.push(`unknownSite:${siteId}`);
   }
   if (ticket.debrisTypeId && !setup.debrisTypes.has(ticket.debrisTypeId)) {
-    found.push(`unknownDebrisType:${ticket.debrisTypeId}`);
+    findings.push(`unknownDebrisType:${ticket.debrisTypeId}`);
   }
-  if (!opened) found.push('missingLoad');
-  if (ticket.outOfBoundaryLoad) found.push('outOfBoundaryLoad');
-  if (!closed) return found;
+  if (!opened) findings.push('missingLoad');
+  if (ticket.outOfBoundaryLoad) findings.push('outOfBoundaryLoad');
+  if (!closed) return findings;
 
-  const loadedAs = opened?.debrisTypeId ?? closed.paper?.load?.debrisTypeId;
-  if (closed.outOfBoundary) found.push(`outOfBoundaryClose:${closed.siteId}`);
-  if (closed.truckId !== ticket.truckId) found.push('wrongTruck');
-  if (otherCloses.length > 0 && !chosenByAdmin) found.push('closedTwice');
-  if (loadedAs && closed.debrisTypeId && closed.debrisTypeId !== loadedAs) {
-    found.push('debrisTypeChanged');
+  const loadedDebrisTypeId = opened?.debrisTypeId ?? closed.paper?.load?.debrisTypeId;
+  if (closed.outOfBoundary) findings.push(`outOfBoundaryClose:${closed.siteId}`);
+  if (closed.truckId !== ticket.truckId) findings.push('wrongTruck');
+  if (otherCloses.length > 0 && !chosenByAdmin) findings.push('closedTwice');
+  if (loadedDebrisTypeId && closed.debrisTypeId && closed.debrisTypeId !== loadedDebrisTypeId) {
+    findings.push('debrisTypeChanged');
   }
-  if (ticket.loadBy === ticket.closeBy) found.push(`samePerson:${ticket.closeBy}`);
-  if (tooFast(ticket, metres)) found.push('impossibleSpeed');
-  return found;
+  if (ticket.loadBy === ticket.closeBy) findings.push(`samePerson:${ticket.closeBy}`);
+  if (exceedsTopSpeed(ticket, metres)) findings.push('impossibleSpeed');
+  return findings;
 }

@@ -3,7 +3,7 @@ import type { Fact } from '@debris/core/facts/fact';
 import { happenedAt } from '@debris/core/facts/history';
 import { measureText, memberName, siteName } from '@debris/core/facts/timeline';
 import { typedSerialSchema } from '@debris/core/office/from-paper';
-import { moveClose, whyNotMoveTo } from '@debris/core/office/move-close';
+import { getMoveError, getMoveWarnings, moveClose } from '@debris/core/office/move-close';
 import { halvesOf, monitorOf, type Closed, type Halves } from '@debris/core/tickets/halves';
 import type { Ticket } from '@debris/core/tickets/ticket';
 import { formatTicketNo } from '@debris/core/tickets/ticket-id';
@@ -25,7 +25,7 @@ import { TicketLoader } from '../../tickets/ticket-loader';
 import { TicketRow } from '../../tickets/ticket-row';
 import { SearchTickets, useTicketPages } from '../ticket-pages';
 
-function whatRemains({ opened, otherCloses }: Halves): string {
+function describeSourceAfterMove({ opened, otherCloses }: Halves): string {
   if (otherCloses.length > 0) return 'keeps its other close';
   return opened ? 'will be open again' : 'will be void, unless its own load record arrives';
 }
@@ -38,7 +38,7 @@ function MoveForm({ ticket, close, halves }: { ticket: Ticket; close: Closed; ha
   const dialogs = useDialogs();
   const ids = { onto: useFactId(), off: useFactId() };
   const truck = useTruck(close.truckId)?.current;
-  const likely = useTicketPages({ truckId: close.truckId, status: 'open' }).tickets;
+  const openTickets = useTicketPages({ truckId: close.truckId, status: 'open' }).tickets;
 
   const form = useSchemaForm({
     schema: z.object({ number: typedSerialSchema(shortCode), reason: reasonSchema }),
@@ -47,15 +47,17 @@ function MoveForm({ ticket, close, halves }: { ticket: Ticket; close: Closed; ha
       const filter = { number: formatTicketNo(shortCode, number) };
       const { tickets } = (await api.query(SearchTickets, { projectId, filter })).searchTickets;
       // A copied phone can have used the number twice.
-      const target = tickets.find(({ id }) => likely.some((open) => open.id === id)) ?? tickets[0];
+      const target =
+        tickets.find(({ id }) => openTickets.some((open) => open.id === id)) ?? tickets[0];
       if (!target) throw new Error(`No ticket ${filter.number} has reached the server.`);
-      const obstacle = whyNotMoveTo(target, ticket);
-      if (obstacle) throw new Error(obstacle);
-      const doubt =
-        (target.truckId !== close.truckId && 'It is for another truck, so it will be held.') ||
-        (target.status === 'closed' && 'It is closed already, so it will have two closes.');
-      if (doubt && !(await dialogs.warn({ title: `Move to ${target.ticketNo}?`, message: doubt })))
-        return false;
+      const moveError = getMoveError(ticket, target);
+      if (moveError) throw new Error(moveError);
+      const warnings = getMoveWarnings(close, target);
+      if (warnings.length > 0) {
+        const title = `Move to ${target.ticketNo}?`;
+        const isConfirmed = await dialogs.warn({ title, message: warnings.join(' ') });
+        if (!isConfirmed) return false;
+      }
       const { onto, off } = moveClose(close, ticket, target.id, reason);
       await recorder.recordMany([
         { id: ids.onto, body: onto },
@@ -78,11 +80,11 @@ function MoveForm({ ticket, close, halves }: { ticket: Ticket; close: Closed; ha
         <Cell label="Monitor" value={memberName(setup, monitorOf(close))} />
         <Cell label="Dumped" value={formatDateTime(happenedAt(close), timeZone)} />
       </TitleBlock>
-      <Notice message={`Without it, ${ticket.ticketNo} ${whatRemains(halves)}.`} />
-      {likely.length > 0 && (
+      <Notice message={`Without it, ${ticket.ticketNo} ${describeSourceAfterMove(halves)}.`} />
+      {openTickets.length > 0 && (
         <Section title="Open tickets of that truck">
           <Ruled>
-            {likely.map((open) => (
+            {openTickets.map((open) => (
               <TicketRow
                 key={open.id}
                 ticket={open}

@@ -34,6 +34,13 @@ export function createPhotoFiles(
       tryWrite(() => notes.set(id, JSON.stringify({ was, at })));
     },
 
+    /** Restarts the retention period of a downloaded photo, at most once a day. */
+    renewDownload(id: string, now: number): void {
+      const note = noteOn(id);
+      if (note?.was !== 'fetched' || now - note.at < DAY) return;
+      tryWrite(() => notes.set(id, JSON.stringify({ ...note, at: now })));
+    },
+
     /** Does nothing to a photo that a saved fact cites. */
     async discard(id: string): Promise<void> {
       if (noteOn(id)?.was === 'taken' && !isUnsent(id)) await Promise.allSettled([remove(id)]);

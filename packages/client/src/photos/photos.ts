@@ -33,7 +33,21 @@ export function createPhotos({ ports, account, api, files, now }: Parts) {
     return photos.uri(id);
   }
 
+  /** Returns null if the photo is not stored locally and cannot be downloaded. */
+  async function getUri(id: string): Promise<string | null> {
+    const localUri = await photos.uri(id);
+    if (localUri) return localUri;
+    const pendingDownload =
+      downloads.get(id) ??
+      download(id)
+        .catch(() => null)
+        .finally(() => downloads.delete(id));
+    downloads.set(id, pendingDownload);
+    return pendingDownload;
+  }
+
   return {
+    uri: getUri,
     discard: files.discard,
 
     /** Gives the new photo's id, or null if the user cancels. `slot` names the field it is for. */
@@ -59,17 +73,10 @@ export function createPhotos({ ports, account, api, files, now }: Parts) {
       return found ? id : null;
     },
 
-    /** Null if neither this phone nor, as far as it can be reached, the server has the photo. */
-    async uri(id: string): Promise<string | null> {
-      const local = await photos.uri(id);
-      if (local) return local;
-      const fetching =
-        downloads.get(id) ??
-        download(id)
-          .catch(() => null)
-          .finally(() => downloads.delete(id));
-      downloads.set(id, fetching);
-      return fetching;
+    /** Downloads the photo if necessary and keeps it from being evicted. Never rejects. */
+    async prefetch(id: string): Promise<void> {
+      files.renewDownload(id, now());
+      await Promise.allSettled([getUri(id)]);
     },
   };
 }

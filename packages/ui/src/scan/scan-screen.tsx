@@ -21,6 +21,7 @@ import { PaperScanner } from './paper-scanner';
 import { TagPrompt } from './tag-prompt';
 import { useNfcState, useTagListener, type TagRead } from './use-nfc';
 import { useScanRoute } from './use-scan-route';
+import { useTruckPhotoPrefetch } from './use-truck-photo-prefetch';
 
 /** Starts the GPS, so that it has a fix by the time a truck is scanned. */
 function Whereabouts({ projectName, brief }: { projectName: string; brief: boolean }) {
@@ -44,6 +45,7 @@ function Whereabouts({ projectName, brief }: { projectName: string; brief: boole
 const UNSAID: TagFailure['fault'][] = ['cancelled', 'off', 'absent'];
 
 export function ScanScreen() {
+  useTruckPhotoPrefetch();
   const { tags } = useClient();
   const { CodeScanner } = usePorts();
   const project = useProject();

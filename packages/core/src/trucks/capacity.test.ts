@@ -57,6 +57,14 @@ test('the working shows each step', () => {
   ]);
 });
 
+test('a volume that displays as a half but rounds down is labelled', () => {
+  // 16 × 7 × 4.7 ft is 19.496 CY.
+  expect(arithmeticOf(bedOf(16, 7, 4.7)).at(-1)).toMatchObject({
+    working: 'Just under 19.50 CY, rounded',
+    result: '19 CY',
+  });
+});
+
 test.each(['18', '18.0', ' 18 ', '18,0', '18.', '18.00', "18'", '18 FT', '216 in', '216"'])(
   '%j is 18 ft',
   (typed) => expect(parseLength(typed)).toBe(18 * FOOT),

@@ -78,15 +78,17 @@ export interface ArithmeticLine {
 
 /** The capacity's working, as the form, the truck's page and its certificate show it. */
 export function arithmeticOf(bed: Bed): ArithmeticLine[] {
-  const inCy = (hundredths: number) => `${formatDecimal(hundredths, 2)} CY`;
-  const exactInCy = (volume: bigint) => inCy(divideHalfUp(volume * 100n, CY));
+  const formatCy = (hundredths: number) => `${formatDecimal(hundredths, 2)} CY`;
+  const formatVolume = (volume: bigint) => formatCy(divideHalfUp(volume * 100n, CY));
   const lines = shapesOf(bed).map((shape) => {
     const sides = [shape.length, shape.width, shape.height].map((n) => formatLength(n, bed.style));
     const working = sides.join(' × ') + FORMS[shape.form].formula;
-    return { name: shape.name, working, result: exactInCy(volumeOf(shape)) };
+    return { name: shape.name, working, result: formatVolume(volumeOf(shape)) };
   });
   if (bed.deduction > 0)
-    lines.push({ name: 'Deduction', working: '', result: inCy(-bed.deduction) });
-  const working = `${exactInCy(exactVolume(bed))}, rounded`;
+    lines.push({ name: 'Deduction', working: '', result: formatCy(-bed.deduction) });
+  // 19.496 CY displays as 19.50 but rounds to 19, which would read as an arithmetic error.
+  const displaysAsHalf = divideHalfUp(exactVolume(bed) * 100n, CY) === capacityOf(bed) * 100 + 50;
+  const working = `${displaysAsHalf ? 'Just under ' : ''}${formatVolume(exactVolume(bed))}, rounded`;
   return [...lines, { name: 'Capacity', working, result: `${capacityOf(bed)} CY` }];
 }

@@ -67,7 +67,7 @@ test('accepting a certification settles the tickets that were loaded under it', 
   await loader.push(loader.facts.opened(larger, ago(2)));
   const cause = `capacityGrew:${larger.id}` as const;
   expect(await queue()).toEqual({ [cause]: 1 });
-  await record(acceptOnCertifications(cause, [await truck(larger.truckId)]));
+  await record(acceptOnCertifications(cause, [await truck(larger.truckId)], 'Remeasured'));
   expect(await queue()).toEqual({});
 });
 

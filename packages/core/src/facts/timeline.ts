@@ -148,8 +148,6 @@ function wordsFor(fact: Fact, history: Fact[], setup: Setup): Words {
       return ['NFC tag written', `Tag ${fact.tagUid}`];
     case 'placardPrinted':
       return ['Placard printed'];
-    case 'certificationReviewed':
-      return ['Accepted on review', ...titlesOf(fact.accepted)];
     case 'opened':
       return openedWords(fact, setup);
     case 'closed':
@@ -168,6 +166,7 @@ function wordsFor(fact: Fact, history: Fact[], setup: Setup): Words {
       return ['Voided', reason];
     case 'corrected':
       return ['Corrected', ...correctionLines(fact.changes, work, setup), reason];
+    case 'certificationReviewed':
     case 'reviewed':
       return ['Accepted on review', ...titlesOf(fact.accepted), fact.note && `Note: ${fact.note}`];
     case 'closeChosen': {

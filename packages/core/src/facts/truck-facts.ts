@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { findingSchema } from '../findings/finding';
-import { id } from '../input/fields';
+import { id, text } from '../input/fields';
+import { LIMITS } from '../limits';
 import { validityDaysSchema } from '../setup/rows';
 import { bedSchema } from '../trucks/capacity';
 import { BODY_TYPES, truckDetailsSchema, type BodyType } from '../trucks/summary';
@@ -35,5 +36,6 @@ export const TRUCK_FACTS = [
   fact('certificationReviewed', {
     certificationId: id,
     accepted: z.array(findingSchema).min(1).max(50),
+    note: text(LIMITS.reason).optional(),
   }),
 ] as const;

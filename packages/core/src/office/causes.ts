@@ -1,9 +1,10 @@
 import type { FactBody } from '../facts/fact';
 import { memberName, siteName } from '../facts/timeline';
-import { codeOf, subjectOf, type Finding } from '../findings/finding';
+import { codeOf, holds, subjectOf, type Finding } from '../findings/finding';
 import type { Setup } from '../setup/rows';
-import { findingsAt, type Ticket } from '../tickets/ticket';
+import { findingsAt, isPayable, type Ticket } from '../tickets/ticket';
 import { deviceCodeOf } from '../tickets/ticket-id';
+import type { Kind } from '../tickets/work';
 import type { Certification, Truck } from '../trucks/truck';
 
 /** Tickets that wait for one reason. A code without a subject stands for all of its findings. */
@@ -48,13 +49,28 @@ export function acceptOnTickets(
 export const acceptOnCertifications = (
   cause: Finding,
   trucks: readonly Truck[],
+  note: string,
 ): FactBody<'certificationReviewed'>[] =>
   certificationsUnder(cause, trucks).map(({ truckId, certificationId, findings }) => ({
     type: 'certificationReviewed',
     truckId,
     certificationId,
     accepted: under(cause, findings),
+    note,
   }));
+
+/** Sums, by kind, the quantity of the held `tickets` that become payable if `cause` is accepted. */
+export function sumReleasedQuantities(cause: Finding, tickets: readonly Ticket[]) {
+  const totals = new Map<Kind, number>();
+  for (const ticket of tickets.filter(({ held }) => held)) {
+    const accepted = under(cause, ticket.findings);
+    const held = ticket.findings.some((finding) => holds(finding) && !accepted.includes(finding));
+    if (isPayable({ ...ticket, held })) {
+      totals.set(ticket.kind, (totals.get(ticket.kind) ?? 0) + (ticket.quantity ?? 0));
+    }
+  }
+  return [...totals].map(([kind, quantity]) => ({ kind, quantity }));
+}
 
 const concerns = (truck: Truck, id: string) =>
   truck.id === id ||

@@ -16,7 +16,7 @@ import { SearchScreen } from './search/search-screen';
 declare module '../navigation/route' {
   interface RouteParams {
     Overview: { kind?: string } | undefined;
-    Search: (FilterParams & { ticketId?: string }) | undefined;
+    Search: (FilterParams & { cursor?: string; ticketId?: string }) | undefined;
     Review: undefined;
     ReviewCause: { cause: string; ticketId?: string };
     SetAside: undefined;

@@ -1,5 +1,6 @@
 import { graphql } from '@debris/client/api/graphql';
 import type { TicketFilter } from '@debris/core/office/ticket-filter';
+import { formatDate } from '@debris/core/time';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
@@ -18,52 +19,69 @@ export const SearchTickets = graphql(`
   }
 `);
 
-/** One page at a time of the tickets that match. Nothing is asked while there is no filter. */
-export function useTicketPages(filter: TicketFilter | undefined) {
+/**
+ * Pages through the tickets that match `filter`; the query is paused while `filter` is undefined.
+ * `initialCursor` restores a page from a URL. From that page, `showNewer` returns to the first.
+ */
+export function useTicketPages(filter: TicketFilter | undefined, initialCursor?: string) {
   const filterKey = JSON.stringify(filter);
-  const [turned, setTurned] = useState({ filterKey, cursors: [null] as (string | null)[] });
-  const turnTo = (cursors: (string | null)[]) => setTurned({ filterKey, cursors });
-  const cursors = turned.filterKey === filterKey ? turned.cursors : [null];
-  if (cursors !== turned.cursors) turnTo(cursors);
+  const [history, setHistory] = useState({
+    filterKey,
+    cursors: initialCursor ? [null, initialCursor] : [null],
+  });
+  const setCursors = (cursors: (string | null)[]) => setHistory({ filterKey, cursors });
+  const cursors = history.filterKey === filterKey ? history.cursors : [null];
+  if (cursors !== history.cursors) setCursors(cursors);
 
   const cursor = cursors.at(-1);
   const variables = { projectId: useProject().id, filter, cursor };
-  const [result, run] = useLiveQuery({ query: SearchTickets, variables, pause: !filter });
-  // urql keeps the previous answer on show while it fetches the next.
-  const asked = result.operation?.variables;
-  const current = asked?.cursor === cursor && JSON.stringify(asked?.filter) === filterKey;
-  const data = filter && current ? result.data : undefined;
+  const [result, refetch] = useLiveQuery({ query: SearchTickets, variables, pause: !filter });
+  // urql returns the previous result while it fetches the next.
+  const resultVariables = result.operation?.variables;
+  const isCurrent =
+    resultVariables?.cursor === cursor && JSON.stringify(resultVariables?.filter) === filterKey;
+  const data = filter && isCurrent ? result.data : undefined;
   const { tickets = [], older = null } = data?.searchTickets ?? {};
-  if (tickets.length === 0 && older) turnTo([...cursors.slice(0, -1), older]);
+  if (tickets.length === 0 && older) setCursors([...cursors.slice(0, -1), older]);
 
-  const query: [typeof result, typeof run] = [{ ...result, data }, run];
+  const query: [typeof result, typeof refetch] = [{ ...result, data }, refetch];
+  const isFirstPage = cursors.length === 1;
   return {
     query,
     tickets,
-    number: cursors.length,
-    newer: cursors.length > 1 ? () => turnTo(cursors.slice(0, -1)) : null,
-    older: older ? () => turnTo([...cursors, older]) : null,
+    /** Undefined on the first page. */
+    cursor: isFirstPage ? undefined : (cursor ?? undefined),
+    showNewer: isFirstPage ? null : () => setCursors(cursors.slice(0, -1)),
+    showOlder: older ? () => setCursors([...cursors, older]) : null,
   };
 }
 
-/** To be docked under the list. Null while one page holds everything. */
-export function pagerFor({ number, newer, older }: ReturnType<typeof useTicketPages>) {
-  if (!newer && !older) return null;
+type TicketPages = ReturnType<typeof useTicketPages>;
+
+function Pager({ pages: { tickets, showNewer, showOlder } }: { pages: TicketPages }) {
+  const { timeZone } = useProject();
+  const endDates = [tickets[0], tickets.at(-1)].flatMap((ticket) =>
+    ticket ? formatDate(ticket.at, timeZone) : [],
+  );
   return (
     <Row spread wrap={false}>
       <IconButton
         label="Newer tickets"
         icon={ChevronLeft}
-        disabled={!newer}
-        onPress={() => newer?.()}
+        disabled={!showNewer}
+        onPress={() => showNewer?.()}
       />
-      <Text kind="label">Page {number}</Text>
+      <Text kind="label">{[...new Set(endDates)].join(' – ')}</Text>
       <IconButton
         label="Older tickets"
         icon={ChevronRight}
-        disabled={!older}
-        onPress={() => older?.()}
+        disabled={!showOlder}
+        onPress={() => showOlder?.()}
       />
     </Row>
   );
 }
+
+/** Returns null if there is only one page, so that the caller can omit its dock. */
+export const renderPager = (pages: TicketPages) =>
+  pages.showNewer || pages.showOlder ? <Pager pages={pages} /> : null;

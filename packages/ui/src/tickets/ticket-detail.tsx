@@ -13,6 +13,7 @@ import { TagWriteStatus } from '../scan/tag-write-status';
 import { useTicketActions } from './ticket-actions';
 import { TicketFields, TicketHeadline } from './ticket-fields';
 import { TicketLoader } from './ticket-loader';
+import { TicketPhotos } from './ticket-photos';
 import { Timeline } from './timeline';
 import { useHandOver } from './use-hand-over';
 
@@ -27,8 +28,8 @@ function Detail({ ticket, facts, justSaved }: Props) {
   const { printed, tagAgrees, printFailure, tag } = handOver;
   const { main, others } = useTicketActions(ticket, handOver, justSaved);
   const now = useNow();
-  // A truck is waiting: the headline and the main action are drawn before what lies below them.
-  const whole = useDeferredValue(true, !justSaved);
+  // After a save, the headline and main action render first; the details are deferred.
+  const showsDetails = useDeferredValue(true, !justSaved);
   const nav = useNav();
   useEffect(() => {
     if (justSaved) nav.setOptions({ title: 'Ticket saved' });
@@ -60,8 +61,9 @@ function Detail({ ticket, facts, justSaved }: Props) {
         </Row>
       )}
       <Findings findings={findingsAt(ticket, now)} />
-      {whole && <TicketFields ticket={ticket} />}
-      {whole && <Timeline id={ticket.id} facts={facts} />}
+      {showsDetails && <TicketFields ticket={ticket} />}
+      {showsDetails && <TicketPhotos ticket={ticket} />}
+      {showsDetails && <Timeline id={ticket.id} facts={facts} />}
     </Screen>
   );
 }

@@ -1,4 +1,3 @@
-import { PHOTO_LABELS } from '@debris/core/facts/photos';
 import {
   debrisName,
   measureText,
@@ -12,7 +11,6 @@ import type { Ticket } from '@debris/core/tickets/ticket';
 import { deviceCodeOf } from '@debris/core/tickets/ticket-id';
 import { KINDS } from '@debris/core/tickets/work';
 import { formatDate, formatTime } from '@debris/core/time';
-import { Photos } from '../app/photos/photo';
 import { SyncBadge } from '../app/sync-status';
 import { useSetup } from '../app/use-data';
 import { Columns, Row, Section } from '../kit/layout';
@@ -103,7 +101,7 @@ function EndCells({ ticket, end, siteLabel, timeLabel }: Props & EndProps) {
 /** Every field that the headline leaves out. */
 export function TicketFields({ ticket }: Props) {
   const { project } = useSetup();
-  const { truck, distance, photos } = ticket;
+  const { truck, distance } = ticket;
   const hauled = ticket.truckId !== null;
   return (
     <>
@@ -150,11 +148,6 @@ export function TicketFields({ ticket }: Props) {
           <Cell label="Print count" value={ticket.printCount} />
         </TitleBlock>
       </Section>
-      {photos.length > 0 && (
-        <Section title="Photos">
-          <Photos photos={photos.map(({ id, of }) => ({ id, label: PHOTO_LABELS[of] }))} />
-        </Section>
-      )}
     </>
   );
 }

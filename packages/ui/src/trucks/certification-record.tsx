@@ -12,6 +12,7 @@ import { Photos } from '../app/photos/photo';
 import { useSetup } from '../app/use-data';
 import { useCan } from '../app/use-session';
 import { Button } from '../kit/button';
+import { useDialogs } from '../kit/dialogs';
 import { Section } from '../kit/layout';
 import { Text } from '../kit/text';
 import { Cell, Figure, TitleBlock } from '../kit/title-block';
@@ -35,22 +36,35 @@ export function CertificationRecord({ certification, status, children }: Props) 
   const setup = useSetup();
   const nav = useNav();
   const can = useCan();
+  const dialogs = useDialogs();
   const wide = useWide();
-  const date = (at: number) => formatDate(at, setup.project.timeZone);
+  const formatProjectDate = (at: number) => formatDate(at, setup.project.timeZone);
   const reductions = reductionsOf(certification).map((r) => `${r.label} (${r.percent}%)`);
-  const accept = () =>
-    recorder.record(newId(), {
+
+  async function acceptFindings(): Promise<void> {
+    const note = certification.held
+      ? await dialogs.askReason({
+          title: 'Accept this certification?',
+          message:
+            'Its closed tickets will count in every total, unless something else holds them.',
+          confirm: 'Accept',
+        })
+      : '';
+    if (note === null) return;
+    await recorder.record(newId(), {
       type: 'certificationReviewed',
       truckId,
       certificationId,
       accepted: findings,
+      note,
     });
+  }
 
   return (
     <>
       <Findings findings={findings} />
       {findings.length > 0 && can('review') && (
-        <Button label="Accept this certification" icon={Check} onPress={accept} />
+        <Button label="Accept this certification" icon={Check} onPress={acceptFindings} />
       )}
       <TitleBlock>
         <Cell
@@ -80,8 +94,8 @@ export function CertificationRecord({ certification, status, children }: Props) 
         <Cell label="Body type" value={BODY_TYPES[certification.bodyType]} />
         <Cell label="Driver" value={certification.driverName} />
         <Cell label="Certifier" value={memberName(setup, certification.certifiedBy)} />
-        <Cell label="Certified on" value={date(certification.certifiedAt)} />
-        <Cell label="Expires" value={date(certification.expiresAt)} />
+        <Cell label="Certified on" value={formatProjectDate(certification.certifiedAt)} />
+        <Cell label="Expires" value={formatProjectDate(certification.expiresAt)} />
       </TitleBlock>
       {children}
       <Section title="Photos">

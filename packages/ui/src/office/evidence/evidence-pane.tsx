@@ -10,6 +10,7 @@ import type { ViewRef } from '../../kit/reveal';
 import { Screen } from '../../kit/screen';
 import { useWide } from '../../kit/use-wide';
 import { useNav } from '../../navigation/route';
+import { ChangeTicketButton, useEditableTicket } from './change-ticket-button';
 import { TicketEvidence } from './ticket-evidence';
 
 /** Opens a ticket beside its list in a wide window, and on a screen of its own otherwise. */
@@ -29,7 +30,7 @@ interface Props {
   ticketId: string;
   /** The list beside it. */
   tickets: readonly Ticket[];
-  /** The keyboard's focus comes here each time this rises, past the rest of the list. */
+  /** Each increment moves keyboard focus to the pane. */
   openings: number;
   docked?: Finding;
   action: ReactNode;
@@ -37,13 +38,14 @@ interface Props {
 
 export function EvidencePane({ ticketId, tickets, openings, docked, action }: Props) {
   const nav = useNav();
+  const editableTicket = useEditableTicket(ticketId);
   const pane = useRef<ViewRef>(null);
   useEffect(() => {
     if (openings > 0) pane.current?.focus();
   }, [openings]);
 
   const index = tickets.findIndex(({ id }) => id === ticketId);
-  const stepTo = (ticket: Ticket | undefined) => ({
+  const getStepProps = (ticket: Ticket | undefined) => ({
     disabled: !ticket,
     onPress: () => ticket && nav.setParams({ ticketId: ticket.id }),
   });
@@ -51,9 +53,18 @@ export function EvidencePane({ ticketId, tickets, openings, docked, action }: Pr
     <View ref={pane} role="region" aria-label="Ticket" tabIndex={-1} style={styles.pane}>
       <Screen
         action={
-          <Row wrap={false}>
-            <IconButton label="Previous ticket" icon={ChevronUp} {...stepTo(tickets[index - 1])} />
-            <IconButton label="Next ticket" icon={ChevronDown} {...stepTo(tickets[index + 1])} />
+          <Row>
+            <IconButton
+              label="Previous ticket"
+              icon={ChevronUp}
+              {...getStepProps(tickets[index - 1])}
+            />
+            <IconButton
+              label="Next ticket"
+              icon={ChevronDown}
+              {...getStepProps(tickets[index + 1])}
+            />
+            {editableTicket && <ChangeTicketButton ticket={editableTicket} />}
             {action}
           </Row>
         }

@@ -6,14 +6,19 @@ import { Screen } from '../../kit/screen';
 import type { ScreenProps } from '../../navigation/route';
 import { TicketFields, TicketHeadline } from '../../tickets/ticket-fields';
 import { TicketLoader } from '../../tickets/ticket-loader';
+import { TicketPhotos } from '../../tickets/ticket-photos';
 import { Timeline } from '../../tickets/timeline';
 import { useLastSync } from '../use-live-query';
+import { ChangeTicketButton, useEditableTicket } from './change-ticket-button';
+import { FromPaperButton } from './from-paper-button';
 import { RivalCloses } from './rival-closes';
-import { TicketActions } from './ticket-actions';
 import { TicketFindings } from './ticket-findings';
+import { TicketLinks } from './ticket-links';
 import { TripMap } from './trip-map';
 
-/** All that is known of a ticket, with what an admin can do about it. */
+const PHOTO_SIZE = 156;
+
+/** Shows a ticket with its findings, map, photos and timeline. */
 export function TicketEvidence({ ticketId, docked }: { ticketId: string; docked?: Finding }) {
   const { data } = useClient();
   const { partial } = useDataStatus();
@@ -28,10 +33,12 @@ export function TicketEvidence({ ticketId, docked }: { ticketId: string; docked?
       {(ticket, facts) => (
         <Fragment key={ticket.id}>
           <TicketHeadline ticket={ticket} />
-          <TicketFindings ticket={ticket} docked={docked} />
+          <TicketFindings ticket={ticket} facts={facts} docked={docked} />
           <RivalCloses ticket={ticket} facts={facts} />
-          <TicketActions ticket={ticket} facts={facts} />
+          <FromPaperButton ticket={ticket} facts={facts} />
           <TripMap ticket={ticket} />
+          <TicketPhotos ticket={ticket} size={PHOTO_SIZE} />
+          <TicketLinks ticket={ticket} />
           <TicketFields ticket={ticket} />
           <Timeline id={ticket.id} facts={facts} />
         </Fragment>
@@ -41,8 +48,9 @@ export function TicketEvidence({ ticketId, docked }: { ticketId: string; docked?
 }
 
 export function OfficeTicketScreen({ params }: ScreenProps<'OfficeTicket'>) {
+  const editableTicket = useEditableTicket(params.ticketId);
   return (
-    <Screen>
+    <Screen action={editableTicket && <ChangeTicketButton ticket={editableTicket} />}>
       <TicketEvidence ticketId={params.ticketId} />
     </Screen>
   );

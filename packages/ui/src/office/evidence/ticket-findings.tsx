@@ -1,4 +1,5 @@
-import { codeOf, holds, subjectOf, type Finding } from '@debris/core/findings/finding';
+import type { Fact } from '@debris/core/facts/fact';
+import { codeOf, subjectOf, type Finding } from '@debris/core/findings/finding';
 import { FINDINGS } from '@debris/core/findings/table';
 import { under } from '@debris/core/office/causes';
 import { findingsAt, type Ticket } from '@debris/core/tickets/ticket';
@@ -11,9 +12,10 @@ import { useProject } from '../../app/use-data';
 import { useNow } from '../../app/use-now';
 import { useCan } from '../../app/use-session';
 import { Button } from '../../kit/button';
-import { Row, Stack } from '../../kit/layout';
+import { Stack } from '../../kit/layout';
 import { useNav } from '../../navigation/route';
 import { useAccept } from '../review/use-accept';
+import { FindingEvidence } from './finding-evidence';
 import { TowerCalls } from './tower-calls';
 
 /** Leads to the other record that a finding is about. */
@@ -22,7 +24,7 @@ function OtherRecord({ ticket, finding }: { ticket: Ticket; finding: Finding }) 
   const { shortCode } = useProject();
   const subject = subjectOf(finding) ?? '';
   const link = (label: string, onPress: () => void) => (
-    <Button grow label={label} icon={ArrowRight} onPress={onPress} />
+    <Button label={label} icon={ArrowRight} onPress={onPress} />
   );
   switch (codeOf(finding)) {
     case 'overlap':
@@ -38,29 +40,33 @@ function OtherRecord({ ticket, finding }: { ticket: Ticket; finding: Finding }) 
   }
 }
 
-/** `docked` is a cause whose Accept button is elsewhere on the screen. */
-export function TicketFindings({ ticket, docked }: { ticket: Ticket; docked?: Finding }) {
+interface Props {
+  ticket: Ticket;
+  facts: readonly Fact[];
+  /** The cause whose Accept button is docked by the parent screen, and so omitted here. */
+  docked?: Finding;
+}
+
+export function TicketFindings({ ticket, facts, docked }: Props) {
   const can = useCan();
   const accept = useAccept();
   const { timeZone } = useProject();
   const findings = findingsAt(ticket, useNow());
-  const elsewhere = docked ? under(docked, findings) : [];
+  const dockedFindings = docked ? under(docked, findings) : [];
   return findings.map((finding) => (
     <Stack key={finding} gap="s">
       <Findings findings={[finding]} />
+      <FindingEvidence finding={finding} ticket={ticket} facts={facts} />
       {codeOf(finding) === 'highCalls' && (
         <TowerCalls monitorId={subjectOf(finding)} day={dayOf(ticket.at, timeZone)} />
       )}
       <OtherRecord ticket={ticket} finding={finding} />
-      {can('review') && !elsewhere.includes(finding) && (
-        <Row>
-          <Button
-            grow
-            label={`Accept: ${FINDINGS[codeOf(finding)].title}`}
-            icon={Check}
-            onPress={() => accept.some(finding, [ticket])}
-          />
-        </Row>
+      {can('review') && !dockedFindings.includes(finding) && (
+        <Button
+          label={`Accept: ${FINDINGS[codeOf(finding)].title}`}
+          icon={Check}
+          onPress={() => accept.some(finding, [ticket])}
+        />
       )}
     </Stack>
   ));

@@ -1,8 +1,15 @@
+import { formatDecimal } from '@debris/core/input/decimal';
+import { formatInteger, getEndPoint } from '@debris/core/office/evidence/trip-evidence';
+import { metresBetween } from '@debris/core/places/point';
+import type { Site } from '@debris/core/setup/rows';
 import type { Ticket } from '@debris/core/tickets/ticket';
+import { MINUTE } from '@debris/core/time';
 import { useMemo } from 'react';
 import { useSetup } from '../../app/use-data';
 import { Row, Section } from '../../kit/layout';
+import { Text } from '../../kit/text';
 import { colors } from '../../kit/theme';
+import { siteCircle } from '../../manage/sites/site-circle';
 import { boundsOf } from '../../map/bounds';
 import { marker, MARKER_LOOKS, siteMarker } from '../../map/markers';
 import { ProjectMap } from '../../map/project-map';
@@ -13,25 +20,53 @@ const ENDS = [
   { end: 'close', look: 'closed', label: 'Closed here' },
 ] as const;
 
+/** Describes the trip's distance and duration, and the close's distance from `disposalSite`. */
+function describeTrip(ticket: Ticket, disposalSite: Site | undefined): string {
+  const { distance, loadAt, closeAt } = ticket;
+  const close = getEndPoint(ticket, 'close');
+  const sentences: string[] = [];
+  if (distance !== null && loadAt !== null && closeAt !== null) {
+    const method = ticket.distanceCorrected ? 'as corrected' : 'in a straight line';
+    sentences.push(
+      `${formatDecimal(distance, 1)} mi ${method}, in ${formatInteger((closeAt - loadAt) / MINUTE)} min.`,
+    );
+  }
+  if (close && disposalSite) {
+    const offsetM = formatInteger(metresBetween(close, disposalSite));
+    sentences.push(
+      `Closed ${offsetM} m from ${disposalSite.name}, whose radius is ${formatInteger(disposalSite.radiusM)} m.`,
+    );
+  }
+  return sentences.join(' ');
+}
+
 /** Where each monitor's phone was, beside the sites that the ticket names. */
 export function TripMap({ ticket }: { ticket: Ticket }) {
   const { sites } = useSetup();
+  const [loadSite, disposalSite] = [ticket.loadSiteId, ticket.disposalSiteId].map((id) =>
+    sites.get(id ?? ''),
+  );
   const { ends, ...drawing } = useMemo(() => {
     const ends = ENDS.flatMap(({ end, look, label }) => {
-      const [lat, lng] = [ticket[`${end}Lat`], ticket[`${end}Lng`]];
-      return lat === null || lng === null ? [] : { ...marker(end, { lat, lng }, look), label };
+      const point = getEndPoint(ticket, end);
+      return point ? { ...marker(end, point, look), label } : [];
     });
-    const named = [ticket.loadSiteId, ticket.disposalSiteId]
-      .flatMap((id) => sites.get(id ?? '') ?? [])
-      .map((site) => ({ ...siteMarker(site), label: MARKER_LOOKS[site.kind].label }));
-    const markers = [...named, ...ends];
-    const lines = [{ points: ends, color: colors.softInk }];
-    return { ends, markers, lines, bounds: boundsOf(markers) };
-  }, [ticket, sites]);
+    const siteMarkers = [loadSite, disposalSite].flatMap((site) =>
+      site ? { ...siteMarker(site), label: MARKER_LOOKS[site.kind].label } : [],
+    );
+    const lines = [
+      { points: ends, color: colors.softInk },
+      ...(disposalSite ? [siteCircle(disposalSite)] : []),
+    ];
+    const bounds = boundsOf([...siteMarkers, ...lines.flatMap(({ points }) => points)]);
+    return { ends, markers: [...siteMarkers, ...ends], lines, bounds };
+  }, [ticket, loadSite, disposalSite]);
+  const caption = describeTrip(ticket, disposalSite);
 
   if (ends.length === 0) return null;
   return (
     <Section title="On the map" gap="s">
+      {caption !== '' && <Text>{caption}</Text>}
       <ProjectMap label="Where the ticket was recorded" height={220} {...drawing} />
       <Row gap="m">
         {drawing.markers.map(({ label, fill }, index) => (

@@ -15,28 +15,29 @@ import { useNav } from '../../navigation/route';
 import { Swatch } from '../swatch';
 import type { Overview } from './read-overview';
 
-/** Dark and light take turns, so that neighbours differ without colour vision. */
-const FILLS = [
+/** Adjacent colors differ in lightness, so that they are distinguishable without color vision. */
+const SERIES_COLORS = [
   colors.blue,
-  colors.amber,
-  mapColors.closed,
-  colors.rule,
-  mapColors.position,
   mapColors.open,
-  colors.red,
+  colors.rule,
+  mapColors.closed,
+  colors.amber,
+  mapColors.position,
   colors.blueTint,
+  colors.red,
 ];
 const PLOT_HEIGHT = 180;
 const AXIS_HEIGHT = 28;
-const NARROWEST_DAY = 34;
-const FEWEST_DAYS = 14;
-const MOST_DAYS = 30;
+const MIN_DAY_WIDTH = 34;
+const MIN_WIDTH_FOR_DAY_NAME = 96;
+const MIN_DAY_COUNT = 7;
+const MAX_DAY_COUNT = 30;
 
-/** Round quantities, in hundredths, from zero to the first at or above `highest`. */
-function gridFor(highest: number): number[] {
-  const power = 10 ** Math.max(2, Math.floor(Math.log10(highest / 4)));
-  const step = power * ([1, 2, 5].find((times) => 4 * times * power >= highest) ?? 10);
-  return Array.from({ length: Math.max(1, Math.ceil(highest / step)) + 1 }, (_, n) => n * step);
+/** Returns round y-axis ticks, in hundredths, from 0 to the first at or above `maximum`. */
+function getAxisTicks(maximum: number): number[] {
+  const power = 10 ** Math.max(2, Math.floor(Math.log10(maximum / 4)));
+  const step = power * ([1, 2, 5].find((factor) => 4 * factor * power >= maximum) ?? 10);
+  return Array.from({ length: Math.max(1, Math.ceil(maximum / step)) + 1 }, (_, n) => n * step);
 }
 
 /** A bar a day, split by debris type. Pressing one lists that day's tickets. */
@@ -45,35 +46,38 @@ export function DayChart({ overview, kind }: { overview: Overview; kind: Kind })
   const nav = useNav();
   const { today } = overview;
   const [width, setWidth] = useState(0);
-  const [pointedAt, pointAt] = useState<Day | null>(null);
+  const [hoveredDay, setHoveredDay] = useState<Day | null>(null);
 
   const totals = overview.days.filter((total) => total.kind === kind);
   const series = overview.debrisTypes
     .filter((share) => share.kind === kind)
     .sort((a, b) => b.quantity - a.quantity)
-    .map(({ key }, index) => ({ key, fill: FILLS[index % FILLS.length] ?? colors.blue }));
-  const days = Array.from({ length: MOST_DAYS }, (_, back) => addDays(today, -back))
-    .filter((day, back) => back < FEWEST_DAYS || totals.some((total) => total.day <= day))
-    .slice(0, Math.floor(width / NARROWEST_DAY))
+    .map(({ key }, index) => ({
+      key,
+      fill: SERIES_COLORS[index % SERIES_COLORS.length] ?? colors.blue,
+    }));
+  const days = Array.from({ length: MAX_DAY_COUNT }, (_, daysAgo) => addDays(today, -daysAgo))
+    .filter((day, daysAgo) => daysAgo < MIN_DAY_COUNT || totals.some((total) => total.day <= day))
+    .slice(0, Math.floor(width / MIN_DAY_WIDTH))
     .reverse();
-  const quantityOn = (day: Day, type?: string | null) =>
+  const sumQuantity = (day: Day, type?: string | null) =>
     totals
       .filter((total) => total.day === day && (type === undefined || total.debrisTypeId === type))
       .reduce((sum, { quantity }) => sum + quantity, 0);
-  const amount = (day: Day, type?: string | null) =>
-    formatQuantity(quantityOn(day, type), KINDS[kind].unit);
-  const grid = gridFor(Math.max(0, ...days.map((day) => quantityOn(day))));
-  const heightOf = (quantity: number) => (PLOT_HEIGHT * quantity) / (grid.at(-1) ?? 1);
-  const read = pointedAt ?? today;
+  const formatDayTotal = (day: Day, type?: string | null) =>
+    formatQuantity(sumQuantity(day, type), KINDS[kind].unit);
+  const ticks = getAxisTicks(Math.max(0, ...days.map((day) => sumQuantity(day))));
+  const scaleToHeight = (quantity: number) => (PLOT_HEIGHT * quantity) / (ticks.at(-1) ?? 1);
+  const activeDay = hoveredDay ?? today;
 
   return (
     <Panel>
       <View style={styles.chart}>
         <View aria-hidden style={styles.scale}>
-          {grid.map((level) => (
-            <View key={level} style={styles.level}>
+          {ticks.map((tick) => (
+            <View key={tick} style={styles.tick}>
               <Text kind="hint" maxFontSizeMultiplier={1.2} style={styles.fixed}>
-                {formatDecimal(level / 100, 0)}
+                {formatDecimal(tick / 100, 0)}
               </Text>
             </View>
           ))}
@@ -84,22 +88,24 @@ export function DayChart({ overview, kind }: { overview: Overview; kind: Kind })
           style={styles.plot}
           onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
         >
-          {grid.map((level) => (
-            <View key={level} style={[styles.line, { bottom: AXIS_HEIGHT + heightOf(level) }]} />
+          {ticks.map((tick) => (
+            <View key={tick} style={[styles.line, { bottom: AXIS_HEIGHT + scaleToHeight(tick) }]} />
           ))}
           {days.map((day) => (
             <Tap
               key={day}
-              aria-label={`${nameOfDay(day, today)}: ${amount(day)}`}
+              aria-label={`${nameOfDay(day, today)}: ${formatDayTotal(day)}`}
               style={styles.day}
-              onFocus={() => pointAt(day)}
-              onPointerEnter={() => pointAt(day)}
-              onPointerLeave={() => pointAt(null)}
+              onFocus={() => setHoveredDay(day)}
+              onPointerEnter={() => setHoveredDay(day)}
+              onPointerLeave={() => setHoveredDay(null)}
               onPress={() => nav.navigate('Search', { from: day, to: day, kind })}
             >
               <View style={styles.date}>
-                <Text kind={day === read ? 'strong' : 'hint'} maxFontSizeMultiplier={1.2}>
-                  {Number(day.slice(-2))}
+                <Text kind={day === activeDay ? 'strong' : 'hint'} maxFontSizeMultiplier={1.2}>
+                  {width / days.length < MIN_WIDTH_FOR_DAY_NAME
+                    ? Number(day.slice(-2))
+                    : nameOfDay(day, today)}
                 </Text>
               </View>
               {series.map(({ key, fill }) => (
@@ -107,7 +113,7 @@ export function DayChart({ overview, kind }: { overview: Overview; kind: Kind })
                   key={key}
                   style={[
                     styles.part,
-                    { height: heightOf(quantityOn(day, key)), backgroundColor: fill },
+                    { height: scaleToHeight(sumQuantity(day, key)), backgroundColor: fill },
                   ]}
                 />
               ))}
@@ -117,13 +123,13 @@ export function DayChart({ overview, kind }: { overview: Overview; kind: Kind })
       </View>
       <Row gap="m">
         <Text kind="strong">
-          {nameOfDay(read, today)}: {amount(read)}
+          {nameOfDay(activeDay, today)}: {formatDayTotal(activeDay)}
         </Text>
         {series.map(({ key, fill }) => (
           <Swatch
             key={key}
             fill={fill}
-            label={`${debrisName(setup, key ?? '')} ${amount(read, key)}`}
+            label={`${debrisName(setup, key ?? '')} ${formatDayTotal(activeDay, key)}`}
           />
         ))}
       </Row>
@@ -134,7 +140,7 @@ export function DayChart({ overview, kind }: { overview: Overview; kind: Kind })
 const styles = StyleSheet.create({
   chart: { flexDirection: 'row', gap: space.s, paddingTop: space.s },
   scale: { height: PLOT_HEIGHT, flexDirection: 'column-reverse', justifyContent: 'space-between' },
-  level: { height: 0, alignItems: 'flex-end', justifyContent: 'center' },
+  tick: { height: 0, alignItems: 'flex-end', justifyContent: 'center' },
   fixed: { flexShrink: 0 },
   plot: { flex: 1, height: PLOT_HEIGHT + AXIS_HEIGHT, flexDirection: 'row' },
   line: {
@@ -146,5 +152,5 @@ const styles = StyleSheet.create({
   },
   day: { flex: 1, flexDirection: 'column-reverse', alignItems: 'center' },
   date: { height: AXIS_HEIGHT, justifyContent: 'center' },
-  part: { width: '64%' },
+  part: { width: '64%', maxWidth: 72 },
 });

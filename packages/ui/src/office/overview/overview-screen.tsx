@@ -1,6 +1,7 @@
 import { debrisName, siteName } from '@debris/core/facts/timeline';
+import { formatAmount, UNITS } from '@debris/core/tickets/units';
 import { ALL_KINDS, KINDS, type Kind } from '@debris/core/tickets/work';
-import { useProject, useSetup } from '../../app/use-data';
+import { useProject, useSetup, useTickets } from '../../app/use-data';
 import { FilterChips } from '../../kit/choice';
 import { counted } from '../../kit/counted';
 import { Columns, Section, Stack } from '../../kit/layout';
@@ -8,10 +9,9 @@ import { Online } from '../../kit/online';
 import { Screen } from '../../kit/screen';
 import { Select } from '../../kit/select';
 import { Text } from '../../kit/text';
-import { Cell, TitleBlock } from '../../kit/title-block';
+import { Cell, Figure, TitleBlock } from '../../kit/title-block';
 import { useWide } from '../../kit/use-wide';
 import { useNav, type ScreenProps } from '../../navigation/route';
-import { Quantity } from '../../tickets/quantity';
 import { kindOptions } from '../options';
 import { useLiveQuery } from '../use-live-query';
 import { QuietPhones, WaitingForReview } from './attention';
@@ -32,24 +32,36 @@ function Headline({ overview, kinds, kind }: Props) {
   const nav = useNav();
   const wide = useWide();
   const total = totalOf(kind, overview.debrisTypes);
-  const choice = {
+  const { unit } = KINDS[kind];
+  const openTickets = useTickets().filter(({ status }) => status === 'open');
+  const kindSelectorProps = {
     label: 'Kind of work',
     options: kindOptions(kinds),
     value: kind,
     onChange: (next: Kind) => nav.setParams({ kind: next }),
   };
-  const figure = (label: string, quantity: number, tickets: number) => (
-    <Cell half full={!wide} label={label}>
-      <Quantity kind={kind} quantity={quantity} />
+  const renderTotal = (label: string, quantity: number, tickets: number) => (
+    <Cell full={!wide} label={label}>
+      <Figure
+        value={formatAmount(quantity, unit)}
+        unit={UNITS[unit][quantity === 100 ? 'one' : 'many']}
+      />
       <Text kind="hint">{counted(tickets, `${KINDS[kind].label.toLowerCase()} ticket`)}</Text>
     </Cell>
   );
   return (
     <Stack gap="s">
-      {kinds.length > 1 && (wide ? <FilterChips {...choice} /> : <Select compact {...choice} />)}
+      {kinds.length > 1 &&
+        (wide ? <FilterChips {...kindSelectorProps} /> : <Select compact {...kindSelectorProps} />)}
       <TitleBlock>
-        {figure('Today', total.quantityToday, total.ticketsToday)}
-        {figure('To date', total.quantity, total.tickets)}
+        {renderTotal('Today', total.quantityToday, total.ticketsToday)}
+        {renderTotal('To date', total.quantity, total.tickets)}
+        {wide && (
+          <Cell label="On the road">
+            <Figure value={openTickets.length} />
+            <Text kind="hint">Loaded and not yet closed</Text>
+          </Cell>
+        )}
       </TitleBlock>
       <Text kind="hint">Open, held and void tickets are in no total.</Text>
     </Stack>
@@ -59,37 +71,39 @@ function Headline({ overview, kinds, kind }: Props) {
 function Totals({ overview, kinds, kind }: Props) {
   const nav = useNav();
   const setup = useSetup();
-  const table = (
+  const renderTable = (
     by: string,
-    part: 'siteId' | 'contractor' | 'debrisTypeId',
-    all: Share[],
-    nameOf: (key: string) => string,
+    filterKey: 'siteId' | 'contractor' | 'debrisTypeId',
+    shares: Share[],
+    getName: (key: string) => string,
   ) => (
     <ShareTable
       by={by}
-      shares={all.filter((share) => share.kind === kind).sort((a, b) => b.quantity - a.quantity)}
-      nameOf={({ key }) => (key ? nameOf(key) : 'None')}
-      onPress={({ key }) => nav.navigate('Search', { kind, [part]: key ?? undefined })}
+      shares={shares.filter((share) => share.kind === kind).sort((a, b) => b.quantity - a.quantity)}
+      getName={({ key }) => (key ? getName(key) : 'None')}
+      onPress={({ key }) => nav.navigate('Search', { kind, [filterKey]: key ?? undefined })}
     />
   );
+  const contractorTable = renderTable('Contractor', 'contractor', overview.contractors, String);
   return (
-    <>
-      <Columns min={480}>
-        {table('Disposal site', 'siteId', overview.sites, (id) => siteName(setup, id))}
-        {table('Contractor', 'contractor', overview.contractors, String)}
-      </Columns>
-      <Columns min={480}>
-        {table('Debris type', 'debrisTypeId', overview.debrisTypes, (id) => debrisName(setup, id))}
-        {kinds.length > 1 && (
-          <ShareTable
-            by="Kind of work"
-            shares={kinds.map((each) => totalOf(each, overview.debrisTypes))}
-            nameOf={(share) => KINDS[share.kind].label}
-            onPress={(share) => nav.navigate('Search', { kind: share.kind })}
-          />
+    <Columns min={480}>
+      <Stack gap="l">
+        {renderTable('Disposal site', 'siteId', overview.sites, (id) => siteName(setup, id))}
+        {renderTable('Debris type', 'debrisTypeId', overview.debrisTypes, (id) =>
+          debrisName(setup, id),
         )}
-      </Columns>
-    </>
+        {kinds.length > 1 && contractorTable}
+      </Stack>
+      {kinds.length === 1 && contractorTable}
+      {kinds.length > 1 && (
+        <ShareTable
+          by="Kind of work"
+          shares={kinds.map((each) => totalOf(each, overview.debrisTypes))}
+          getName={(share) => KINDS[share.kind].label}
+          onPress={(share) => nav.navigate('Search', { kind: share.kind })}
+        />
+      )}
+    </Columns>
   );
 }
 

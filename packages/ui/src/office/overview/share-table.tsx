@@ -9,14 +9,14 @@ interface Props {
   /** What the rows are, such as "Site". */
   by: string;
   shares: Share[];
-  nameOf(share: Share): string;
+  getName(share: Share): string;
   onPress(share: Share): void;
 }
 
-export function ShareTable({ by, shares, nameOf, onPress }: Props) {
+export function ShareTable({ by, shares, getName, onPress }: Props) {
   const title = `By ${by.toLowerCase()}`;
-  const amount = (figure: 'quantity' | 'quantityToday') => (share: Share) =>
-    share[figure] === 0 ? null : formatQuantity(share[figure], KINDS[share.kind].unit);
+  const createQuantityCell = (field: 'quantity' | 'quantityToday') => (share: Share) =>
+    share[field] === 0 ? null : formatQuantity(share[field], KINDS[share.kind].unit);
   return (
     <Section title={title}>
       <DataTable
@@ -25,13 +25,13 @@ export function ShareTable({ by, shares, nameOf, onPress }: Props) {
         keyOf={({ key }) => key ?? ''}
         onPress={onPress}
         columns={[
-          { title: by, cell: nameOf, flex: 1.7 },
-          { title: 'Today', cell: amount('quantityToday'), align: 'right', flex: 1.1 },
+          { title: by, cell: getName, flex: 1.5 },
+          { title: 'Today', cell: createQuantityCell('quantityToday'), align: 'right', flex: 1.2 },
           {
             title: 'To date',
-            cell: amount('quantity'),
+            cell: createQuantityCell('quantity'),
             align: 'right',
-            flex: 1.3,
+            flex: 1.4,
             narrow: 'aside',
           },
           {

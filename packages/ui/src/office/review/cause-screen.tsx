@@ -16,7 +16,7 @@ import { Text } from '../../kit/text';
 import { useWide } from '../../kit/use-wide';
 import { useNav, type ScreenProps } from '../../navigation/route';
 import { EvidencePane, useOpenTicket } from '../evidence/evidence-pane';
-import { pagerFor, useTicketPages } from '../ticket-pages';
+import { renderPager, useTicketPages } from '../ticket-pages';
 import { useAccept } from './use-accept';
 import { useQueue, waitingText } from './use-queue';
 import { WaitingList } from './waiting-list';
@@ -66,7 +66,7 @@ function CauseReview({ cause, ticketId }: { cause: Finding; ticketId?: string })
     nav.setParams({ ticketId: (onward.find((ticket) => !these.includes(ticket)) ?? shown).id });
   }
 
-  const pager = pagerFor(pages);
+  const pager = renderPager(pages);
   const bulk = mayAccept && waits && (
     <Button
       kind={wide ? 'outline' : 'main'}

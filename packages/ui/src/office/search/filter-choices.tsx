@@ -6,7 +6,7 @@ import {
   STATUS_LABELS,
   type TicketFilter,
 } from '@debris/core/office/ticket-filter';
-import { ALL_KINDS } from '@debris/core/tickets/work';
+import { ALL_KINDS, kindsInUse, type Kind } from '@debris/core/tickets/work';
 import { useQuery } from 'urql';
 import { useSetup, useTickets, useTrucks } from '../../app/use-data';
 import { useToday } from '../../app/use-now';
@@ -46,19 +46,28 @@ function useContractors(projectId: string): Option<string>[] {
   return byLabel([...names].map((name) => ({ value: name, label: name })));
 }
 
+/** Returns the project's kinds, plus any disabled kind that a cached ticket or the filter has. */
+function useKinds(selectedKind: string | undefined): Kind[] {
+  const { project, sites } = useSetup();
+  const ticketKinds = useTickets().map(({ kind }) => kind);
+  const usedKinds = new Set([...kindsInUse(project.work, [...sites.values()]), ...ticketKinds]);
+  return ALL_KINDS.filter((kind) => usedKinds.has(kind) || kind === selectedKind);
+}
+
 interface Props {
   params: FilterParams;
   onChange(changes: FilterParams): void;
 }
 
-/** Every part of the filter but the number. They go in a Row. */
+/** Renders a control for each filter key except `number`. The parent must be a Row. */
 export function FilterChoices({ params, onChange }: Props) {
   const setup = useSetup();
   const today = useToday();
   const trucks = useTrucks();
   const contractors = useContractors(setup.project.id);
+  const kinds = useKinds(params.kind);
 
-  const day = (name: 'from' | 'to', label: string) => (
+  const renderDayPicker = (name: 'from' | 'to', label: string) => (
     <DayPicker
       compact
       label={label}
@@ -69,33 +78,33 @@ export function FilterChoices({ params, onChange }: Props) {
       onClear={() => onChange({ [name]: undefined })}
     />
   );
-  const choice = (
+  const renderSelect = (
     name: keyof FilterParams,
     label: string,
-    all: string,
+    emptyLabel: string,
     options: Option<string>[],
   ) => (
     <Select
       compact
       label={label}
       placeholder={label}
-      options={[{ value: null, label: all }, ...options]}
+      options={[{ value: null, label: emptyLabel }, ...options]}
       value={params[name] ?? null}
       onChange={(value) => onChange({ [name]: value ?? undefined })}
     />
   );
   return (
     <>
-      {day('from', 'First day')}
-      {day('to', 'Last day')}
-      {choice('status', 'Status', 'Any status', optionsOf(STATUS_LABELS))}
-      {choice('flag', 'Flag', 'Flagged or not', FLAGS)}
-      {choice('truckId', 'Truck', 'All trucks', truckOptions(trucks))}
-      {choice('contractor', 'Contractor', 'All contractors', contractors)}
-      {choice('monitorId', 'Monitor', 'All monitors', monitorOptions(setup))}
-      {choice('siteId', 'Site', 'All sites', siteOptions(setup))}
-      {choice('debrisTypeId', 'Debris type', 'All debris', debrisOptions(setup))}
-      {choice('kind', 'Kind', 'All kinds', kindOptions(ALL_KINDS))}
+      {renderDayPicker('from', 'First day')}
+      {renderDayPicker('to', 'Last day')}
+      {renderSelect('status', 'Status', 'Any status', optionsOf(STATUS_LABELS))}
+      {renderSelect('flag', 'Flag', 'Flagged or not', FLAGS)}
+      {renderSelect('truckId', 'Truck', 'All trucks', truckOptions(trucks))}
+      {renderSelect('contractor', 'Contractor', 'All contractors', contractors)}
+      {renderSelect('monitorId', 'Monitor', 'All monitors', monitorOptions(setup))}
+      {renderSelect('siteId', 'Site', 'All sites', siteOptions(setup))}
+      {renderSelect('debrisTypeId', 'Debris type', 'All debris', debrisOptions(setup))}
+      {kinds.length > 1 && renderSelect('kind', 'Kind', 'All kinds', kindOptions(kinds))}
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { ticketFilterSchema } from '@debris/core/office/ticket-filter';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import X from 'lucide-react-native/icons/x';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../kit/button';
 import { SearchField } from '../../kit/input';
@@ -13,41 +13,46 @@ import { Empty } from '../../kit/states';
 import { colors, size } from '../../kit/theme';
 import { useWide } from '../../kit/use-wide';
 import { useNav, type ScreenProps } from '../../navigation/route';
+import { ExportButton } from '../../reports/export-button';
 import { EvidencePane, useOpenTicket } from '../evidence/evidence-pane';
-import { pagerFor, useTicketPages } from '../ticket-pages';
+import { renderPager, useTicketPages } from '../ticket-pages';
 import { FilterChoices, type FilterParams } from './filter-choices';
 import { TicketTable } from './ticket-table';
 
-const PARTS = Object.keys(ticketFilterSchema.shape) as (keyof FilterParams)[];
+const FILTER_KEYS = Object.keys(ticketFilterSchema.shape) as (keyof FilterParams)[];
 
 export function SearchScreen({ params = {} }: ScreenProps<'Search'>) {
   const nav = useNav();
   const wide = useWide();
-  const [choosing, setChoosing] = useState(false);
-  const given = PARTS.filter((part) => params[part]?.trim());
+  const [isFilterSheetOpen, setFilterSheetOpen] = useState(false);
+  const activeKeys = FILTER_KEYS.filter((key) => params[key]?.trim());
   const { data: filter, error } = ticketFilterSchema.safeParse(
-    Object.fromEntries(given.map((part) => [part, params[part]])),
+    Object.fromEntries(activeKeys.map((key) => [key, params[key]])),
   );
-  const pages = useTicketPages(filter);
+  const pages = useTicketPages(filter, params.cursor);
   const { open, openings } = useOpenTicket();
-  const { tickets } = pages;
+  const { tickets, cursor } = pages;
+  useEffect(() => {
+    if (cursor !== params.cursor) nav.setParams({ cursor });
+  }, [nav, cursor, params.cursor]);
   const ticketId = wide ? params.ticketId : undefined;
 
-  const change = (changes: FilterParams) => nav.setParams({ ...changes, ticketId: undefined });
-  const clear = given.length > 0 && (
+  const updateFilter = (changes: FilterParams) =>
+    nav.setParams({ ...changes, ticketId: undefined });
+  const clearButton = activeKeys.length > 0 && (
     <Button
       kind="quiet"
       label="Clear filters"
-      onPress={() => change(Object.fromEntries(given.map((part) => [part, undefined])))}
+      onPress={() => updateFilter(Object.fromEntries(activeKeys.map((key) => [key, undefined])))}
     />
   );
   const choices = (
     <>
-      <FilterChoices params={params} onChange={change} />
-      {clear}
+      <FilterChoices params={params} onChange={updateFilter} />
+      {clearButton}
     </>
   );
-  const chosen = given.filter((part) => part !== 'number').length;
+  const filterCount = activeKeys.filter((key) => key !== 'number').length;
   const top = (
     <Row>
       <View style={wide ? styles.wideNumber : styles.number}>
@@ -55,24 +60,25 @@ export function SearchScreen({ params = {} }: ScreenProps<'Search'>) {
           label="Ticket number"
           placeholder={wide ? 'Ticket number, or its last digits' : 'Number'}
           value={params.number ?? ''}
-          onChange={(number) => change({ number: number || undefined })}
+          onChange={(number) => updateFilter({ number: number || undefined })}
         />
       </View>
       {wide ? (
         choices
       ) : (
         <Button
-          label={chosen > 0 ? `Filters · ${chosen}` : 'Filters'}
+          label={filterCount > 0 ? `Filters · ${filterCount}` : 'Filters'}
           icon={ListFilter}
-          onPress={() => setChoosing(true)}
+          onPress={() => setFilterSheetOpen(true)}
         />
       )}
+      {wide && <ExportButton filter={filter} />}
     </Row>
   );
 
-  const none = pages.newer ? (
+  const emptyState = pages.showNewer ? (
     <Empty drawing="ticket" title="No older tickets match" />
-  ) : given.length > 0 ? (
+  ) : activeKeys.length > 0 ? (
     <Empty drawing="ticket" title="No tickets match" message="Try fewer filters." />
   ) : (
     <Empty
@@ -85,7 +91,7 @@ export function SearchScreen({ params = {} }: ScreenProps<'Search'>) {
     <Screen scroll={false} width="full" top={top}>
       <View style={styles.panes}>
         <Stack grow>
-          <Screen scroll={false} width="full" action={pagerFor(pages)}>
+          <Screen scroll={false} width="full" action={renderPager(pages)}>
             {error ? (
               <Empty drawing="ticket" title="Check the search" message={error.issues[0]?.message} />
             ) : (
@@ -94,7 +100,7 @@ export function SearchScreen({ params = {} }: ScreenProps<'Search'>) {
                   tickets.length > 0 ? (
                     <TicketTable tickets={tickets} shownId={ticketId} onOpen={open} />
                   ) : (
-                    none
+                    emptyState
                   )
                 }
               </Online>
@@ -105,16 +111,26 @@ export function SearchScreen({ params = {} }: ScreenProps<'Search'>) {
           <View style={styles.detail}>
             <EvidencePane
               {...{ ticketId, tickets, openings }}
-              action={<Button grow label="Hide ticket" icon={X} onPress={() => change({})} />}
+              action={<Button grow label="Hide ticket" icon={X} onPress={() => updateFilter({})} />}
             />
           </View>
         ) : null}
       </View>
-      {choosing && (
+      {isFilterSheetOpen && (
         <Sheet
           title="Filters"
-          onClose={() => setChoosing(false)}
-          action={<Button kind="main" label="Show tickets" onPress={() => setChoosing(false)} />}
+          onClose={() => setFilterSheetOpen(false)}
+          action={
+            <Row wrap={false}>
+              <ExportButton filter={filter} />
+              <Button
+                grow
+                kind="main"
+                label="Show tickets"
+                onPress={() => setFilterSheetOpen(false)}
+              />
+            </Row>
+          }
         >
           <Row>{choices}</Row>
         </Sheet>

@@ -18,7 +18,7 @@ interface Props {
   onOpen(ticket: Ticket): void;
 }
 
-const twoLines = (first: string | null | undefined, second?: string | null, strong = false) => (
+const renderLines = (first: string | null | undefined, second?: string | null, strong = false) => (
   <>
     <Text kind={strong ? 'strong' : 'body'}>{first ?? '—'}</Text>
     {second ? (
@@ -31,45 +31,46 @@ const twoLines = (first: string | null | undefined, second?: string | null, stro
 
 export function TicketTable({ tickets, shownId, onOpen }: Props) {
   const setup = useSetup();
-  const site = (id: string | null) => id && siteName(setup, id);
-  const keyOf = ({ id }: Ticket) => id;
+  const getSiteName = (id: string | null) => id && siteName(setup, id);
+  const getKey = ({ id }: Ticket) => id;
   if (!useWide()) {
     return (
       <List
         data={tickets}
-        keyExtractor={keyOf}
+        keyExtractor={getKey}
         renderItem={({ item }) => <TicketRow ticket={item} onPress={onOpen} />}
       />
     );
   }
 
-  const columns: (Column<Ticket> & { roomy?: true })[] = [
+  const columns: (Column<Ticket> & { fullWidthOnly?: true })[] = [
     {
       title: 'Ticket',
       flex: 1.3,
-      cell: (t) => twoLines(t.ticketNo, formatDateTime(t.at, setup.project.timeZone), true),
+      cell: (t) => renderLines(t.ticketNo, formatDateTime(t.at, setup.project.timeZone), true),
     },
     {
       title: 'Truck or crew',
       flex: 1.2,
-      roomy: true,
-      cell: (t) => twoLines(t.truck?.truckNumber ?? t.crew, t.contractor),
+      fullWidthOnly: true,
+      cell: (t) => renderLines(t.truck?.truckNumber ?? t.crew, t.contractor),
     },
     {
       title: 'Debris',
-      flex: 0.9,
-      roomy: true,
-      cell: (t) => twoLines(setup.debrisTypes.get(t.debrisTypeId ?? '')?.code, KINDS[t.kind].label),
+      flex: 1,
+      fullWidthOnly: true,
+      cell: (t) =>
+        renderLines(setup.debrisTypes.get(t.debrisTypeId ?? '')?.code, KINDS[t.kind].label),
     },
     {
       title: 'From and to',
       flex: 1.4,
-      roomy: true,
-      cell: (t) => twoLines(site(t.loadSiteId), site(t.disposalSiteId)),
+      fullWidthOnly: true,
+      cell: (t) => renderLines(getSiteName(t.loadSiteId), getSiteName(t.disposalSiteId)),
     },
     {
       title: 'Status',
-      flex: 1.3,
+      flex: shownId ? 1.3 : 1.8,
       cell: (t) => (
         <Row gap="xs">
           <TicketBadges ticket={t} />
@@ -80,16 +81,16 @@ export function TicketTable({ tickets, shownId, onOpen }: Props) {
       title: 'Quantity',
       flex: 0.8,
       align: 'right',
-      cell: (t) => twoLines(quantityText(t), null, true),
+      cell: (t) => renderLines(quantityText(t), null, true),
     },
   ];
   return (
     <DataTable
       scroll
       label="Tickets"
-      columns={columns.filter(({ roomy }) => !roomy || !shownId)}
+      columns={columns.filter(({ fullWidthOnly }) => !fullWidthOnly || !shownId)}
       rows={tickets}
-      keyOf={keyOf}
+      keyOf={getKey}
       selectedKey={shownId}
       onPress={onOpen}
     />

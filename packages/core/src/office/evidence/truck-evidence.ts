@@ -1,0 +1,60 @@
+import { memberName, ratingText } from '../../facts/timeline';
+import { subjectOf } from '../../findings/finding';
+import { halvesOf } from '../../tickets/halves';
+import { inForceAt } from '../../trucks/truck';
+import { formatInstant, type Evidence, type EvidenceContext } from './context';
+
+const findTruck = ({ trucks, ticket }: EvidenceContext) =>
+  trucks.find(({ id }) => id === ticket.truckId);
+
+const findCertification = (context: EvidenceContext) =>
+  findTruck(context)?.certifications.find(
+    ({ certificationId }) => certificationId === subjectOf(context.finding),
+  );
+
+export function describeClaimedCapacity(context: EvidenceContext): Evidence {
+  const { opened, closed } = halvesOf(context.facts);
+  const claimed = opened && 'truck' in opened.job ? opened.job.truck : closed?.paper?.truck;
+  const certification = findCertification(context);
+  return {
+    'Written for': claimed && ratingText(claimed),
+    Certified: certification ? ratingText(certification) : 'Not on record',
+  };
+}
+
+export function describeCapacityGrowth(context: EvidenceContext): Evidence {
+  const truck = findTruck(context);
+  const certification = findCertification(context);
+  if (!truck || !certification) return {};
+  const previous = inForceAt(truck, certification.certifiedAt - 1);
+  return {
+    Before: previous && ratingText(previous),
+    After: ratingText(certification),
+    Recertified: formatInstant(context.setup, certification.certifiedAt),
+    'Recertified by': memberName(context.setup, certification.certifiedBy),
+  };
+}
+
+export function describeRevocation(context: EvidenceContext): Evidence {
+  const { finding, setup, ticket } = context;
+  const revocation = findTruck(context)?.revocations.find(({ id }) => id === subjectOf(finding));
+  return {
+    Revoked: formatInstant(setup, revocation?.at),
+    'This load': formatInstant(setup, ticket.loadAt),
+    'Revoked because': revocation?.reason,
+  };
+}
+
+export const describeExpiry = ({ setup, ticket }: EvidenceContext): Evidence => ({
+  Expired: formatInstant(setup, ticket.truck?.expiresAt),
+  'This load': formatInstant(setup, ticket.loadAt),
+});
+
+export function describeTruckMismatch({ facts, ticket, trucks }: EvidenceContext): Evidence {
+  const { closed } = halvesOf(facts);
+  const towerTruck = trucks.find(({ id }) => id === closed?.truckId);
+  return {
+    'Truck loaded': ticket.truck?.truckNumber,
+    'Truck at the tower': towerTruck?.current.truckNumber ?? 'Not on record',
+  };
+}

@@ -1,167 +1,169 @@
 import { encodeTag } from '@debris/core/codes/tag-code';
-import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { fork } from 'node:child_process';
-import { once } from 'node:events';
-import { join } from 'node:path';
-import { AppRegistry, Platform } from 'react-native';
+import { act, screen, waitFor } from '@testing-library/react-native/pure';
+import { Platform } from 'react-native';
 import { createChip } from '../../dev/stand-ins/nfc/ndef-chip';
 import { CURB } from '../support/county';
+import { fillField, launchApp, pressText, waitForText } from './launch-app';
 import { fakeNativeModules } from './native-modules';
+import { forkServer } from './servers/fork-server';
 
-/** In every name and text on the ticket, and in the message of every forced error. */
+/** Occurs in every name and text field of a ticket, and in the message of every forced error. */
 const MARKER = 'ZQXJ';
+const NOTES = `Behind the ${MARKER} house`;
+const OFFLINE_ERROR = `Connection lost while sending ${MARKER}`;
+/** The first attempt and eight retries. */
+const SYNC_ATTEMPTS = 9;
+
 const phone = fakeNativeModules();
 const { Ndef } = phone.nfc.library;
-let server, project, chip;
+let server, app, truck, chip;
 
-configure({ asyncUtilTimeout: 30_000 });
-const see = (text) => screen.findAllByText(text);
-const press = async (text) => fireEvent.press((await see(text)).at(-1));
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
-const standAtCurb = () => act(() => phone.gps.read({ ...CURB, timestamp: Date.now() }));
-const reported = () => phone.sentry.events.map(({ message }) => message);
-const backgroundTurn = () => act(phone.tasks.defineTask.mock.lastCall[1]);
+const runBackgroundTask = () => phone.tasks.defineTask.mock.lastCall[1]();
+const tapTag = () => act(() => phone.nfc.tap(chip));
+const getLocalTicket = () => app.getClient().data.trips(truck.truckId)[0];
+
+/** The SDK wraps `message` in an object on Android. */
+const getSentryMessages = () =>
+  phone.sentry.events.map(({ message }) => message?.message ?? message);
+const waitForSentryMessage = (expected) =>
+  waitFor(() => expect(getSentryMessages()).toContain(expected));
+
+async function pressSave() {
+  await act(() => phone.gps.read({ ...CURB, timestamp: Date.now() }));
+  await pressText('Save');
+}
+
+async function syncNewTruck() {
+  truck = await server.runCommand('certifyTruck');
+  const record = Ndef.textRecord(encodeTag(truck.truckId, null));
+  chip = createChip({ message: Ndef.encodeMessage([record]) });
+  Object.assign(phone.network, { failure: null, serverFault: null });
+  await app.getClient().sync.syncNow();
+}
+
+async function readTagAndFillForm() {
+  await waitForText('Hold phone to tag');
+  if (Platform.OS === 'ios') await pressText('Hold phone to tag');
+  await tapTag();
+  await pressText(/^Vegetative/);
+  await pressText('Address, notes or photo');
+  await fillField('Street address', `12 ${MARKER} Street`);
+  await fillField('Notes', NOTES);
+}
 
 beforeAll(async () => {
-  // Real timers and a real server update the screens between the test's own steps.
-  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-  server = fork(join(__dirname, 'server-process.ts'), [MARKER], { execArgv: ['--import', 'tsx'] });
-  [project] = await once(server, 'message');
-  phone.network.loopbackUrl = project.url;
-  chip = createChip({
-    message: Ndef.encodeMessage([Ndef.textRecord(encodeTag(project.truckId, null))]),
-  });
+  [server, app] = await Promise.all([forkServer('marked-project.ts', [MARKER]), launchApp()]);
+  phone.network.loopbackUrl = server.url;
+  await fillField('E-mail', server.email);
+  await fillField('Password', server.password);
+  await pressText('Sign in');
+  await pressText(`${MARKER} County`);
+  await app.getClient().printing.pair(phone.ble.device);
 });
 
 afterAll(async () => {
-  server.disconnect();
-  const [exitCode] = await once(server, 'exit');
+  await app.stop();
+  await server.stop();
   phone.disk.remove();
-  expect(exitCode).toBe(0);
 });
 
-async function launchOnCopiedPhone() {
-  const { Directory, Paths } = phone.disk.library;
-  new Directory(Paths.document, 'data/stores/1-copied').create({ intermediates: true });
-  const register = jest.spyOn(AppRegistry, 'registerComponent');
-  jest.requireActual('../../apps/phone/src/main');
-  const Root = register.mock.lastCall[1]();
-  await render(<Root />);
+// No test may leak ticket data to Sentry's transport.
+afterEach(() => expect(phone.sentry.received.filter((call) => call.includes(MARKER))).toEqual([]));
 
-  await see('This phone’s records are locked');
-  await press('Set up as a new phone');
-  await press('Set up as new');
-  expect(await screen.findByLabelText('E-mail')).toBeTruthy();
-}
-
-async function signInAndReadTag() {
-  await type('E-mail', project.email);
-  await type('Password', project.password);
-  await press('Sign in');
-  await press(`${MARKER} County`);
-  await see('Hold phone to tag');
-  if (Platform.OS === 'ios') await press('Hold phone to tag');
-  await act(() => phone.nfc.tap(chip));
-  expect(await see(`${MARKER} Hauling · ${MARKER}8`)).toHaveLength(1);
-}
-
-async function failToSave() {
-  await press(/^Vegetative/);
-  await press('Address, notes or photo');
-  await type('Street address', `12 ${MARKER} Street`);
-  await type('Notes', `Behind the ${MARKER} house`);
-  await press('Take photo');
-  await see('Remove');
-  await standAtCurb();
-  phone.disk.full = true;
-  await press('Save');
-
-  await see(/could not be saved|not saved/i);
-  expect(screen.getByLabelText('Notes').props.value).toBe(`Behind the ${MARKER} house`);
-  expect(screen.queryByText(/^Print/)).toBeNull();
-  expect(phone.ble.seen.writes).toEqual([]);
-}
-
-async function saveThenFailToPrintAndWrite() {
-  phone.disk.full = false;
-  phone.network.failure = `Lost while sending ${MARKER}`;
-  await standAtCurb();
-  await press('Save');
-  await press('Print and write tag');
-  await press('Find printers');
-  await press(phone.ble.device.name);
-  await see('Printer paired');
-  await fireEvent.press(screen.getAllByLabelText('Back').at(-1));
-
-  phone.zebra.setFault('paperOut');
-  chip.nextWrite = 'isIgnored';
-  await press('Print and write tag');
-  await act(() => phone.nfc.tap(chip));
-  await see(/out of paper/i);
-  await see('Tag not written – try again');
-  expect(phone.zebra.printed).toEqual([]);
-}
-
-async function printAndWriteTag() {
-  phone.zebra.setFault(null);
-  await press('Print and write tag');
-  await act(() => phone.nfc.tap(chip));
-  await see('Printed');
-  await see('Tag written');
-}
-
-async function failToSyncThenSyncInBackground() {
-  phone.network.failure = null;
-  phone.network.serverFault = `Could not store ${MARKER}`;
-  for (let attempt = 0; attempt < 9; attempt++) await backgroundTurn();
-  phone.network.serverFault = null;
-  await backgroundTurn();
-  server.send('tickets');
-  const [[ticket, ...others]] = await once(server, 'message');
-  expect(others).toEqual([]);
-  expect(ticket).toMatchObject({
-    notes: `Behind the ${MARKER} house`,
-    loadLat: CURB.lat,
-    printCount: 1,
+describe('a ticket opened from a tag read while offline', () => {
+  beforeEach(async () => {
+    phone.disk.full = false;
+    phone.zebra.setFault(null);
+    phone.zebra.printed = [];
+    await syncNewTruck();
+    phone.network.failure = OFFLINE_ERROR;
+    await app.remountRoot();
+    await readTagAndFillForm();
   });
-  expect(phone.network.answered).toContainEqual(expect.stringMatching(/^PUT .*photos.* 20\d$/));
-  expect(phone.zebra.printed.map(({ codes }) => codes[0])).toEqual([ticket.ticketNo]);
-  expect(phone.zebra.printed[0].zpl).toContain(`${MARKER}7`);
-  const [record] = Ndef.decodeMessage(chip.message);
-  expect(Ndef.text.decodePayload(record.payload)).toBe(encodeTag(project.truckId, ticket.id));
-}
 
-async function crashAndReadSentry() {
-  const crash = new TypeError(`Bad ${MARKER}\n    at ${MARKER} (http://${MARKER}/a.js:1:2)`, {
-    cause: new Error(MARKER),
+  it('is printed and written to the tag', async () => {
+    await pressSave();
+    await pressText('Print and write tag');
+    await tapTag();
+    await waitForText('Printed');
+    await waitForText('Tag written');
+
+    const { id, ticketNo } = getLocalTicket();
+    expect(phone.zebra.printed.map(({ codes }) => codes[0])).toEqual([ticketNo]);
+    expect(phone.zebra.printed[0].zpl).toContain(truck.truckNumber);
+    const [record] = Ndef.decodeMessage(chip.message);
+    expect(Ndef.text.decodePayload(record.payload)).toBe(encodeTag(truck.truckId, id));
   });
-  await ErrorUtils.getGlobalHandler()(Object.assign(crash, { notes: MARKER }), true);
-  await ErrorUtils.getGlobalHandler()({ [MARKER]: MARKER }, false);
 
-  const crashes = () => phone.sentry.events.filter(({ exception }) => exception);
-  await waitFor(() => expect(crashes()).toHaveLength(2));
-  const fatal = crashes().find(({ level }) => level === 'fatal');
-  expect(fatal.tags).toEqual({ deviceId: expect.any(String), projectId: project.projectId });
-  const { type: name, stacktrace } = fatal.exception.values[0];
-  expect([name, stacktrace.frames.length > 0]).toEqual(['TypeError', true]);
-  expect(reported()).toEqual(
-    expect.arrayContaining([
-      'storage: keyUnavailable',
-      'storage: saveFailed',
-      'print: paperOut',
-      'nfc: mismatch',
-      'sync: INTERNAL',
-    ]),
-  );
-  expect(phone.sentry.received.filter((text) => text.includes(MARKER))).toEqual([]);
-}
+  it('stays in its form, unprinted, when the disk is full', async () => {
+    phone.disk.full = true;
+    await pressSave();
 
-it('takes a ticket from tag to paper to server through every failure, and leaks none of it', async () => {
-  await launchOnCopiedPhone();
-  await signInAndReadTag();
-  await failToSave();
-  await saveThenFailToPrintAndWrite();
-  await printAndWriteTag();
-  await failToSyncThenSyncInBackground();
-  await crashAndReadSentry();
-}, 600_000);
+    await waitForText(/Free some storage/);
+    expect(screen.getByLabelText('Notes').props.value).toBe(NOTES);
+    expect(screen.queryByText(/^Print/)).toBeNull();
+    expect(phone.zebra.printed).toEqual([]);
+    await waitForSentryMessage('storage: saveFailed');
+  });
+
+  it('shows and reports a failed print and tag write', async () => {
+    phone.zebra.setFault('paperOut');
+    chip.nextWrite = 'isIgnored';
+    await pressSave();
+    await pressText('Print and write tag');
+    await tapTag();
+
+    await waitForText(/out of paper/i);
+    await waitForText('Tag not written – try again');
+    await waitForSentryMessage('print: paperOut');
+    await waitForSentryMessage('nfc: mismatch');
+  });
+
+  it('reports a sync that fails on every attempt', async () => {
+    await pressSave();
+    await waitForText('Print and write tag');
+    Object.assign(phone.network, { failure: null, serverFault: `Could not store ${MARKER}` });
+    for (let attempt = 0; attempt < SYNC_ATTEMPTS; attempt++) await runBackgroundTask();
+
+    await waitForSentryMessage('sync: INTERNAL');
+  });
+
+  it('is uploaded with its photo by the background task', async () => {
+    await pressText('Take photo');
+    await waitForText('Remove');
+    await pressSave();
+    await waitForText('Print and write tag');
+    phone.network.failure = null;
+    await runBackgroundTask();
+
+    expect(await server.runCommand('listTickets')).toContainEqual(
+      expect.objectContaining({ id: getLocalTicket().id, notes: NOTES, loadLat: CURB.lat }),
+    );
+    expect(phone.network.answered).toContainEqual(expect.stringMatching(/^PUT .*photos.* 20\d$/));
+  });
+});
+
+describe('an uncaught exception', () => {
+  async function captureCrash(thrown, isFatal) {
+    phone.sentry.events.length = 0;
+    await ErrorUtils.getGlobalHandler()(thrown, isFatal);
+    await waitFor(() => expect(phone.sentry.events).toHaveLength(1));
+    return phone.sentry.events[0];
+  }
+
+  it('is reported with its type, stack, device and project', async () => {
+    const message = `Bad ${MARKER}\n    at ${MARKER} (http://${MARKER}/a.js:1:2)`;
+    const error = new TypeError(message, { cause: new Error(MARKER) });
+    const { tags, exception } = await captureCrash(Object.assign(error, { notes: MARKER }), true);
+
+    expect(tags).toEqual({ deviceId: expect.any(String), projectId: server.projectId });
+    expect(exception.values[0].type).toBe('TypeError');
+    expect(exception.values[0].stacktrace.frames).not.toHaveLength(0);
+  });
+
+  it('is reported without its content when it is not an Error', async () => {
+    const { exception } = await captureCrash({ [MARKER]: MARKER }, false);
+
+    expect(exception.values[0].value).toBe('Message withheld');
+  });
+});

@@ -12,27 +12,35 @@ interface Count {
 const SECRET = `${STORED_FORMAT}.counter`;
 
 /** This device's ticket numbers. A kill may skip one, but nothing repeats one. */
-export function createCounter({ storage, clock }: Pick<ClientPorts, 'storage' | 'clock'>) {
-  const home = paired<Count>(storage, 'counter');
+export function createCounter(ports: Pick<ClientPorts, 'storage' | 'clock' | 'reporter'>) {
+  const { storage, clock, reporter } = ports;
+  const storedCount = paired<Count>(storage, 'counter');
   // A power cut can roll back every store at once, but secure storage is apart from them.
   const secured = parseStored<Count>(storage.secrets.get(SECRET));
-  let stopWaiting: Stop | undefined;
+  let cancelSecureWrite: Stop | undefined;
 
   return {
     /** Resolves once the number is stored as used. */
     async next(deviceId: string): Promise<number> {
-      const used = [home.get(), secured].map((c) => (c?.deviceId === deviceId ? c.sequence : 0));
+      const used = [storedCount.get(), secured].map((c) =>
+        c?.deviceId === deviceId ? c.sequence : 0,
+      );
       const count = { deviceId, sequence: Math.max(...used) + 1 };
-      home.set(count);
-      await flush(storage);
+      try {
+        storedCount.set(count);
+        await flush(storage);
+      } catch (error) {
+        reporter.report('storage', 'saveFailed');
+        throw error;
+      }
       // Secure storage is slow, so its copy waits until the ticket is on screen.
-      stopWaiting?.();
-      stopWaiting = clock.after(SECOND / 2, () =>
+      cancelSecureWrite?.();
+      cancelSecureWrite = clock.after(SECOND / 2, () =>
         tryWrite(() => storage.secrets.set(SECRET, JSON.stringify(count))),
       );
       return count.sequence;
     },
-    stop: () => stopWaiting?.(),
+    stop: () => cancelSecureWrite?.(),
   };
 }
 export type Counter = ReturnType<typeof createCounter>;

@@ -127,6 +127,25 @@ input DeviceInput {
   secret: String
 }
 
+type DownloadProgress {
+  done: Int!
+
+  """The error message if `state` is `failed`."""
+  message: String
+  state: DownloadState!
+
+  """Zero until the work is counted, and for a PDF."""
+  total: Int!
+}
+
+enum DownloadState {
+  cancelled
+  failed
+  running
+  sent
+  waiting
+}
+
 """A fact with its receipt, as JSON."""
 scalar FactData
 
@@ -263,6 +282,9 @@ type Mutation {
     projectId: UUID!
   ): Invoice!
 
+  """False if it had already ended."""
+  cancelDownload(id: UUID!, projectId: UUID!): Boolean!
+
   """Ends the account’s other sign-ins."""
   changePassword(currentPassword: String!, newPassword: String!): Boolean!
 
@@ -297,6 +319,7 @@ type Mutation {
 
   """Takes an item that was set aside off the review queue."""
   markDealtWith(digest: String!, note: String!, projectId: UUID!): Boolean!
+  prepareDownload(projectId: UUID!, report: JSON!): PreparedDownload!
 
   """
   Takes a phone’s queue of facts and edits. Repeating an item is a success.
@@ -351,6 +374,16 @@ type Overview {
   """By disposal site."""
   sites: [Share!]!
   today: String!
+}
+
+type PreparedDownload {
+  id: UUID!
+  name: String!
+
+  """
+  A secret single-use GET path. It expires in two minutes and needs no header.
+  """
+  path: String!
 }
 
 type Price {
@@ -420,6 +453,7 @@ type Query {
   """Those that have payable tickets."""
   contractors(projectId: UUID!): [String!]!
   devices(projectId: UUID!): [Device!]!
+  download(id: UUID!, projectId: UUID!): DownloadProgress!
   invoice(invoiceId: UUID!, projectId: UUID!): Invoice!
   invoiceChanges(afterRow: Int! = 0, invoiceId: UUID!, projectId: UUID!): InvoiceChanges!
 
@@ -483,6 +517,11 @@ type Query {
   """
   unbilledTickets(afterId: UUID, invoiceId: UUID!, projectId: UUID!): [UnbilledTicket!]!
   unbilledTotal(invoiceId: UUID!, projectId: UUID!): UnbilledTotal!
+
+  """
+  Null while the photo check is incomplete. Repeat the query to continue it.
+  """
+  unfinished(projectId: UUID!): [Unfinished!]
 }
 
 type QuietPhone {
@@ -532,6 +571,9 @@ type SetAsideItem {
   details: [String!]!
   deviceCode: String!
   digest: String!
+
+  """If false, `reason` is a validation error."""
+  isReadable: Boolean!
   note: String
   reason: String!
   receivedAt: Instant!
@@ -723,6 +765,24 @@ type UnbilledTotal {
   unpriced: Int!
 }
 
+type Unfinished {
+  count: Int!
+  examples: [String!]!
+  kind: UnfinishedKind!
+}
+
+enum UnfinishedKind {
+  changedInvoices
+  flagged
+  held
+  invoices
+  open
+  photos
+  quietPhones
+  setAside
+  unsentPhones
+}
+
 """Give either `close` or `voidReason`."""
 input UpdateTicketInput {
   at: Instant!
@@ -740,6 +800,7 @@ enum Verdict {
   credit
   differs
   earlier
+  flagged
   held
   match
   noRate

@@ -9,7 +9,17 @@ const FONT_FILES = {
   bold: resolve('@expo-google-fonts/noto-sans/700Bold/NotoSans_700Bold.ttf'),
 };
 
-export const INKS = { ink: '#0B1B2E', softInk: '#3A4A5E', blue: '#0B3B75', rule: '#B9C6D6' };
+export const INKS = {
+  ink: '#0B1B2E',
+  softInk: '#3A4A5E',
+  blue: '#0B3B75',
+  blueTint: '#DDE8F6',
+  ground: '#F1F5F9',
+  rule: '#B9C6D6',
+  amber: '#FFC43D',
+  red: '#8A1414',
+  redTint: '#FDE8E6',
+};
 
 export type Pdf = PDFKit.PDFDocument;
 
@@ -46,4 +56,19 @@ export function writeLine(pdf: Pdf, text: string, line: Line): void {
     .fontSize(size * Math.min(1, width / natural))
     .fillColor(INKS[ink])
     .text(words, x, y, { lineBreak: false, baseline: 'alphabetic' });
+}
+
+export interface TextStyle extends Pick<Line, 'size' | 'font' | 'ink'> {
+  align?: 'right';
+}
+
+/** Returns the height of `text` wrapped to `width`, and a function that draws it. */
+export function measureParagraph(pdf: Pdf, text: string, width: number, style: TextStyle) {
+  const { size, font = 'regular', ink = 'ink', align } = style;
+  const applyFont = () => pdf.font(font).fontSize(size);
+  return {
+    height: applyFont().heightOfString(text, { width }),
+    write: (x: number, y: number): void =>
+      void applyFont().fillColor(INKS[ink]).text(text, x, y, { width, align, height: Infinity }),
+  };
 }

@@ -10,6 +10,7 @@ import { useDialogs } from '../kit/dialogs';
 import { Row, Ruled, Section } from '../kit/layout';
 import { Screen } from '../kit/screen';
 import { useNav, type ScreenProps } from '../navigation/route';
+import { PdfButton } from '../reports/pdf-button';
 import { TicketRow } from '../tickets/ticket-row';
 import { Timeline } from '../tickets/timeline';
 import { CertificationRecord } from './certification-record';
@@ -62,9 +63,10 @@ function TruckDetail({ truck }: { truck: Truck }) {
     <Screen action={certifies && (hauls ? equip : recertify)}>
       <StatusNotice truck={truck} />
       <CertificationRecord certification={current} status={<TruckBadges truck={truck} now={now} />}>
-        {((certifies && hauls) || revokes) && (
+        {((certifies && hauls) || revokes || can('readOffice')) && (
           <Row>
             {certifies && hauls && recertify}
+            <PdfButton label="Certificate PDF" report={{ is: 'certificate', truckId }} />
             {revokes && <Button grow kind="danger" label="Revoke" icon={Ban} onPress={revoke} />}
           </Row>
         )}

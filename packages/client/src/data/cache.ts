@@ -1,9 +1,10 @@
-import { recordIdOf, type Fact } from '@debris/core/facts/fact';
+import type { Fact } from '@debris/core/facts/fact';
 import type { BoundaryRow, SetupEntity, SetupRows } from '@debris/core/setup/rows';
 import type { Changes } from '@debris/core/sync/wire';
-import { plainName } from '@debris/core/trucks/summary';
 import type { StoragePort } from '../ports/storage';
 import { parseStored, section } from '../storage/section';
+import { openBoundaryIndex } from './boundary-index';
+import { openTruckNameIndex } from './truck-name-index';
 
 export type RecordKind = 'truck' | 'ticket';
 
@@ -21,12 +22,6 @@ export interface Bookmark {
   echoedAt: number;
 }
 
-const namesIn = (facts: Fact[]) =>
-  facts.flatMap((fact) => {
-    if (fact.type === 'certified') return [plainName(fact.truckNumber), plainName(fact.plate)];
-    return fact.type === 'tagBound' ? [fact.tagUid] : [];
-  });
-
 /** What the server has sent of one project, as it is stored. */
 export function openCache({ stores }: StoragePort, projectId: string) {
   const all = section(stores.cache, projectId);
@@ -38,18 +33,25 @@ export function openCache({ stores }: StoragePort, projectId: string) {
   const write = (key: string, value: unknown) => all.set(key, JSON.stringify(value));
   const rows = <E extends SmallEntity>(entity: E) => read<SetupRows[E][]>(entity) ?? [];
 
-  /** Truck ids by every number, plate and tag they have had, so that a search opens few records. */
-  let names: Map<string, string[]> | undefined;
-  const nameIndex = () => (names ??= new Map(read<[string, string[]][]>('names')));
+  const boundaryIndex = openBoundaryIndex(section(stores.cache, projectId, 'boundaryIndex'));
+
+  function replaceBoundary(row: BoundaryRow | undefined): void {
+    // Cleared first, so that an interrupted write leaves no index of the previous boundary.
+    boundaryIndex.clear();
+    if (!row) return all.delete('boundary');
+    write('boundary', row);
+    boundaryIndex.write(row.geometry);
+  }
 
   return {
     rows,
+    boundaryIndex,
+    truckNames: openTruckNameIndex(section(stores.cache, projectId, 'names')),
     boundary: () => read<BoundaryRow>('boundary'),
     bookmark: () => read<Bookmark>('bookmark'),
     ids: (kind: RecordKind) => records[kind].keys(),
     text: (kind: RecordKind, id: string) => records[kind].get(id),
     facts: (kind: RecordKind, id: string) => parseStored<Fact[]>(records[kind].get(id)) ?? [],
-    trucksOnceNamed: (name: string) => nameIndex().get(name) ?? [],
 
     setBookmark: (bookmark: Bookmark) => write('bookmark', bookmark),
     dropBookmark: () => all.delete('bookmark'),
@@ -64,21 +66,7 @@ export function openCache({ stores }: StoragePort, projectId: string) {
         const merged = [...(replace ? [] : rows(entity)), ...changed];
         write(entity, [...new Map(merged.map((row) => [row.id, row])).values()]);
       }
-      if (changes.boundary?.[0]) write('boundary', changes.boundary[0]);
-      else if (replace) all.delete('boundary');
-    },
-
-    putNames(trucks: Fact[][], replace: boolean): void {
-      if (replace) names = new Map();
-      else if (trucks.length === 0) return;
-      const index = nameIndex();
-      for (const facts of trucks) {
-        const ids = facts.slice(0, 1).map(recordIdOf);
-        for (const name of namesIn(facts)) {
-          index.set(name, [...new Set([...(index.get(name) ?? []), ...ids])]);
-        }
-      }
-      write('names', [...index]);
+      if (changes.boundary?.[0] || replace) replaceBoundary(changes.boundary?.[0]);
     },
   };
 }

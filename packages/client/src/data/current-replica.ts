@@ -20,7 +20,7 @@ interface DataState {
   partial: boolean;
 }
 
-/** The first screen is drawn before the boundary and the lists are prepared. */
+/** The first screen renders before the lists are derived. */
 const WARM_AFTER = SECOND;
 
 /** Keeps the chosen project's replica open, and none while nobody is signed in. */
@@ -57,7 +57,7 @@ export function followProject(
     if (current) {
       const scope = { server: serverUrl, projectId: current.project.id };
       replica = openReplica({ ports, outbox, scope, memberId: current.memberId, publish });
-      stopWarming = ports.clock.after(WARM_AFTER, () => void replica?.warm());
+      stopWarming = ports.clock.after(WARM_AFTER, () => void replica?.lists.warm());
     }
     publish();
   }

@@ -1,5 +1,6 @@
 import type { Fact } from '@debris/core/facts/fact';
-import type { Boundary } from '@debris/core/places/boundary';
+import { isOutside, type Boundary } from '@debris/core/places/boundary';
+import type { Point } from '@debris/core/places/point';
 import type { Setup } from '@debris/core/setup/rows';
 import type { Ticket } from '@debris/core/tickets/ticket';
 import {
@@ -44,10 +45,22 @@ export function createProjectData(current: CurrentReplica, api: Api) {
     return replica?.view.rows('boundary').get(replica.scope.projectId);
   }
 
-  function trucksThatMayBe(name: string): Truck[] {
+  function isOutsideBoundary(point: Point): boolean {
+    const replica = current.get();
+    if (!replica) return false;
+    // The index describes the server's boundary, which a local edit may have replaced.
+    const hasLocalEdit = replica.own.edits('boundary').length > 0;
+    const indexedResult = hasLocalEdit ? undefined : replica.cache.boundaryIndex.isOutside(point);
+    return indexedResult ?? isOutside(boundaryRow()?.geometry ?? null, point);
+  }
+
+  function findCandidateTrucks(name: string): Truck[] {
     const replica = current.get();
     if (!replica) return [];
-    const ids = new Set([...replica.cache.trucksOnceNamed(name), ...replica.own.ids('truck')]);
+    const ids = new Set([
+      ...replica.cache.truckNames.findTruckIds(name),
+      ...replica.own.ids('truck'),
+    ]);
     return [...ids].flatMap((id) => truck(id) ?? []);
   }
 
@@ -58,6 +71,7 @@ export function createProjectData(current: CurrentReplica, api: Api) {
     setup: (): Setup | null => store.getState().setup,
 
     boundary: (): Boundary | null => boundaryRow()?.geometry ?? null,
+    isOutsideBoundary,
     boundaryVersion: (): number => boundaryRow()?.version ?? 0,
 
     /** By truck number. */
@@ -73,13 +87,13 @@ export function createProjectData(current: CurrentReplica, api: Api) {
 
     /** A tag that was moved belongs to the truck that it was bound to last. */
     truckByTag(uid: string): Truck | null {
-      const bound = trucksThatMayBe(uid).filter(({ tagUid }) => tagUid === uid);
+      const bound = findCandidateTrucks(uid).filter(({ tagUid }) => tagUid === uid);
       return bound.sort((a, b) => (b.tagBoundAt ?? 0) - (a.tagBoundAt ?? 0))[0] ?? null;
     },
 
     trucksNamed(numberOrPlate: string): Truck[] {
       const name = plainName(numberOrPlate);
-      return trucksThatMayBe(name).filter(({ current: { truckNumber, plate } }) =>
+      return findCandidateTrucks(name).filter(({ current: { truckNumber, plate } }) =>
         [truckNumber, plate].map(plainName).includes(name),
       );
     },

@@ -1,6 +1,5 @@
 import { recordIdOf, type Fact } from '@debris/core/facts/fact';
 import { LIMITS } from '@debris/core/limits';
-import { isOutside } from '@debris/core/places/boundary';
 import type { Changes } from '@debris/core/sync/wire';
 import { ownerPrefix, recordIdOfTicket } from '@debris/core/tickets/ticket-id';
 import { unreachable } from '../client-error';
@@ -113,7 +112,8 @@ export function openReplica({
     for (const subject of [...SMALL_ENTITIES, 'boundary'] as const) {
       if (afresh || changes[subject]?.length) touch({ subject, recordId: scope.projectId });
     }
-    cache.putNames(changes.trucks ?? [], afresh);
+    if (afresh) cache.truckNames.clear();
+    cache.truckNames.addFacts(changes.trucks?.flat() ?? []);
     await put('truck', changes.trucks);
     await put('ticket', changes.tickets);
     await flush(storage);
@@ -131,14 +131,6 @@ export function openReplica({
     trimAbove = Math.max(LIMITS.recentTickets, records.ticketCount()) + TRIM_SLACK;
   }
 
-  /** A county's boundary takes several frames to parse and index, which no save should wait for. */
-  async function prepareBoundary() {
-    await pause(clock);
-    const boundary = closed ? undefined : view.rows('boundary').get(scope.projectId)?.geometry;
-    await pause(clock);
-    if (boundary) isOutside(boundary, { lat: 0, lng: 0 });
-  }
-
   return {
     scope,
     memberId,
@@ -149,7 +141,6 @@ export function openReplica({
     lists,
     visitors,
     touchAll,
-    warm: () => prepareBoundary().then(lists.warm),
     cursor: () => bookmark?.cursor ?? null,
     isFilled: () => bookmark?.filled ?? false,
 
@@ -171,7 +162,6 @@ export function openReplica({
         bookmark = { server: scope.server, cursor, filled: bookmark?.filled || !hasMore, echoedAt };
         cache.setBookmark(bookmark);
         if (changes.tickets?.length) await trim();
-        if (changes.boundary?.length) void prepareBoundary();
       } finally {
         publish();
       }

@@ -26,33 +26,40 @@ export function countVertices(parts: readonly (readonly { length: number }[])[])
 
 type Ring = Boundary['coordinates'][number][number];
 
-/** A stretch of a ring, with the latitudes that it spans. */
-interface Run {
-  corners: Ring;
+/** Consecutive vertices of one ring, with the range of their latitudes. */
+export interface Polyline {
+  vertices: Ring;
   south: number;
   north: number;
 }
 
-const EDGES_PER_RUN = 64;
-const runsByBoundary = new WeakMap<Boundary, Run[][]>();
+const EDGES_PER_POLYLINE = 256;
+const polylinesByBoundary = new WeakMap<Boundary, Polyline[][]>();
 
-function toRuns(ring: Ring): Run[] {
-  const runs: Run[] = [];
-  for (let from = 0; from < ring.length - 1; from += EDGES_PER_RUN) {
-    const corners = ring.slice(from, from + EDGES_PER_RUN + 1);
-    const lats = corners.map((corner) => corner[1]);
-    runs.push({ corners, south: Math.min(...lats), north: Math.max(...lats) });
+function splitRing(ring: Ring): Polyline[] {
+  const polylines: Polyline[] = [];
+  for (let offset = 0; offset < ring.length - 1; offset += EDGES_PER_POLYLINE) {
+    const vertices = ring.slice(offset, offset + EDGES_PER_POLYLINE + 1);
+    const latitudes = vertices.map((vertex) => vertex[1]);
+    polylines.push({ vertices, south: Math.min(...latitudes), north: Math.max(...latitudes) });
   }
-  return runs;
+  return polylines;
 }
 
-/** Counts the edges due east of the point, skipping the runs that lie north or south of it. */
-function partHolds(runs: Run[], { lat, lng }: Point): boolean {
+/** Returns the polylines of each polygon of `boundary`, its holes included. */
+export const splitBoundary = (boundary: Boundary): Polyline[][] =>
+  boundary.coordinates.map((rings) => rings.flatMap(splitRing));
+
+export const spansLatitude = (range: Omit<Polyline, 'vertices'>, lat: number): boolean =>
+  range.south <= lat && lat <= range.north;
+
+/** Casts a ray due east. Of the polygon's `polylines`, only those that span `lat` are needed. */
+export function isInPolygon(polylines: Polyline[], { lat, lng }: Point): boolean {
   let inside = false;
-  for (const run of runs) {
-    if (lat < run.south || lat > run.north) continue;
+  for (const polyline of polylines) {
+    if (!spansLatitude(polyline, lat)) continue;
     let a: Ring[number] | undefined;
-    for (const b of run.corners) {
+    for (const b of polyline.vertices) {
       if (a && (a[1] - lat) * (b[1] - lat) <= 0) {
         const side = (b[0] - a[0]) * (lat - a[1]) - (b[1] - a[1]) * (lng - a[0]);
         if (side === 0 && (a[0] - lng) * (b[0] - lng) <= 0) return true;
@@ -65,13 +72,13 @@ function partHolds(runs: Run[], { lat, lng }: Point): boolean {
   return inside;
 }
 
-/** A point on the line is inside, and nothing is outside a project that has no boundary yet. */
+/** A point on an edge is inside. Every point is inside a null `boundary`. */
 export function isOutside(boundary: Boundary | null, point: Point): boolean {
   if (boundary === null) return false;
-  let parts = runsByBoundary.get(boundary);
-  if (!parts) {
-    parts = boundary.coordinates.map((rings) => rings.flatMap(toRuns));
-    runsByBoundary.set(boundary, parts);
+  let polygons = polylinesByBoundary.get(boundary);
+  if (!polygons) {
+    polygons = splitBoundary(boundary);
+    polylinesByBoundary.set(boundary, polygons);
   }
-  return !parts.some((runs) => partHolds(runs, point));
+  return !polygons.some((polylines) => isInPolygon(polylines, point));
 }

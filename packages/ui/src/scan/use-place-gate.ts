@@ -1,9 +1,6 @@
 import type { Client } from '@debris/client/client';
-import { isOutside } from '@debris/core/places/boundary';
 import type { Gps, Position } from '@debris/core/places/gps';
-import { useEffect } from 'react';
 import { useClient } from '../app/client-context';
-import { useBoundary } from '../app/use-data';
 import { useDialogs, type Question } from '../kit/dialogs';
 import { useNav } from '../navigation/route';
 import { NO_ACCESS } from './gps-status';
@@ -65,9 +62,6 @@ export function usePlaceGate(): () => Promise<Place | null> {
   const client = useClient();
   const dialogs = useDialogs();
   const nav = useNav();
-  const boundary = useBoundary();
-  // The first test of a boundary indexes it. That is done now, so that Save does not wait.
-  useEffect(() => void isOutside(boundary, { lat: 0, lng: 0 }), [boundary]);
 
   return async () => {
     const gps = await afterSearch(client);
@@ -85,7 +79,7 @@ export function usePlaceGate(): () => Promise<Place | null> {
 
     const since = client.gps.current();
     const { position } = since.state === 'good' ? since : gps;
-    const outOfBoundary = position !== null && isOutside(boundary, position);
+    const outOfBoundary = position !== null && client.data.isOutsideBoundary(position);
     if (outOfBoundary && !(await dialogs.warn(OUTSIDE))) return null;
     return { position, outOfBoundary };
   };

@@ -16,7 +16,7 @@ const TRIPS_A_DAY = 6;
 const METRES_PER_DEGREE = 111_200;
 
 /** How many points above the truth each tower monitor sees a load. */
-export const EYES = [-3, -1, 0, 1, 3];
+export const MONITOR_BIASES = [-3, -1, 0, 1, 3];
 /** The last tower monitor but one adds this many points to every call on these days. */
 const PADDING = { tower: 3, points: 15, firstDay: 12, lastDay: 21 };
 /** One truck is recertified a foot higher, and each of the others as it was. */
@@ -91,7 +91,8 @@ export function simulateMonth(seed: string, { admin, certifier, loaders, towers 
 
     const padded =
       closer === towers[PADDING.tower] && day >= PADDING.firstDay && day <= PADDING.lastDay;
-    const seen = 68 + 6 * (truck % 3) + normal(9) + EYES[tower] + (padded ? PADDING.points : 0);
+    const seen =
+      68 + 6 * (truck % 3) + normal(9) + MONITOR_BIASES[tower] + (padded ? PADDING.points : 0);
     const opened = opener.facts.opened(fleet[truck], {
       ...stamp(opener, loadAt, morning),
       ...fixAt(curb),

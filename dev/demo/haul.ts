@@ -26,10 +26,10 @@ function measure(
 
 /** Records one trip as its two monitors, and afterwards the admin, would. */
 export function haul(journal: Journal, trip: Trip): void {
-  const { truck, loadAt, closeAt, twist } = trip;
+  const { truck, loadAt, closeAt, anomaly } = trip;
   const { work, from, to, loader, tower, carries } = truck.route;
   const ticketId = journal.ticketId(loader, truck.summary.truckId);
-  const outside = twist === 'outsideBoundary' || twist === 'outsideButAccepted';
+  const outside = anomaly === 'outsideBoundary' || anomaly === 'outsideButAccepted';
 
   function printAndTag(monitor: Job, at: number, copy: 'load' | 'final') {
     journal.record(monitor, at + 6 * SECOND, { type: 'printed', ticketId, copy, reprint: false });
@@ -40,40 +40,44 @@ export function haul(journal: Journal, trip: Trip): void {
     });
   }
 
-  if (twist !== 'loadNotSent') {
+  if (anomaly !== 'loadNotSent') {
     const place = outside ? PLACES.outside : SITES[from];
     journal.record(loader, loadAt, {
       type: 'opened',
       ticketId,
       job: { work, truck: truck.summary },
-      debrisTypeId: journal.debrisTypeId(twist === 'otherDebris' ? 'VEG' : journal.oneOf(carries)),
+      debrisTypeId: journal.debrisTypeId(
+        anomaly === 'otherDebris' ? 'VEG' : journal.oneOf(carries),
+      ),
       siteId: journal.siteId(from),
-      position: twist === 'noFix' ? null : journal.near(place, SITES[from].radiusM * 0.6, loadAt),
+      position: anomaly === 'noFix' ? null : journal.near(place, SITES[from].radiusM * 0.6, loadAt),
       outOfBoundary: outside,
       address: work === 'load' ? journal.address() : '',
       notes: outside ? 'The pile is on the far side of the county line road.' : '',
-      photoId: twist && journal.photograph('loadedTruck', `Truck ${truck.number}, loaded`),
+      photoId: anomaly && journal.photograph('loadedTruck', `Truck ${truck.number}, loaded`),
     });
     printAndTag(loader, loadAt, 'load');
   }
-  if (twist === 'stillOpen') return;
+  if (anomaly === 'stillOpen') return;
 
+  const site = SITES[to];
+  const closePoint = anomaly === 'awayFromSite' ? { ...site, lat: site.lat - 0.012 } : site;
   const close = (at: number): FactBody<'closed'> => ({
     type: 'closed',
     ticketId,
     truckId: truck.summary.truckId,
     via: 'tag',
     siteId: journal.siteId(to),
-    position: journal.near(SITES[to], 15, at),
+    position: journal.near(closePoint, 15, at),
     outOfBoundary: false,
-    debrisTypeId: twist === 'otherDebris' ? journal.debrisTypeId('MIXED') : undefined,
+    debrisTypeId: anomaly === 'otherDebris' ? journal.debrisTypeId('MIXED') : undefined,
     ...measure(journal, trip),
   });
   journal.record(tower, closeAt, close(closeAt));
   printAndTag(tower, closeAt, 'final');
 
   const inOffice = (body: FactBody) => journal.record('Admin', closeAt + HOUR, body);
-  switch (twist) {
+  switch (anomaly) {
     case 'closedTwice':
       journal.record('Tower 3', closeAt + 3 * MINUTE, {
         ...close(closeAt + 3 * MINUTE),

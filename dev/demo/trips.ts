@@ -3,7 +3,7 @@ import type { FleetTruck } from './fleet';
 import type { Journal } from './journal';
 import { DAYS_AGO, shiftOf } from './shifts';
 
-type Twist =
+type Anomaly =
   | 'stillOpen'
   | 'outsideBoundary'
   | 'outsideButAccepted'
@@ -11,6 +11,8 @@ type Twist =
   | 'loadNotSent'
   | 'otherDebris'
   | 'closedTwice'
+  | 'awayFromSite'
+  | 'impossibleSpeed'
   | 'corrected'
   | 'void';
 
@@ -18,14 +20,14 @@ export interface Trip {
   truck: FleetTruck;
   loadAt: number;
   closeAt: number;
-  twist?: Twist;
+  anomaly?: Anomaly;
 }
 
-/** What befalls a truck's last trip of a day: by truck number, then days ago. */
-const TWISTS: Record<string, Record<number, Twist>> = {
-  102: { 0: 'otherDebris', 2: 'corrected' },
+/** The anomaly in a truck's last trip of a day, by truck number, then days ago. */
+const ANOMALIES: Record<string, Record<number, Anomaly>> = {
+  102: { 0: 'otherDebris', 1: 'awayFromSite', 2: 'corrected' },
   103: { 0: 'stillOpen', 3: 'void' },
-  104: { 0: 'stillOpen', 1: 'closedTwice' },
+  104: { 0: 'stillOpen', 1: 'closedTwice', 2: 'impossibleSpeed' },
   105: { 0: 'noFix', 1: 'loadNotSent' },
   202: { 0: 'outsideBoundary', 5: 'outsideButAccepted' },
   203: { 0: 'void' },
@@ -36,17 +38,18 @@ const TWISTS: Record<string, Record<number, Twist>> = {
 /** Planned backwards from the end of the shift, so that the last trip falls on the day itself. */
 function planDay(journal: Journal, truck: FleetTruck, daysAgo: number): Trip[] {
   const { from, to, midnight } = shiftOf(journal, daysAgo);
-  const minutes = (low: number, high: number) => journal.between(low * MINUTE, high * MINUTE);
+  const pickDuration = (low: number, high: number) => journal.between(low * MINUTE, high * MINUTE);
   // A temporary site needs a few days of debris before any can be hauled out.
-  const most = truck.route.work === 'load' ? 4 : daysAgo < 4 ? 1 : 0;
+  const maxTripCount = truck.route.work === 'load' ? 4 : daysAgo < 4 ? 1 : 0;
   const trips: Trip[] = [];
   let end = to - journal.between(0, Math.min(to - midnight, 25 * MINUTE));
-  while (trips.length < most) {
-    const twist = trips.length === 0 ? TWISTS[truck.number]?.[daysAgo] : undefined;
-    const loadAt = twist === 'stillOpen' ? end : end - minutes(26, 48);
+  while (trips.length < maxTripCount) {
+    const anomaly = trips.length === 0 ? ANOMALIES[truck.number]?.[daysAgo] : undefined;
+    const loadAt = anomaly === 'stillOpen' ? end : end - pickDuration(26, 48);
     if (loadAt < from) break;
-    trips.push({ truck, loadAt, closeAt: end, twist });
-    end = loadAt - minutes(70, 115);
+    const closeAt = anomaly === 'impossibleSpeed' ? loadAt + MINUTE : end;
+    trips.push({ truck, loadAt, closeAt, anomaly });
+    end = loadAt - pickDuration(70, 115);
   }
   return trips;
 }

@@ -64,6 +64,7 @@ test.each([
   expect(tickets.flatMap(({ findings }) => findings.map(codeOf)).sort()).toEqual([
     'closedTwice',
     'debrisTypeChanged',
+    'impossibleSpeed',
     'missingLoad',
     'noFix',
     'outOfBoundaryLoad',

@@ -10,7 +10,7 @@ import { z } from 'zod';
 import { useClient } from '../app/client-context';
 import { useCameraDraft } from '../app/photos/camera-draft';
 import { PhotoField } from '../app/photos/photo-field';
-import { useSetup } from '../app/use-data';
+import { useSetup, useTickets } from '../app/use-data';
 import { useFactId } from '../app/use-fact-id';
 import { useGps } from '../app/use-gps';
 import { ChoiceGrid } from '../kit/choice';
@@ -21,6 +21,7 @@ import { Notice } from '../kit/notice';
 import { Select } from '../kit/select';
 import { LocationNotice } from '../scan/gps-status';
 import { usePlaceGate } from '../scan/use-place-gate';
+import { ContractorField } from '../trucks/contractor-field';
 import { activeDebrisTypes, Extras, FormSummary } from './form-parts';
 import { useShowSaved } from './use-show-saved';
 
@@ -37,6 +38,14 @@ const unmeasured = (work: UnitWork) => ({
   sizeIn: null as number | null,
   count: UNIT_RULES[work].count ? null : 1,
 });
+
+/** A tree contractor may have no trucks, so the names on earlier unit tickets are offered too. */
+function CrewContractorField() {
+  const names = useTickets().flatMap(({ crew, contractor }) =>
+    crew && contractor ? contractor : [],
+  );
+  return <ContractorField otherNames={names} />;
+}
 
 export function UnitTicketScreen() {
   const { scan, settings } = useClient();
@@ -91,6 +100,7 @@ export function UnitTicketScreen() {
     if (next === work) return;
     form.setFieldValue('work', next);
     form.setFieldValue('measure', unmeasured(next));
+    if (UNIT_RULES[next].debrisCode !== debrisCode) form.setFieldValue('debrisTypeId', null);
     void form.validate('change');
   }
 
@@ -126,9 +136,7 @@ export function UnitTicketScreen() {
         <form.AppField name="afterPhotoId">{() => <PhotoField label="After" />}</form.AppField>
       </Columns>
       <Columns min={220}>
-        <form.AppField name="contractor">
-          {(f) => <f.Text label="Contractor" autoCapitalize="words" />}
-        </form.AppField>
+        <form.AppField name="contractor">{() => <CrewContractorField />}</form.AppField>
         <form.AppField name="crew">{(f) => <f.Text label="Crew" />}</form.AppField>
       </Columns>
       <Select

@@ -1,42 +1,43 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTrucks } from '../app/use-data';
 import { IconButton } from '../kit/button';
 import { useFieldContext } from '../kit/form/context';
 import { TextField } from '../kit/form/fields';
 import { PickerSheet } from '../kit/select';
 
-/** Offers the names already in use, since a second spelling would split a contractor's totals. */
-export function ContractorField() {
+/**
+ * Offers the contractors of all trucks and `otherNames`, since a second spelling would split a
+ * contractor's totals.
+ */
+export function ContractorField({ otherNames = [] }: { otherNames?: readonly string[] }) {
   const field = useFieldContext<string>();
   const trucks = useTrucks();
-  const [choosing, setChoosing] = useState(false);
-  const known = useMemo(
-    () => [...new Set(trucks.map(({ current }) => current.contractor))].sort(),
-    [trucks],
-  );
+  const [isPickerOpen, setPickerOpen] = useState(false);
+  const truckContractors = trucks.map(({ current }) => current.contractor);
+  const names = [...new Set([...truckContractors, ...otherNames])].sort();
   return (
     <>
       <TextField
         label="Contractor"
         autoCapitalize="words"
         button={
-          known.length > 0 && (
+          names.length > 0 && (
             <IconButton
               label="Choose from the list"
               icon={ChevronDown}
-              onPress={() => setChoosing(true)}
+              onPress={() => setPickerOpen(true)}
             />
           )
         }
       />
-      {choosing && (
+      {isPickerOpen && (
         <PickerSheet
           title="Contractor"
-          options={known.map((name) => ({ value: name, label: name }))}
+          options={names.map((name) => ({ value: name, label: name }))}
           value={field.state.value}
           onChange={field.handleChange}
-          onClose={() => setChoosing(false)}
+          onClose={() => setPickerOpen(false)}
         />
       )}
     </>

@@ -3,13 +3,14 @@ import { formatDate } from '@debris/core/time';
 import { reductionsOf } from '@debris/core/trucks/reductions';
 import { BODY_TYPES } from '@debris/core/trucks/summary';
 import type { Certification } from '@debris/core/trucks/truck';
+import { repeatWarnings } from '@debris/core/trucks/warnings';
 import Check from 'lucide-react-native/icons/check';
 import PencilRuler from 'lucide-react-native/icons/pencil-ruler';
 import type { ReactNode } from 'react';
 import { useClient } from '../app/client-context';
 import { Findings } from '../app/findings';
 import { Photos } from '../app/photos/photo';
-import { useSetup } from '../app/use-data';
+import { useSetup, useTrucks } from '../app/use-data';
 import { useCan } from '../app/use-session';
 import { Button } from '../kit/button';
 import { useDialogs } from '../kit/dialogs';
@@ -40,6 +41,8 @@ export function CertificationRecord({ certification, status, children }: Props) 
   const wide = useWide();
   const formatProjectDate = (at: number) => formatDate(at, setup.project.timeZone);
   const reductions = reductionsOf(certification).map((r) => `${r.label} (${r.percent}%)`);
+  // Two offline certifiers can record the same truck, and then neither form shows a warning.
+  const duplicateWarnings = repeatWarnings(certification, useTrucks());
 
   async function acceptFindings(): Promise<void> {
     const note = certification.held
@@ -84,6 +87,9 @@ export function CertificationRecord({ certification, status, children }: Props) 
         <Cell label="Status" full>
           {status}
         </Cell>
+        {duplicateWarnings.length > 0 && (
+          <Cell label="Possible duplicate" value={duplicateWarnings.join(' ')} tone="amber" full />
+        )}
         {reductions.length > 0 && (
           <Cell label="Reductions" value={reductions.join(', ')} tone="blue" full>
             <Text color="blue">{fullLoadText(certification)}</Text>

@@ -73,6 +73,7 @@ test('an admin marks an unreadable item as dealt with', async ({ crew, openPhone
   const { page } = await openPhone('admin', DESKTOP);
   await openScreen(page, 'Review');
   await getButton(page, 'Set aside').click();
+  await expect(getCell(page, 'Why it does not count')).toContainText('could not read it');
   await getButton(page, 'Mark dealt with').click();
   await submitReason(page, 'Not a load', 'Mark dealt with');
   await expect(getCell(page, 'Status')).toContainText(/Dealt with.*Not a load/);

@@ -42,6 +42,9 @@ const SetAsideType = builder.objectRef<SetAsideItem>('SetAsideItem').implement({
     digest: t.exposeString('digest'),
     title: t.exposeString('title'),
     details: t.exposeStringList('details'),
+    isReadable: t.exposeBoolean('isReadable', {
+      description: 'If false, `reason` is a validation error.',
+    }),
     reason: t.exposeString('reason'),
     sent: t.exposeString('sent', { description: 'Its JSON, up to 20,000 characters.' }),
     sentBy: t.exposeString('sentBy'),

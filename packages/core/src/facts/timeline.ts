@@ -37,6 +37,10 @@ export const debrisName = (setup: Setup, id: string): string =>
 export const memberName = (setup: Setup, id: string): string =>
   setup.members.get(id)?.displayName ?? NOT_ON_RECORD;
 
+/** Monitors type either `7` or `Crew 7`; both give `Crew 7`. */
+export const formatCrew = (crew: string): string =>
+  /\bcrew\b/i.test(crew) ? crew : `Crew ${crew}`;
+
 export function positionText({ lat, lng }: Point, accuracyM: number | null): string {
   const accuracy = accuracyM === null ? '' : ` ±${Math.ceil(accuracyM)} m`;
   return `${lat.toFixed(5)}, ${lng.toFixed(5)}${accuracy}`;
@@ -96,7 +100,7 @@ function openedWords(fact: Opened, setup: Setup): Words {
   const from = fact.siteId ? ` from ${siteName(setup, fact.siteId)}` : '';
   const common = [debrisName(setup, fact.debrisTypeId) + from, fact.address];
   if ('measure' in job) {
-    const crew = `Crew ${job.crew}, ${job.contractor}`;
+    const crew = `${formatCrew(job.crew)}, ${job.contractor}`;
     const title = `${KINDS[job.work].label} recorded`;
     return [
       title,

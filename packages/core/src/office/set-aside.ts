@@ -5,25 +5,29 @@ import type { Setup } from '../setup/rows';
 import { isTicketId, ticketNoOf } from '../tickets/ticket-id';
 import { formatDateTime } from '../time';
 
-const cluesSchema = z.object({
+const referencesSchema = z.object({
   ticketId: z.string().refine(isTicketId).nullable().catch(null),
   authorId: z.string().nullable().catch(null),
 });
 
-/** An item that the server did not count, in plain words as far as it can be read. */
+/** Describes a rejected push item for display. `isReadable` is true if `sent` parses as a fact. */
 export function describeSetAside(
   sent: unknown,
   setup: Setup,
-): { title: string; details: string[] } {
+): { title: string; details: string[]; isReadable: boolean } {
   const { shortCode, timeZone } = setup.project;
-  const { ticketId, authorId } = cluesSchema.safeParse(sent).data ?? {};
-  const about = ticketId ? `${ticketNoOf(shortCode, ticketId)}: ` : '';
+  const { ticketId, authorId } = referencesSchema.safeParse(sent).data ?? {};
+  const titlePrefix = ticketId ? `${ticketNoOf(shortCode, ticketId)}: ` : '';
   const fact = factSchema.safeParse(sent).data;
   const [entry] = fact ? timelineOf([fact], setup) : [];
   if (!entry) {
     const details = authorId ? [`In the name of ${memberName(setup, authorId)}`] : [];
-    return { title: `${about}Unreadable item`, details };
+    return { title: `${titlePrefix}Unreadable item`, details, isReadable: false };
   }
-  const signed = `In the name of ${entry.by}, ${formatDateTime(entry.at, timeZone)}`;
-  return { title: about + entry.title, details: [...entry.details, signed] };
+  const attribution = `In the name of ${entry.by}, ${formatDateTime(entry.at, timeZone)}`;
+  return {
+    title: titlePrefix + entry.title,
+    details: [...entry.details, attribution],
+    isReadable: true,
+  };
 }

@@ -1,3 +1,4 @@
+import { formatCrew } from '@debris/core/facts/timeline';
 import { quantityText, type Ticket } from '@debris/core/tickets/ticket';
 import { KINDS } from '@debris/core/tickets/work';
 import { formatDate, formatTime } from '@debris/core/time';
@@ -22,7 +23,7 @@ export const TicketRow = memo(function TicketRow({ ticket, timeOnly, selected, o
   const details = [
     ticket.truck && `Truck ${ticket.truck.truckNumber}`,
     work !== 'load' && KINDS[work].label,
-    ticket.crew ? `Crew ${ticket.crew}` : debrisTypes.get(ticket.debrisTypeId ?? '')?.code,
+    ticket.crew ? formatCrew(ticket.crew) : debrisTypes.get(ticket.debrisTypeId ?? '')?.code,
     (timeOnly ? formatTime : formatDate)(ticket.at, project.timeZone),
   ];
   return (

@@ -18,7 +18,7 @@ function ChangeSheet({ ticket, onClose }: { ticket: Ticket; onClose(): void }) {
   const voidTicket = useVoid(ticket);
   const { id: ticketId, closeId } = ticket;
   return (
-    <Sheet title={`Change ${ticket.ticketNo}`} onClose={onClose}>
+    <Sheet title={ticket.ticketNo} onClose={onClose}>
       <Text color="softInk">Each change takes a reason. The original stays in the timeline.</Text>
       <Ruled>
         <ListRow

@@ -36,8 +36,10 @@ export function TicketEvidence({ ticketId, docked }: { ticketId: string; docked?
           <TicketFindings ticket={ticket} facts={facts} docked={docked} />
           <RivalCloses ticket={ticket} facts={facts} />
           <FromPaperButton ticket={ticket} facts={facts} />
-          <TripMap ticket={ticket} />
+          {/* Photos are the main evidence for unit work, and the map is for a trip. */}
+          {ticket.truckId !== null && <TripMap ticket={ticket} />}
           <TicketPhotos ticket={ticket} size={PHOTO_SIZE} />
+          {ticket.truckId === null && <TripMap ticket={ticket} />}
           <TicketLinks ticket={ticket} />
           <TicketFields ticket={ticket} />
           <Timeline id={ticket.id} facts={facts} />

@@ -33,9 +33,7 @@ function describeTrip(ticket: Ticket, disposalSite: Site | undefined): string {
   }
   if (close && disposalSite) {
     const offsetM = formatInteger(metresBetween(close, disposalSite));
-    sentences.push(
-      `Closed ${offsetM} m from ${disposalSite.name}, whose radius is ${formatInteger(disposalSite.radiusM)} m.`,
-    );
+    sentences.push(`Closed ${offsetM} m from ${disposalSite.name}.`);
   }
   return sentences.join(' ');
 }

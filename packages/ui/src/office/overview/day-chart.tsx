@@ -140,7 +140,13 @@ export function DayChart({ overview, kind }: { overview: Overview; kind: Kind })
 const styles = StyleSheet.create({
   chart: { flexDirection: 'row', gap: space.s, paddingTop: space.s },
   scale: { height: PLOT_HEIGHT, flexDirection: 'column-reverse', justifyContent: 'space-between' },
-  tick: { height: 0, alignItems: 'flex-end', justifyContent: 'center' },
+  // Yoga clips a Text to its parent's height, so negative margins stand in for `height: 0`.
+  tick: {
+    height: AXIS_HEIGHT,
+    marginVertical: -AXIS_HEIGHT / 2,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+  },
   fixed: { flexShrink: 0 },
   plot: { flex: 1, height: PLOT_HEIGHT + AXIS_HEIGHT, flexDirection: 'row' },
   line: {

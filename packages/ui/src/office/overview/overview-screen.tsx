@@ -1,6 +1,6 @@
 import { debrisName, siteName } from '@debris/core/facts/timeline';
 import { formatAmount, UNITS } from '@debris/core/tickets/units';
-import { ALL_KINDS, KINDS, type Kind } from '@debris/core/tickets/work';
+import { ALL_KINDS, isUnitWork, KINDS, type Kind } from '@debris/core/tickets/work';
 import { useProject, useSetup, useTickets } from '../../app/use-data';
 import { FilterChips } from '../../kit/choice';
 import { counted } from '../../kit/counted';
@@ -88,7 +88,8 @@ function Totals({ overview, kinds, kind }: Props) {
   return (
     <Columns min={480}>
       <Stack gap="l">
-        {renderTable('Disposal site', 'siteId', overview.sites, (id) => siteName(setup, id))}
+        {!isUnitWork(KINDS[kind].work) &&
+          renderTable('Disposal site', 'siteId', overview.sites, (id) => siteName(setup, id))}
         {renderTable('Debris type', 'debrisTypeId', overview.debrisTypes, (id) =>
           debrisName(setup, id),
         )}

@@ -23,6 +23,7 @@ const ListSetAside = graphql(`
       digest
       title
       details
+      isReadable
       reason
       sent
       sentBy
@@ -40,6 +41,9 @@ const MarkDealtWith = graphql(`
   }
 `);
 
+const UNREADABLE_REASON =
+  'The server could not read it. It may be damaged, or come from a newer version of the app.';
+
 interface Props {
   item: ResultOf<typeof ListSetAside>['setAside'][number];
   onChange(): void;
@@ -50,9 +54,9 @@ function Item({ item, onChange }: Props) {
   const { id: projectId, timeZone } = useProject();
   const dialogs = useDialogs();
   const can = useCan();
-  const [whole, setWhole] = useState(false);
-  const when = (at: number) => formatDateTime(at, timeZone);
-  const waits = item.dealtWithAt === null;
+  const [showsData, setShowsData] = useState(false);
+  const formatInstant = (at: number) => formatDateTime(at, timeZone);
+  const isPending = item.dealtWithAt === null;
 
   async function markDealtWith() {
     const note = await dialogs.askReason({
@@ -73,28 +77,39 @@ function Item({ item, onChange }: Props) {
             <Text key={line}>{detail}</Text>
           ))}
         </Cell>
-        <Cell full kind="body" label="Why it does not count" value={item.reason} />
+        <Cell
+          full
+          kind="body"
+          label="Why it does not count"
+          value={item.isReadable ? item.reason : UNREADABLE_REASON}
+        />
         <Cell half label="Sent by" value={`${item.sentBy}, phone ${item.deviceCode}`}>
-          <Text kind="hint">{when(item.receivedAt)}</Text>
+          <Text kind="hint">{formatInstant(item.receivedAt)}</Text>
         </Cell>
         <Cell half label="Status">
-          <Badge label={waits ? 'Waiting' : 'Dealt with'} tone={waits ? 'amber' : 'green'} />
+          <Badge
+            label={isPending ? 'Waiting' : 'Dealt with'}
+            tone={isPending ? 'amber' : 'green'}
+          />
           {item.dealtWithAt !== null && (
             <Text kind="hint">
-              {item.dealtWithBy}, {when(item.dealtWithAt)}: {item.note}
+              {item.dealtWithBy}, {formatInstant(item.dealtWithAt)}: {item.note}
             </Text>
           )}
         </Cell>
-        {whole && <Cell full kind="hint" label="As sent" value={item.sent} />}
+        {showsData && !item.isReadable && (
+          <Cell full kind="hint" label="Error" value={item.reason} />
+        )}
+        {showsData && <Cell full kind="hint" label="As sent" value={item.sent} />}
       </TitleBlock>
       <Row>
-        {waits && can('review') && (
+        {isPending && can('review') && (
           <Button label="Mark dealt with" icon={Check} onPress={markDealtWith} />
         )}
         <Button
           kind="quiet"
-          label={whole ? 'Hide the data' : 'Show the data'}
-          onPress={() => setWhole(!whole)}
+          label={showsData ? 'Hide the data' : 'Show the data'}
+          onPress={() => setShowsData(!showsData)}
         />
       </Row>
     </Stack>

@@ -2,7 +2,7 @@ import { ticketFilterSchema } from '@debris/core/office/ticket-filter';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../kit/button';
 import { SearchField } from '../../kit/input';
 import { Row, Stack } from '../../kit/layout';
@@ -21,9 +21,13 @@ import { TicketTable } from './ticket-table';
 
 const FILTER_KEYS = Object.keys(ticketFilterSchema.shape) as (keyof FilterParams)[];
 
+/** Below this window width the filter controls need more than two rows, so they move to a sheet. */
+const MIN_WIDTH_FOR_INLINE_FILTERS = 1280;
+
 export function SearchScreen({ params = {} }: ScreenProps<'Search'>) {
   const nav = useNav();
   const wide = useWide();
+  const hasInlineFilters = useWindowDimensions().width >= MIN_WIDTH_FOR_INLINE_FILTERS;
   const [isFilterSheetOpen, setFilterSheetOpen] = useState(false);
   const activeKeys = FILTER_KEYS.filter((key) => params[key]?.trim());
   const { data: filter, error } = ticketFilterSchema.safeParse(
@@ -55,7 +59,7 @@ export function SearchScreen({ params = {} }: ScreenProps<'Search'>) {
   const filterCount = activeKeys.filter((key) => key !== 'number').length;
   const top = (
     <Row>
-      <View style={wide ? styles.wideNumber : styles.number}>
+      <View style={hasInlineFilters ? styles.wideNumber : styles.number}>
         <SearchField
           label="Ticket number"
           placeholder={wide ? 'Ticket number, or its last digits' : 'Number'}
@@ -63,7 +67,7 @@ export function SearchScreen({ params = {} }: ScreenProps<'Search'>) {
           onChange={(number) => updateFilter({ number: number || undefined })}
         />
       </View>
-      {wide ? (
+      {hasInlineFilters ? (
         choices
       ) : (
         <Button
@@ -111,7 +115,7 @@ export function SearchScreen({ params = {} }: ScreenProps<'Search'>) {
           <View style={styles.detail}>
             <EvidencePane
               {...{ ticketId, tickets, openings }}
-              action={<Button grow label="Hide ticket" icon={X} onPress={() => updateFilter({})} />}
+              action={<Button grow label="Hide" icon={X} onPress={() => updateFilter({})} />}
             />
           </View>
         ) : null}
@@ -141,7 +145,7 @@ export function SearchScreen({ params = {} }: ScreenProps<'Search'>) {
 
 const styles = StyleSheet.create({
   number: { flexGrow: 1, flexBasis: 150 },
-  wideNumber: { flexGrow: 4, flexBasis: 440 },
+  wideNumber: { flexGrow: 4, flexBasis: 330 },
   panes: { flex: 1, flexDirection: 'row' },
   detail: { flex: 1, borderLeftWidth: size.rule, borderColor: colors.rule },
 });

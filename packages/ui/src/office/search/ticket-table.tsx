@@ -1,7 +1,8 @@
 import { siteName } from '@debris/core/facts/timeline';
-import { quantityText, type Ticket } from '@debris/core/tickets/ticket';
+import { isPayable, quantityText, type Ticket } from '@debris/core/tickets/ticket';
 import { KINDS } from '@debris/core/tickets/work';
 import { formatDateTime } from '@debris/core/time';
+import { useWindowDimensions } from 'react-native';
 import { useSetup } from '../../app/use-data';
 import { DataTable, type Column } from '../../kit/data-table';
 import { Row } from '../../kit/layout';
@@ -10,6 +11,9 @@ import { Text } from '../../kit/text';
 import { useWide } from '../../kit/use-wide';
 import { TicketBadges } from '../../tickets/ticket-badges';
 import { TicketRow } from '../../tickets/ticket-row';
+
+/** Below this window width, a list replaces the table while a ticket is open beside it. */
+const MIN_WIDTH_BESIDE_DETAIL = 1280;
 
 interface Props {
   tickets: readonly Ticket[];
@@ -33,12 +37,16 @@ export function TicketTable({ tickets, shownId, onOpen }: Props) {
   const setup = useSetup();
   const getSiteName = (id: string | null) => id && siteName(setup, id);
   const getKey = ({ id }: Ticket) => id;
-  if (!useWide()) {
+  const wide = useWide();
+  const { width } = useWindowDimensions();
+  if (!wide || (shownId && width < MIN_WIDTH_BESIDE_DETAIL)) {
     return (
       <List
         data={tickets}
         keyExtractor={getKey}
-        renderItem={({ item }) => <TicketRow ticket={item} onPress={onOpen} />}
+        renderItem={({ item }) => (
+          <TicketRow ticket={item} selected={item.id === shownId} onPress={onOpen} />
+        )}
       />
     );
   }
@@ -79,9 +87,12 @@ export function TicketTable({ tickets, shownId, onOpen }: Props) {
     },
     {
       title: 'Quantity',
-      flex: 0.8,
+      flex: 0.9,
       align: 'right',
-      cell: (t) => renderLines(quantityText(t), null, true),
+      cell: (t) => {
+        const isExcluded = t.quantity !== null && !isPayable(t);
+        return renderLines(quantityText(t), isExcluded ? 'Not counted' : null, !isExcluded);
+      },
     },
   ];
   return (

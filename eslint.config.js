@@ -29,6 +29,16 @@ function layer(folder, allowed, banned = []) {
 const NODE = '^node:';
 const REACT = '^react';
 const EXPO = '^expo';
+const PHONE_SYNTAX_RESTRICTIONS = [
+  {
+    selector: "CallExpression[callee.property.name='localeCompare'][arguments.length>1]",
+    message: 'Hermes constructs a collator per localeCompare call. Share one Intl.Collator.',
+  },
+  {
+    selector: "JSXAttribute[name.name='aria-modal']",
+    message: 'View ignores aria-modal on iOS and Android. Use accessibilityViewIsModal.',
+  },
+];
 const missingOnPhones = (key) => (name) => ({ [key]: name, message: 'Hermes lacks this.' });
 
 export default defineConfig(
@@ -71,6 +81,7 @@ export default defineConfig(
     files: ['packages/*/src/**', 'apps/phone/src/**'],
     ignores: TESTS,
     rules: {
+      'no-restricted-syntax': ['error', ...PHONE_SYNTAX_RESTRICTIONS],
       'no-restricted-globals': ['error', ...['Buffer', 'crypto'].map(missingOnPhones('name'))],
       'no-restricted-properties': [
         'error',
@@ -84,6 +95,7 @@ export default defineConfig(
     rules: {
       'no-restricted-syntax': [
         'error',
+        ...PHONE_SYNTAX_RESTRICTIONS,
         {
           selector:
             "MemberExpression[object.name='Date'][property.name='now'], NewExpression[callee.name='Date'][arguments.length=0]",

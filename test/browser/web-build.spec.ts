@@ -12,6 +12,7 @@ import { CURB } from '../support/county';
 import { PASSWORD } from '../support/crew';
 import { expectAccessible } from './support/accessible';
 import { expect, test } from './support/fixtures';
+import { createTripRecorder, getButton, getCell, openScreen, selectOption } from './support/office';
 
 const site = Fastify({ forceCloseConnections: true });
 let build: string, url: string;
@@ -50,6 +51,11 @@ async function signIn(page: Page, email: string) {
   await button(page, 'Sign in').click();
   await page.getByRole('button', { name: /Test County/ }).click();
 }
+
+const stubBaseMap = (page: Page) =>
+  page.route('**/base-map.json', (route) =>
+    route.fulfill({ json: { version: 8, sources: {}, layers: [] } }),
+  );
 
 async function startTicket(page: Page, truckNumber: string) {
   await expect(page.getByText('No NFC on this device')).toBeVisible();
@@ -119,6 +125,50 @@ test('two tabs take turns, lose nothing and never share a ticket number', async 
   const key = photoKey(projectId, photos[0].id);
   await expect.poll(() => server.photos.has(key)).toBe(true);
   expect((await server.photos.get(key)).length).toBeLessThanOrEqual(400_000);
+});
+
+test('a search keeps its filter, page and ticket across reload and Back', async ({
+  openWindow,
+  crew,
+}) => {
+  const recordTrip = await createTripRecorder(crew);
+  const oldest = await recordTrip({ hoursAgo: 60 });
+  for (let hoursAgo = 1; hoursAgo <= 50; hoursAgo++) await recordTrip({ hoursAgo });
+  const page = await openWindow('desktop');
+  await stubBaseMap(page);
+  await signIn(page, crew.admin.email);
+  await openScreen(page, 'Search');
+  await selectOption(page, 'Contractor', 'Gulf Hauling');
+  await getButton(page, 'Older tickets').click();
+  const oldestRow = page.getByRole('row', { name: oldest.ticketNo });
+  await oldestRow.click();
+  await button(page, 'Truck').click();
+  await expect(page).toHaveURL(/trucks/);
+
+  await page.reload();
+  await expect(getCell(page, 'Truck number')).toBeVisible();
+  await page.goBack();
+  await expect(getButton(page, 'Contractor: Gulf Hauling')).toBeVisible();
+  await expect(oldestRow).toBeVisible();
+  await expect(getCell(page, 'Load ticket')).toContainText(oldest.ticketNo);
+});
+
+test('a review URL survives reload, Back and Forward', async ({ openWindow, crew }) => {
+  const recordTrip = await createTripRecorder(crew);
+  const ticket = await recordTrip({ hoursAgo: 2, loadOverrides: { position: null } });
+  const page = await openWindow('desktop');
+  await stubBaseMap(page);
+  await signIn(page, crew.admin.email);
+  await openScreen(page, 'Review');
+  await getButton(page, 'No GPS position').click();
+  await expect(page).toHaveURL(/ticketId=/);
+
+  await page.reload();
+  await expect(getCell(page, 'Load ticket')).toContainText(ticket.ticketNo);
+  await page.goBack();
+  await expect(getButton(page, 'Set aside')).toBeVisible();
+  await page.goForward();
+  await expect(getCell(page, 'Load ticket')).toContainText(ticket.ticketNo);
 });
 
 test('a tab takes over from one that sleeps with the lock', async ({ openWindow }) => {

@@ -1,12 +1,28 @@
+import { create as parseFont, type Font, type FontCollection } from 'fontkit';
+import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import PDFDocument from 'pdfkit';
 
-const { resolve } = createRequire(import.meta.url);
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace
+  namespace PDFKit.Mixins {
+    interface PDFFont {
+      /** PDFKit accepts a parsed font, but its type definitions lack this overload. */
+      registerFont(name: string, font: Font | FontCollection): this;
+    }
+  }
+}
 
-/** Noto Sans, under the Open Font License. PDF's built-in fonts cannot spell Nguyễn. */
-const FONT_FILES = {
-  regular: resolve('@expo-google-fonts/noto-sans/400Regular/NotoSans_400Regular.ttf'),
-  bold: resolve('@expo-google-fonts/noto-sans/700Bold/NotoSans_700Bold.ttf'),
+const { resolve } = createRequire(import.meta.url);
+const openFont = (modulePath: string) => parseFont(readFileSync(resolve(modulePath)));
+
+/**
+ * Noto Sans (Open Font License), because PDF's standard fonts lack Vietnamese glyphs.
+ * Shared by all documents, because parsing a font takes longer than rendering a page.
+ */
+const FONTS = {
+  regular: openFont('@expo-google-fonts/noto-sans/400Regular/NotoSans_400Regular.ttf'),
+  bold: openFont('@expo-google-fonts/noto-sans/700Bold/NotoSans_700Bold.ttf'),
 };
 
 export const INKS = {
@@ -33,7 +49,7 @@ export function createDocument(title: string, options: PDFKit.PDFDocumentOptions
     info: { Title: title, Creator: 'Debris Operations Field' },
     ...options,
   });
-  for (const [name, file] of Object.entries(FONT_FILES)) pdf.registerFont(name, file);
+  for (const [name, font] of Object.entries(FONTS)) pdf.registerFont(name, font);
   return pdf.font('regular').fillColor(INKS.ink);
 }
 
@@ -43,7 +59,7 @@ export interface Line {
   y: number;
   width: number;
   size: number;
-  font?: keyof typeof FONT_FILES;
+  font?: keyof typeof FONTS;
   ink?: keyof typeof INKS;
 }
 

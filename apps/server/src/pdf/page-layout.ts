@@ -8,7 +8,9 @@ export interface PageLayout {
   pdf: Pdf;
   /** Sets a heading that is drawn with the next block, on the same page. */
   setHeading(title: string): void;
-  fits(height: number): boolean;
+  /** Sets the last heading again, marked as continued. */
+  repeatHeading(): void;
+  hasSpace(height: number): boolean;
   /** Returns the top of the next block. Adds a page first unless `minAvailableHeight` fits. */
   reserveHeight(height: number, minAvailableHeight?: number): number;
   drawNote(text: string): void;

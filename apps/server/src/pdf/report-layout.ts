@@ -37,16 +37,21 @@ export function createReportLayout({
   const pdf = createDocument(name, { bufferPages: true });
   const headerStyle = { x: CONTENT_LEFT, width: CONTENT_WIDTH, font: 'bold' } as const;
   let y = 92;
+  let sectionTitle = '';
   let pendingHeading: string | null = null;
 
   const layout: PageLayout = {
     pdf,
-    setHeading(title) {
-      pendingHeading = title;
+    setHeading(heading) {
+      sectionTitle = heading;
+      pendingHeading = heading;
     },
-    fits: (height) => y + (pendingHeading ? HEADING_HEIGHT : 0) + height <= CONTENT_BOTTOM,
+    repeatHeading() {
+      pendingHeading = `${sectionTitle}, continued`;
+    },
+    hasSpace: (height) => y + (pendingHeading ? HEADING_HEIGHT : 0) + height <= CONTENT_BOTTOM,
     reserveHeight(height, minAvailableHeight = height) {
-      if (!layout.fits(minAvailableHeight)) {
+      if (!layout.hasSpace(minAvailableHeight)) {
         writeLine(pdf.addPage(), name, { ...headerStyle, y: 44, size: 10, ink: 'blue' });
         drawRule(pdf, 51, 1.5, 'blue');
         y = pendingHeading ? 51 : 61;

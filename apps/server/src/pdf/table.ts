@@ -1,5 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
-import { INKS, measureParagraph, type TextStyle } from './document';
+import { INKS, measureParagraph, type Pdf, type TextStyle } from './document';
 import { drawRule, CONTENT_LEFT, CONTENT_WIDTH, type PageLayout } from './page-layout';
 
 export interface Column<Row> {
@@ -8,6 +8,8 @@ export interface Column<Row> {
   /** Width relative to the other columns. */
   span: number;
   align?: 'right';
+  /** Reduces the font size instead of wrapping. For identifiers. */
+  shrinkToFit?: boolean;
 }
 
 const ROW_STYLES = {
@@ -20,6 +22,16 @@ type RowStyle = TextStyle & { fill?: keyof typeof INKS };
 
 const PADDING = { x: 4, y: 3 };
 const ROWS_PER_YIELD = 10;
+
+/** Returns the largest font size, up to `style.size`, at which `text` fits on one line. */
+function getFittedSize(pdf: Pdf, text: string, width: number, style: TextStyle): number {
+  const textWidth = pdf
+    .font(style.font ?? 'regular')
+    .fontSize(style.size)
+    .widthOfString(text);
+  // The line wrapper measures words separately, without the kerning between them.
+  return style.size * Math.min(1, (0.97 * width) / textWidth);
+}
 
 /** Wraps long cells and repeats the header row on each page. */
 export async function drawTable<Row>(
@@ -34,10 +46,13 @@ export async function drawTable<Row>(
   function measureRow(getCellText: (column: Column<Row>) => string, style: RowStyle) {
     const cells = columns.map((column) => {
       const width = (CONTENT_WIDTH * column.span) / totalSpan;
-      const textStyle = { ...style, align: column.align };
+      const innerWidth = width - 2 * PADDING.x;
+      const text = getCellText(column);
+      const size = column.shrinkToFit ? getFittedSize(pdf, text, innerWidth, style) : style.size;
+      const textStyle = { ...style, size, align: column.align };
       return {
         width,
-        ...measureParagraph(pdf, getCellText(column), width - 2 * PADDING.x, textStyle),
+        ...measureParagraph(pdf, text, innerWidth, textStyle),
       };
     });
     const height = 2 * PADDING.y + Math.max(...cells.map((cell) => cell.height));
@@ -61,8 +76,9 @@ export async function drawTable<Row>(
       ({ getText }) => getText(row) ?? '—',
       ROW_STYLES[getRowStyle(row)],
     );
-    if (index === 0 || !layout.fits(measuredRow.height))
-      header.draw(header.height + measuredRow.height);
+    const startsNewPage = index > 0 && !layout.hasSpace(measuredRow.height);
+    if (startsNewPage) layout.repeatHeading();
+    if (index === 0 || startsNewPage) header.draw(header.height + measuredRow.height);
     measuredRow.draw();
     // Yield to the event loop so that a long table does not block sync requests.
     if (index % ROWS_PER_YIELD === 0) await setImmediate();

@@ -19,6 +19,13 @@ photos/                    Named by ticket or truck
 missing-photos.txt         Photos that a record cites and the server does not have
 SHA256SUMS                 To check the other files, run: sha256sum -c SHA256SUMS`;
 
+const QUANTITY_FORMULAS = [
+  'By volume: certified capacity × each reduction factor × load call, to 0.1 CY.',
+  'By weight: (gross − tare) ÷ 2,000 lb, to 0.01 ton.',
+  'A stump of diameter D inches: (D² × 24 + (3.6 D)² × 31) × 0.7854 ÷ 46,656, to 0.1 CY.',
+  'Each ticket is rounded once, halves up.',
+];
+
 interface ReadmeInput {
   project: Project;
   totals: Total<never>[];
@@ -50,6 +57,7 @@ export function formatReadme({ project, totals, unfinished, now }: ReadmeInput):
         .filter(({ count }) => count > 0)
         .map(({ kind, count }) => `${UNFINISHED[kind].title}: ${formatDecimal(count, 0)}`),
     ),
+    formatSection('Quantities', QUANTITY_FORMULAS),
     formatSection('Contents', [CONTENTS]),
   ];
   return `\ufeff${sections.join('\n')}`;

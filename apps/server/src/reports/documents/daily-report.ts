@@ -106,7 +106,12 @@ export async function renderDailyReport(source: SnapshotSource, day: Day): Promi
   await drawTable<(typeof trucks)[number]>(
     layout,
     [
-      { title: 'Truck', getText: ({ truckNumber }) => truckNumber ?? 'Not on record', span: 1.25 },
+      {
+        title: 'Truck',
+        getText: ({ truckNumber }) => truckNumber ?? 'Not on record',
+        span: 1.25,
+        shrinkToFit: true,
+      },
       { title: 'Contractor', getText: ({ contractor }) => contractor, span: 2.5 },
       defineKindColumn(1.25),
       defineNumberColumn('Tickets', ({ tickets }) => formatCount(tickets), 0.8),

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { afterAll, expect, test } from 'vitest';
 import { SITE_VALUES } from '../../../../../test/support/county';
 import { bedOf } from '../../../../../test/support/facts';
@@ -133,11 +134,20 @@ test('a certificate includes earlier certifications after the current one', asyn
   );
 });
 
+test('the widest ticket number stays on one line of a tower log', async () => {
+  const { reports, requests, opened } = await createFixture();
+  const ticketNo = 'WWWWWW-WWWW-000001';
+  await sql`update tickets set data = (data::jsonb || ${JSON.stringify({ ticketNo })}::jsonb)::json
+    where id = ${opened.ticketId}`.execute(server.db);
+  expect(await reports.downloadPdfText(requests.towerLog)).toContain(ticketNo);
+});
+
 test('a multi-page tower log has each load once, under a header row on every page', async () => {
   const { reports, requests, opened, ticketNo } = await createFixture();
   await copyTicket(server.db, opened.ticketId, 70);
   const pages = await extractPdfPages(await reports.downloadReport(requests.towerLog));
   expect(pages.length).toBeGreaterThan(2);
+  expect(pages[1]).toContain('LOADS, CONTINUED');
   for (const [index, page] of pages.entries()) {
     expectSubstrings(page, ['TIME TICKET', `Page ${index + 1} of ${pages.length}`]);
   }

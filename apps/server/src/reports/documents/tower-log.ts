@@ -115,7 +115,7 @@ export async function renderTowerLog(
     layout,
     [
       { title: 'Time', getText: ({ at }) => timeFormat.format(at), span: 45 },
-      { title: 'Ticket', getText: ({ ticketNo }) => ticketNo, span: 98 },
+      { title: 'Ticket', getText: ({ ticketNo }) => ticketNo, span: 98, shrinkToFit: true },
       {
         title: 'Truck',
         getText: ({ truck }) => truck && `${truck.truckNumber}\n${truck.contractor}`,
@@ -127,7 +127,11 @@ export async function renderTowerLog(
         span: 66,
       },
       { title: 'Monitor', getText: getMonitorName, span: 68 },
-      { title: 'Capacity', getText: ({ truck }) => truck && ratingText(truck), span: 66 },
+      {
+        title: 'Capacity',
+        getText: ({ truck }) => truck && ratingText(truck).replaceAll(', ', ',\n'),
+        span: 66,
+      },
       {
         title: 'Load call',
         getText: (row) => row.measure && measureText(row.measure, KINDS[row.kind].work),

@@ -79,7 +79,7 @@ async function drawCertification(
     (line) => (totalRows.includes(line) ? 'total' : 'plain'),
   );
   layout.drawNote(
-    `27 cubic feet make a cubic yard. Tickets cite this certification as ${certification.certificationId}.`,
+    `27 cubic feet make a cubic yard. Parts are added before rounding. Certification id: ${certification.certificationId}.`,
   );
   const photos = photoIds.map((id) => ({ id, of: 'truck' as const }));
   await drawPhotos(layout, photos, readPhoto);

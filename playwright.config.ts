@@ -3,7 +3,11 @@ import { launchOptions } from './test/browser/support/chromium';
 
 export default defineConfig({
   testDir: 'test/browser',
-  testMatch: '*.spec.ts',
+  projects: [
+    { name: 'web-build', testMatch: 'web/build.setup.ts' },
+    { name: 'phone', testMatch: '*.spec.ts', testIgnore: 'web/*' },
+    { name: 'web', testMatch: 'web/*.spec.ts', dependencies: ['web-build'] },
+  ],
   globalSetup: './test/browser/support/global-setup.ts',
   fullyParallel: true,
   workers: 2,

@@ -41,7 +41,7 @@ async function openPhotoStore(settings: Settings): Promise<PhotoStore> {
 }
 
 /** Builds the real parts, checks each, and listens. */
-export async function start(settings: Settings) {
+export async function start(settings: Settings, webBuildDirectory = WEB_BUILD) {
   const { DATABASE_URL, TLS_CERT_FILE } = settings;
   const log = pino({ level: settings.LOG_LEVEL });
   const transport = await transportOptions(settings).catch(blame('TLS_CERT_FILE and TLS_KEY_FILE'));
@@ -69,7 +69,7 @@ export async function start(settings: Settings) {
   );
   requireTls(app);
   addMonitoring(app, db, settings.METRICS_TOKEN);
-  await app.register(webApp, { root: WEB_BUILD, mapOrigins: settings.MAP_ORIGINS });
+  await app.register(webApp, { root: webBuildDirectory, mapOrigins: settings.MAP_ORIGINS });
 
   // Unencrypted traffic for a proxy stays on this machine unless HOST says otherwise.
   const host = settings.HOST ?? (TLS_CERT_FILE ? '0.0.0.0' : '127.0.0.1');

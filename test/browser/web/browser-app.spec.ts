@@ -3,30 +3,25 @@ import { webApp } from '@debris/server/production/web-app';
 import proxy from '@fastify/http-proxy';
 import type { Page, Route } from '@playwright/test';
 import Fastify from 'fastify';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { PNG } from 'pngjs';
-import { runExpo } from '../../dev/host/expo';
-import { CURB } from '../support/county';
-import { PASSWORD } from '../support/crew';
-import { expectAccessible } from './support/accessible';
-import { expect, test } from './support/fixtures';
-import { createTripRecorder, getButton, getCell, openScreen, selectOption } from './support/office';
+import { CURB } from '../../support/county';
+import { PASSWORD } from '../../support/crew';
+import { expectAccessible } from '../support/accessible';
+import { expect, test } from '../support/fixtures';
+import {
+  createTripRecorder,
+  getButton,
+  getCell,
+  openScreen,
+  selectOption,
+} from '../support/office';
+import { WEB_BUILD_DIRECTORY } from './build-directory';
 
 const site = Fastify({ forceCloseConnections: true });
-let build: string, url: string;
+let url: string;
 test.describe.configure({ mode: 'default' });
 test.beforeAll(async ({ server }) => {
-  test.setTimeout(600_000);
-  build = await mkdtemp(join(tmpdir(), 'debris-web-'));
-  process.env.EXPO_PUBLIC_BASE_MAP_URL = '/base-map.json';
-  const command = ['export', '--platform', 'web', '--output-dir', build];
-  const { succeeded, output } = await runExpo(new URL('../../apps/web/', import.meta.url), command)
-    .ended;
-  expect(succeeded, output).toBe(true);
-
-  site.register(webApp, { root: build, mapOrigins: [] });
+  site.register(webApp, { root: WEB_BUILD_DIRECTORY, mapOrigins: [] });
   site.register(proxy, {
     upstream: server.url,
     websocket: true,
@@ -34,7 +29,7 @@ test.beforeAll(async ({ server }) => {
   });
   url = await site.listen({ host: '127.0.0.1', port: 0 });
 });
-test.afterAll(() => Promise.all([site.close(), rm(build, { recursive: true })]));
+test.afterAll(() => site.close());
 
 const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 

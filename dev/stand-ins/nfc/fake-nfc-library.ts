@@ -13,7 +13,6 @@ interface RequestOptions {
 
 interface Session {
   techs: string[];
-  listens: boolean;
   chip?: Chip;
   cached?: number[];
   timers: Stop[];
@@ -37,6 +36,19 @@ export function createFakeNfc({ os, clock }: { os: 'ios' | 'android'; clock: Clo
   let session: Session | null = null;
   let offered: Chip | null = null;
   let closedAt = -Infinity;
+  /** Android's tag event registration. Without one, the system handles every tag. */
+  let registration: RequestOptions | null = null;
+  let requestOwnsRegistration = false;
+  /** Android reports a tag once per registration, even if no request is waiting for it. */
+  let isTagReported = false;
+
+  const hasReaderFlag = (flag: number) => ((registration?.readerModeFlags ?? 0) & flag) !== 0;
+
+  function isPolling() {
+    if (ios) return true;
+    if (!registration || isTagReported) return false;
+    return !registration.isReaderModeEnabled || hasReaderFlag(NfcAdapter.FLAG_READER_NFC_A);
+  }
 
   const lost = () =>
     ios ? new NfcError.TagConnectionLost() : untyped('android.nfc.TagLostException: Tag was lost.');
@@ -55,7 +67,7 @@ export function createFakeNfc({ os, clock }: { os: 'ios' | 'android'; clock: Clo
     formatted === 'never' ? 'IsoDep' : formatted ? 'Ndef' : 'NdefFormatable';
 
   function detect() {
-    if (!offered || !session?.listens || session.chip || !hardware.enabled) return;
+    if (!offered || !session || !isPolling() || session.chip || !hardware.enabled) return;
     const chip = offered;
     offered = null;
     Object.assign(session, { chip, cached: chip.message });
@@ -77,6 +89,14 @@ export function createFakeNfc({ os, clock }: { os: 'ios' | 'android'; clock: Clo
     isEnabled: async () => ios || hardware.enabled,
     goToNfcSetting: async () => true,
 
+    async registerTagEvent(options: RequestOptions = {}) {
+      registration = options;
+      isTagReported = false;
+    },
+    async unregisterTagEvent() {
+      registration = null;
+    },
+
     async requestTechnology(techs: string[], options: RequestOptions = {}) {
       // Android first asks whether tag events are registered, and registers them.
       if (!ios) for (let turn = 0; turn < 20; turn++) await null;
@@ -84,12 +104,13 @@ export function createFakeNfc({ os, clock }: { os: 'ios' | 'android'; clock: Clo
         throw untyped(ios ? 'Duplicated registration' : 'You can only issue one request at a time');
       }
       if (ios && clock.now() - closedAt < 2500) throw new NfcError.SystemBusy();
-      const flags = options.readerModeFlags ?? 0;
-      const polls = (flags & NfcAdapter.FLAG_READER_NFC_A) !== 0;
+      if (!ios && !registration) {
+        await manager.registerTagEvent(options);
+        requestOwnsRegistration = true;
+      }
       return new Promise<string | null>((resolve, reject) => {
-        const listens = ios || !options.isReaderModeEnabled || polls;
-        const found = flags & NfcAdapter.FLAG_READER_SKIP_NDEF_CHECK ? [] : techs;
-        session = { techs: found, listens, timers: [], resolve, reject };
+        const detectableTechs = hasReaderFlag(NfcAdapter.FLAG_READER_SKIP_NDEF_CHECK) ? [] : techs;
+        session = { techs: detectableTechs, timers: [], resolve, reject };
         limit(60_000);
         detect();
       });
@@ -98,9 +119,10 @@ export function createFakeNfc({ os, clock }: { os: 'ios' | 'android'; clock: Clo
       if (!session) return;
       end(new NfcError.UserCancel());
       if (ios) return void sheets.push('tick');
-      await new Promise<void>((done) => clock.after(delayMsAndroid, done));
-      // Unregistering also deafens a request that was begun meanwhile.
-      if (session) Object.assign(session, { listens: false });
+      if (!requestOwnsRegistration) return;
+      await new Promise<void>((resolve) => clock.after(delayMsAndroid, resolve));
+      await manager.unregisterTagEvent();
+      requestOwnsRegistration = false;
     },
     async invalidateSessionWithErrorIOS() {
       if (!session) throw untyped('No active session');
@@ -144,9 +166,11 @@ export function createFakeNfc({ os, clock }: { os: 'ios' | 'android'; clock: Clo
     hardware,
     sheets,
     isOpen: () => session !== null,
+    isReaderModeOn: () => registration?.isReaderModeEnabled === true,
     /** Serves the waiting session, or else the next. A glancing tap is seen, then gone. */
     tap(chip: Chip, { glancing = false } = {}) {
       offered = Object.assign(chip, { inField: !glancing });
+      isTagReported = session === null;
       detect();
     },
     /** The user presses Cancel on the iOS sheet. */

@@ -1,6 +1,6 @@
 import { TagError, type HeldTag, type TagContent } from '@debris/client/ports/tags';
 import type { NdefRecord, NfcTech } from 'react-native-nfc-manager';
-import { named, type NfcLibrary } from './nfc-library';
+import { mapErrors, type NfcLibrary } from './nfc-library';
 
 function contentOf({ Ndef }: NfcLibrary, message: NdefRecord[] = []): TagContent {
   const record = message.find(({ tnf }) => tnf !== Ndef.TNF_EMPTY);
@@ -15,7 +15,7 @@ function contentOf({ Ndef }: NfcLibrary, message: NdefRecord[] = []): TagContent
 export async function heldTag(nfc: NfcLibrary, tech: NfcTech | null): Promise<HeldTag> {
   const { default: manager, Ndef, NdefStatus, NfcError } = nfc;
   // Only the UID is taken from here. Its content is a copy on Android, and hides errors on iOS.
-  const found = await named(nfc, manager.getTag({ readNdef: false }));
+  const found = await mapErrors(nfc, manager.getTag({ readNdef: false }));
   if (!found?.id) throw new TagError('tagLost');
   // Android answers null both for a tag of another kind and for one that slipped away.
   if (!tech) {
@@ -31,12 +31,13 @@ export async function heldTag(nfc: NfcLibrary, tech: NfcTech | null): Promise<He
       formatted: false,
       read: async () => ({ is: 'blank' }),
       status: async () => ({ writable: true, capacity: 0 }),
-      write: (text) => named(nfc, manager.ndefFormatableHandlerAndroid.formatNdef(message(text))),
+      write: (text) =>
+        mapErrors(nfc, manager.ndefFormatableHandlerAndroid.formatNdef(message(text))),
     };
   }
 
   // iOS hands over any tag, formatted or not, and cannot format one.
-  const { status, capacity } = await named(nfc, manager.ndefHandler.getNdefStatus());
+  const { status, capacity } = await mapErrors(nfc, manager.ndefHandler.getNdefStatus());
   if (status === NdefStatus.NotSupported) throw new TagError('unsupported');
 
   function unlessEmpty(error: unknown) {
@@ -49,10 +50,10 @@ export async function heldTag(nfc: NfcLibrary, tech: NfcTech | null): Promise<He
     uid,
     formatted: true,
     async read() {
-      const live = await named(nfc, manager.ndefHandler.getNdefMessage().catch(unlessEmpty));
+      const live = await mapErrors(nfc, manager.ndefHandler.getNdefMessage().catch(unlessEmpty));
       return contentOf(nfc, live?.ndefMessage);
     },
     status: async () => ({ writable: status === NdefStatus.ReadWrite, capacity }),
-    write: (text) => named(nfc, manager.ndefHandler.writeNdefMessage(message(text))),
+    write: (text) => mapErrors(nfc, manager.ndefHandler.writeNdefMessage(message(text))),
   };
 }

@@ -20,5 +20,5 @@ function faultOf({ NfcError }: NfcLibrary, error: unknown): SessionFault {
 }
 
 /** Passes a library call's result on, and turns its failure into the port's own error. */
-export const named = <T>(nfc: NfcLibrary, call: Promise<T>): Promise<T> =>
+export const mapErrors = <T>(nfc: NfcLibrary, call: Promise<T>): Promise<T> =>
   call.catch((error: unknown) => Promise.reject(new TagError(faultOf(nfc, error))));

@@ -144,6 +144,21 @@ test('Android with NFC off says so, though its request would wait for ever', asy
   expect(tags.openSettings).not.toBeNull();
 });
 
+test('Android stays in reader mode after a read, which suppresses the system tag viewer', async () => {
+  const { nfc, read } = start('android');
+  await read();
+  await pass(5000);
+  expect(nfc.isReaderModeOn()).toBe(true);
+});
+
+test('Android writes a tag that came into range before the session started', async () => {
+  const { nfc, tags, chip, truckId, read } = start('android');
+  await read();
+  await pass(5000);
+  nfc.tap(chip);
+  expect(await timed(tags.bind(truckId))).toMatchObject({ ok: true });
+});
+
 test('Android formats a new tag, and binds it only after reading it back on another tap', async () => {
   const { work, chip, truckId, bind, read } = start('android', { formatted: false });
   expect((await read()).is).toBe('blankTag');

@@ -2,7 +2,7 @@ import type { Clock } from '@debris/client/ports/clock';
 import { TagError, type TagPort } from '@debris/client/ports/tags';
 import type { NfcTech } from 'react-native-nfc-manager';
 import { heldTag } from './held-tag';
-import { named, type NfcLibrary } from './nfc-library';
+import { mapErrors, type NfcLibrary } from './nfc-library';
 
 interface Libraries {
   nfc: NfcLibrary;
@@ -10,10 +10,12 @@ interface Libraries {
   clock: Clock;
 }
 
-/** iOS refuses a new session for two or three seconds after the last. */
+/** iOS rejects a new session for two or three seconds after the previous one. */
 const BUSY_RETRIES = 4;
-const BUSY_PAUSE_MS = 1000;
-const CANCEL_AGAIN_MS = 100;
+const BUSY_RETRY_DELAY_MS = 1000;
+const CANCEL_RETRY_DELAY_MS = 100;
+/** Limits how often Android rereads a tag that stays in range. */
+const REREAD_DELAY_MS = 1000;
 
 /** Truck tags over the phone's NFC reader. The client opens one session at a time. */
 export function createNfcTags({ nfc, Platform, clock }: Libraries): TagPort {
@@ -21,43 +23,54 @@ export function createNfcTags({ nfc, Platform, clock }: Libraries): TagPort {
   const ios = Platform.OS === 'ios';
   let started = false;
 
-  const pause = (ms: number) => new Promise<void>((resolve) => clock.after(ms, resolve));
+  const sleep = (ms: number) => new Promise<void>((resolve) => clock.after(ms, resolve));
 
-  async function request(
+  /**
+   * Reader mode stays on between sessions, or Android would open its own tag viewer over the ticket
+   * form. Restarting it makes Android report a tag that is already in range.
+   */
+  const restartReaderMode = () =>
+    Promise.all([
+      manager.unregisterTagEvent(),
+      manager.registerTagEvent({
+        isReaderModeEnabled: true,
+        readerModeFlags:
+          NfcAdapter.FLAG_READER_NFC_A |
+          NfcAdapter.FLAG_READER_NFC_V |
+          // The system sound plays on contact, before a write has finished.
+          NfcAdapter.FLAG_READER_NO_PLATFORM_SOUNDS,
+      }),
+    ]);
+
+  async function requestTag(
     prompt: string,
     signal: AbortSignal,
-    retries = BUSY_RETRIES,
+    retriesLeft = BUSY_RETRIES,
   ): Promise<NfcTech | null> {
-    if (!started) await named(nfc, manager.start());
+    if (!started) await mapErrors(nfc, manager.start());
     started = true;
+    if (!ios) await mapErrors(nfc, restartReaderMode());
     if (signal.aborted) throw new TagError('cancelled');
     const { Ndef, NdefFormatable } = nfc.NfcTech;
-    const requested = manager.requestTechnology(ios ? [Ndef] : [Ndef, NdefFormatable], {
+    const request = manager.requestTechnology(ios ? [Ndef] : [Ndef, NdefFormatable], {
       alertMessage: prompt,
-      // Without reader mode each tag pauses and resumes the app. The system's chime would sound
-      // on contact, which tells a monitor to move away before the write is done.
-      isReaderModeEnabled: true,
-      readerModeFlags:
-        NfcAdapter.FLAG_READER_NFC_A |
-        NfcAdapter.FLAG_READER_NFC_V |
-        NfcAdapter.FLAG_READER_NO_PLATFORM_SOUNDS,
     });
-    return named(nfc, requested).catch(async (error: TagError) => {
-      if (error.fault !== 'busy' || retries === 0) throw error;
+    return mapErrors(nfc, request).catch(async (error: TagError) => {
+      if (error.fault !== 'busy' || retriesLeft === 0) throw error;
       await manager.cancelTechnologyRequest();
-      await pause(BUSY_PAUSE_MS);
-      return request(prompt, signal, retries - 1);
+      await sleep(BUSY_RETRY_DELAY_MS);
+      return requestTag(prompt, signal, retriesLeft - 1);
     });
   }
 
   async function waitForTag(prompt: string, signal: AbortSignal): Promise<NfcTech | null> {
-    const requested = request(prompt, signal);
-    const settled = Promise.allSettled([requested]);
+    const request = requestTag(prompt, signal);
+    const settled = Promise.allSettled([request]);
     await Promise.race([settled, new Promise((abort) => signal.addEventListener('abort', abort))]);
-    if (!signal.aborted) return requested;
-    // On Android a cancel can overtake the request that it was meant for, which then waits for ever.
-    do await manager.cancelTechnologyRequest({ delayMsAndroid: 0 });
-    while (!(await Promise.race([settled, pause(CANCEL_AGAIN_MS)])));
+    if (!signal.aborted) return request;
+    // On Android a cancel can reach native code before its request, which then never settles.
+    do await manager.cancelTechnologyRequest();
+    while (!(await Promise.race([settled, sleep(CANCEL_RETRY_DELAY_MS)])));
     throw new TagError('cancelled');
   }
 
@@ -77,11 +90,12 @@ export function createNfcTags({ nfc, Platform, clock }: Libraries): TagPort {
         tech = await waitForTag(prompt, signal);
         return await work(await heldTag(nfc, tech));
       } catch (error) {
-        // Closed in the usual way, the system's sheet would show a tick.
+        // A plain cancel would make the system sheet show success.
         if (ios && tech) await manager.invalidateSessionWithErrorIOS('Try again').catch(() => {});
         throw error;
       } finally {
         await manager.cancelTechnologyRequest();
+        if (!ios && tech !== undefined) await sleep(REREAD_DELAY_MS);
       }
     },
   };

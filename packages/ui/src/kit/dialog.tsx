@@ -1,4 +1,5 @@
 import { reasonSchema } from '@debris/core/facts/envelope';
+import { Platform } from 'react-native';
 import { z } from 'zod';
 import { Button } from './button';
 import type { Dialogs, Question } from './dialogs';
@@ -23,12 +24,14 @@ export function Dialog({ asked }: { asked: Asked }) {
     defaultValues: { reason: '' },
     onSubmit: ({ reason }) => answer(reason),
   });
-  const wantsReason = kind === 'askReason';
+  const requiresReason = kind === 'askReason';
   return (
     <Sheet
       title={title}
       tone={kind === 'warn' ? 'amber' : danger ? 'red' : undefined}
       closeButton={false}
+      // UIKit drops a modal presented during another transition, which would block the dialog queue.
+      inline={Platform.OS === 'ios'}
       // Back or Escape is too easily pressed to throw away a typed reason.
       onClose={() => form.state.values.reason === '' && answer(null)}
       action={
@@ -38,15 +41,15 @@ export function Dialog({ asked }: { asked: Asked }) {
             grow
             kind={danger && kind !== 'tell' ? 'danger' : 'main'}
             label={confirm}
-            onPress={() => (wantsReason ? form.handleSubmit() : answer(''))}
+            onPress={() => (requiresReason ? form.handleSubmit() : answer(''))}
           />
         </Row>
       }
     >
-      {message || wantsReason ? (
+      {message || requiresReason ? (
         <>
           {message ? <Text>{message}</Text> : null}
-          {wantsReason && (
+          {requiresReason && (
             <form.AppField name="reason">
               {(field) => <field.Text label="Reason" multiline autoFocus />}
             </form.AppField>

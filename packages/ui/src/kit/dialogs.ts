@@ -21,7 +21,7 @@ export interface Dialogs {
 
 export const DialogsContext = createContext<Dialogs | null>(null);
 
-/** iOS shows a second modal only from inside the first, so every sheet draws this. */
+/** Every sheet renders this, because on iOS a dialog outside the sheet's modal is hidden by it. */
 export const DialogOutletContext = createContext<ReactNode>(null);
 
 export function useDialogs(): Dialogs {

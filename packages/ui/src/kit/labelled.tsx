@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from './icon';
 import { Text } from './text';
 import { space } from './theme';
+import { useAnnouncement } from './use-announcement';
 
 export interface Labels {
   label: string;
@@ -23,6 +24,7 @@ export function Labelled({ label, hint, error, children }: Labels & { children: 
 }
 
 export function FieldError({ message }: { message: string }) {
+  useAnnouncement(message);
   return (
     <View role="alert" aria-live="polite" style={styles.error}>
       <Icon of={CircleAlert} color="red" size={18} />

@@ -5,6 +5,7 @@ import { TONE_ICONS } from './badge';
 import { Icon } from './icon';
 import { Text } from './text';
 import { colors, size, space, tones, type Tone } from './theme';
+import { useAnnouncement } from './use-announcement';
 
 interface Props {
   tone?: Tone;
@@ -19,6 +20,8 @@ interface Props {
 
 export function Notice({ tone = 'blue', icon, title, message, banner, children }: Props) {
   const { ink, fill, edge } = tones[tone];
+  const isOutcome = !banner && tone !== 'blue' && tone !== 'neutral';
+  useAnnouncement(isOutcome ? [title, message].filter(Boolean).join('. ') : '');
   return (
     <View
       role={tone === 'red' || tone === 'amber' ? 'alert' : 'status'}

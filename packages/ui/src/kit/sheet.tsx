@@ -1,11 +1,12 @@
 import X from 'lucide-react-native/icons/x';
 import { use, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TONE_ICONS } from './badge';
 import { IconButton } from './button';
 import { DialogOutletContext } from './dialogs';
 import { Icon } from './icon';
+import { InlineOverlay, ModalOverlay } from './overlay';
 import { RevealContext, useRevealer } from './reveal';
 import { Heading } from './text';
 import { colors, size, space, tones, type Tone } from './theme';
@@ -17,6 +18,8 @@ interface Props {
   tone?: Tone;
   /** False when one of its own buttons closes it. */
   closeButton?: boolean;
+  /** Covers its parent view instead of opening a native modal. */
+  inline?: boolean;
   width?: 'dialog' | 'column' | 'page';
   /** Stays above the scrolling body. */
   top?: ReactNode;
@@ -32,16 +35,16 @@ export function Sheet(props: Props) {
   const wide = useWide();
   const { scroller, content, reveal } = useRevealer();
   const { ink, fill } = tones[tone ?? 'blue'];
+  const Overlay = props.inline ? InlineOverlay : ModalOverlay;
+  const safeArea = {
+    paddingTop: insets.top + space.xl,
+    marginLeft: insets.left,
+    marginRight: insets.right,
+  };
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay title={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <View style={[styles.place, { paddingTop: insets.top + space.xl }, wide && styles.centred]}>
+        <View style={[styles.container, safeArea, wide && styles.centred]}>
           <View style={[styles.sheet, { maxWidth: size[width], paddingBottom: insets.bottom }]}>
             <View style={[styles.head, { backgroundColor: colors[fill] }]}>
               {tone && <Icon of={TONE_ICONS[tone]} color={ink} size={28} />}
@@ -70,13 +73,13 @@ export function Sheet(props: Props) {
         </View>
       </KeyboardAvoidingView>
       {use(DialogOutletContext)}
-    </Modal>
+    </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
   scrim: { flex: 1, backgroundColor: colors.scrim },
-  place: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  container: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
   centred: { justifyContent: 'center', padding: space.xl },
   sheet: {
     width: '100%',

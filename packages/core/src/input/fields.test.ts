@@ -33,3 +33,7 @@ test('amounts are written with grouped thousands', () => {
     '1,000',
   ]);
 });
+
+test('curly quotes from the iOS keyboard are stored as straight quotes', () => {
+  expect(text(40).parse('Bob’s “Big” Hauling')).toBe(`Bob's "Big" Hauling`);
+});

@@ -10,13 +10,15 @@ export const instant = z.int().min(-1e13).max(1e13);
 // eslint-disable-next-line no-control-regex
 const UNSTORABLE = /[\u0000-\u0008\u000b-\u001f\u007f\ud800-\udfff]/gu;
 
-const clean = (value: string) => value.replace(UNSTORABLE, '').normalize('NFC').trim();
+/** The iOS keyboard types curly quotes, which would give `Bob's Hauling` a second spelling. */
+const normalizeText = (value: string) =>
+  value.replace(UNSTORABLE, '').replace(/[‘’]/g, "'").replace(/[“”]/g, '"').normalize('NFC').trim();
 
 /** What a person typed, perhaps nothing. */
 export const text = (max: number) =>
   z
     .string()
-    .overwrite(clean)
+    .overwrite(normalizeText)
     .refine(
       (value) => value.length <= max || (value.length <= 2 * max && [...value].length <= max),
       `At most ${max} characters`,

@@ -36,7 +36,7 @@ export function createClient(ports: ClientPorts) {
   const counter = createCounter(ports);
   const recorder = createRecorder({ clock, account, time, outbox, counter, current, data });
   const files = createPhotoFiles(ports, outbox, drafts);
-  const sync = createSync({ ports, account, session, api, time, outbox, current, files });
+  const sync = createSync({ ports, account, session, api, time, outbox, counter, current, files });
   const gps = createGpsWatcher(ports);
 
   /** A durable store of this device's own, for what is never sent. */

@@ -6,10 +6,10 @@ import type { Account } from '../session/account';
 import { parseStored } from '../storage/section';
 
 export interface CallOptions {
-  /** How long the server may take, on top of the time that the upload needs. */
-  patience?: number;
-  /** Asked when the time is up. True waits as long again. */
-  persist?(): boolean;
+  /** The time allowed for the response, in addition to the upload time of the request body. */
+  timeoutMs?: number;
+  /** Called when the timeout expires. Returning true restarts it. */
+  shouldExtendTimeout?(): boolean;
   signal?: AbortSignal | null;
   /** In place of the current sign-in. */
   as?: { serverUrl: string; token: string | null };
@@ -41,12 +41,12 @@ export function createTransport(ports: Pick<ClientPorts, 'network' | 'clock'>, a
     return error;
   }
 
-  /** `read` runs within the deadline, since a link can also die halfway through a reply. */
-  return async function send<T>(
+  /** The timeout includes `read`, since a connection can also stall during the response body. */
+  return async function sendRequest<T>(
     path: string,
     init: RequestInit,
     read: (response: Response) => Promise<T>,
-    { patience = 2 * MINUTE, persist, signal = init.signal, as }: CallOptions = {},
+    { timeoutMs = 2 * MINUTE, shouldExtendTimeout, signal = init.signal, as }: CallOptions = {},
   ): Promise<T> {
     if (signal?.aborted) throw unreachable();
     const { serverUrl, token } = as ?? { ...account.store.getState(), token: account.token() };
@@ -55,17 +55,17 @@ export function createTransport(ports: Pick<ClientPorts, 'network' | 'clock'>, a
 
     const request = new AbortController();
     const abort = () => request.abort();
-    const givenUp = new Promise<never>((_, reject) => {
+    const aborted = new Promise<never>((_, reject) => {
       request.signal.addEventListener('abort', () => reject(unreachable()));
     });
     signal?.addEventListener('abort', abort);
-    const deadline = patience + Math.ceil(sizeOf(init.body) / SLOWEST_BYTES_PER_MS);
-    let stopDeadline = ports.clock.after(deadline, function timeUp() {
-      if (persist?.()) stopDeadline = ports.clock.after(deadline, timeUp);
+    const totalTimeoutMs = timeoutMs + Math.ceil(sizeOf(init.body) / SLOWEST_BYTES_PER_MS);
+    let cancelTimeout = ports.clock.after(totalTimeoutMs, function handleTimeout() {
+      if (shouldExtendTimeout?.()) cancelTimeout = ports.clock.after(totalTimeoutMs, handleTimeout);
       else abort();
     });
 
-    async function exchange() {
+    async function fetchAndRead() {
       // A browser's `fetch` refuses to be called as a method of anything else.
       const { fetch } = ports.network;
       const options = { ...init, headers, signal: request.signal, redirect: 'error' as const };
@@ -75,11 +75,11 @@ export function createTransport(ports: Pick<ClientPorts, 'network' | 'clock'>, a
     }
 
     try {
-      return await Promise.race([exchange(), givenUp]);
+      return await Promise.race([fetchAndRead(), aborted]);
     } catch (error) {
       throw error instanceof ClientError ? error : unreachable();
     } finally {
-      stopDeadline();
+      cancelTimeout();
       signal?.removeEventListener('abort', abort);
     }
   };

@@ -11,6 +11,7 @@ import { createNotices } from './notices';
 import { createPhotoQueue } from './photo-queue';
 import type { Scope } from './progress';
 import { createQueue, targetOf, type Entry } from './queue';
+import { createSaveJournal, type Save } from './save-journal';
 import { createSentLog, type Vouching } from './sent-log';
 
 export const RESEND_WINDOW = LIMITS.resendDays * DAY;
@@ -34,13 +35,33 @@ export function createOutbox(ports: Pick<ClientPorts, 'storage' | 'clock' | 'rep
   const queue = createQueue(storage);
   const photos = createPhotoQueue(storage);
   const sent = createSentLog(storage);
+  const journal = createSaveJournal(storage);
   const changes = createStore<Change>(() => ({ entries: [], saved: [] }));
   const announce = (entries: Change['entries'] = [], saved: Change['saved'] = []) =>
     changes.setState({ entries, saved });
   const epochs = new Map<string, Vouching>();
 
-  /** Resolves once all are stored. If it rejects, none is queued. */
-  async function add(server: string, items: Iterable<PushItem>, resent = false): Promise<void> {
+  /** With `resent`, the uploader first asks the server whether it lacks each photo. */
+  function enqueuePhotos(scope: Scope, item: PushItem, { resent }: { resent: boolean }): void {
+    if (item.type === 'edit') return;
+    const details = { recordId: targetOf(item).recordId, at: recordedAt(item), resent };
+    for (const { id } of photosOf(item)) {
+      if (!photos.uploads.has(id)) photos.add(scope, id, details);
+    }
+  }
+
+  /** Photos are written first: a crash may leave a photo without its fact, but not the reverse. */
+  function writeEntry(entry: Entry, item: PushItem, options: { resent: boolean }): void {
+    enqueuePhotos(entry, item, options);
+    queue.write(entry, item);
+  }
+
+  /** Resolves once all `items` are stored. If it rejects, none is queued. */
+  async function enqueueItems(
+    server: string,
+    items: Iterable<PushItem>,
+    options: { resent: boolean },
+  ): Promise<void> {
     const added: Entry[] = [];
     const types = new Set<PushItem['type']>();
     try {
@@ -48,12 +69,7 @@ export function createOutbox(ports: Pick<ClientPorts, 'storage' | 'clock' | 'rep
         const entry = queue.entryFor(server, item);
         added.push(entry);
         types.add(item.type);
-        // Photos first: a kill may leave a photo without its fact, but never the reverse.
-        if (item.type !== 'edit') {
-          const details = { recordId: entry.recordId, at: recordedAt(item), resent };
-          for (const { id } of photosOf(item)) photos.add(entry, id, details);
-        }
-        queue.write(entry, item);
+        writeEntry(entry, item, options);
       });
       await flush(storage);
     } catch (error) {
@@ -68,6 +84,16 @@ export function createOutbox(ports: Pick<ClientPorts, 'storage' | 'clock' | 'rep
   const isQueued = (item: PushItem) =>
     queue.about(targetOf(item).recordId).some(({ id }) => id === item.id);
 
+  function completeSave({ server, items }: Save): void {
+    for (const item of items) {
+      if (isQueued(item)) continue;
+      const entry = queue.entryFor(server, item);
+      writeEntry(entry, item, { resent: false });
+      queue.admit(entry);
+    }
+  }
+  journal.replaySaves(completeSave);
+
   return {
     queue,
     photos,
@@ -75,7 +101,21 @@ export function createOutbox(ports: Pick<ClientPorts, 'storage' | 'clock' | 'rep
     notices: createNotices(storage),
     changes,
     announce,
-    add,
+
+    /** Queues all `items` or none, even if the app is killed between two writes. */
+    add: (server: string, items: readonly PushItem[]): Promise<void> =>
+      journal.runAtomically({ server, items }, () =>
+        enqueueItems(server, items, { resent: false }),
+      ),
+
+    /**
+     * Keeps `items` for resending after a restore. A photo that was uploaded before its fact is
+     * queued again, since a restore between the two would otherwise lose it.
+     */
+    logAcknowledged(scope: Scope, response: Vouching, items: PushItem[]): void {
+      for (const item of items) enqueuePhotos(scope, item, { resent: true });
+      sent.add(scope, response, items);
+    },
 
     /** Projects with work that the server has not vouched for since the sign-in began. */
     unconfirmed: (server: string): string[] =>
@@ -97,7 +137,7 @@ export function createOutbox(ports: Pick<ClientPorts, 'storage' | 'clock' | 'rep
           yield* sent.items(batch).filter((item) => isResent(item) && !isQueued(item));
         }
       }
-      if (doubtful.length > 0) await add(scope.server, items(), true);
+      if (doubtful.length > 0) await enqueueItems(scope.server, items(), { resent: true });
       await eachInSlices(clock, doubtful, sent.remove);
       await eachInSlices(clock, sent.before(scope, serverTime - RESEND_WINDOW), sent.remove);
       epochs.set(scope.projectId, { epoch, serverTime });

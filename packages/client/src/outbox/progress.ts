@@ -41,6 +41,11 @@ export function sendable<T extends Scope & Progress>(all: Iterable<T>, server: s
   return [...all].filter((one) => one.server === server && !one.blocked);
 }
 
+/** Whether any of `entries` can be sent to `server` and has not used up its retries. */
+export function hasRetriesLeft(entries: Iterable<Scope & Progress>, server: string): boolean {
+  return sendable(entries, server).some((entry) => !hasFailed(entry));
+}
+
 /** Those that share the earliest turn and one project. */
 export function nextInLine<T extends Scope & Progress>(waiting: readonly T[]): T[] {
   if (waiting.length === 0) return [];

@@ -19,13 +19,18 @@ export function createCounter(ports: Pick<ClientPorts, 'storage' | 'clock' | 're
   const secured = parseStored<Count>(storage.secrets.get(SECRET));
   let cancelSecureWrite: Stop | undefined;
 
+  /** Returns the last sequence issued under `deviceId`, or 0 if there is none. */
+  function getLastSequence(deviceId: string): number {
+    const counts = [storedCount.get(), secured];
+    return Math.max(...counts.map((count) => (count?.deviceId === deviceId ? count.sequence : 0)));
+  }
+
   return {
-    /** Resolves once the number is stored as used. */
-    async next(deviceId: string): Promise<number> {
-      const used = [storedCount.get(), secured].map((c) =>
-        c?.deviceId === deviceId ? c.sequence : 0,
-      );
-      const count = { deviceId, sequence: Math.max(...used) + 1 };
+    getLastSequence,
+
+    /** Resolves with the next sequence once it is stored as used. */
+    async allocateSequence(deviceId: string): Promise<number> {
+      const count = { deviceId, sequence: getLastSequence(deviceId) + 1 };
       try {
         storedCount.set(count);
         await flush(storage);

@@ -92,7 +92,7 @@ export function createRecorder({ clock, account, time, outbox, counter, current,
         const unnumbered = makeTicketId(ownerId, { deviceCode: '0000', sequence: 0 });
         const fact = seal({ id, body: { ...opening, type: 'opened', ticketId: unnumbered } });
         checkAllowed(fact, data, time.now());
-        const sequence = await counter.next(fact.deviceId);
+        const sequence = await counter.allocateSequence(fact.deviceId);
         const ticketId = makeTicketId(ownerId, {
           deviceCode: deviceCodeOf(fact.deviceId),
           sequence,

@@ -17,7 +17,7 @@ interface Parts {
   time: CorrectedClock;
 }
 
-const BRIEFLY = { patience: 20 * SECOND };
+const SHORT_TIMEOUT = { timeoutMs: 20 * SECOND };
 
 export function createSession({ ports, account, api, time }: Parts) {
   const { store } = account;
@@ -35,7 +35,7 @@ export function createSession({ ports, account, api, time }: Parts) {
   }
 
   async function refresh(): Promise<void> {
-    const { me } = await api.query(ReadMe, {}, BRIEFLY);
+    const { me } = await api.query(ReadMe, {}, SHORT_TIMEOUT);
     if (me.userId === store.getState().user?.userId) account.update({ me });
   }
 
@@ -51,7 +51,7 @@ export function createSession({ ports, account, api, time }: Parts) {
     async signIn(email: string, password: string): Promise<void> {
       if (!store.getState().serverUrl) throw refused('Enter the server’s address first');
       const variables = { email, password, device: deviceInput() };
-      await adopt((await api.mutate(SignIn, variables, BRIEFLY)).signIn);
+      await adopt((await api.mutate(SignIn, variables, SHORT_TIMEOUT)).signIn);
     },
 
     /** Takes effect at once, with or without signal. Unsent work stays. */
@@ -60,12 +60,12 @@ export function createSession({ ports, account, api, time }: Parts) {
       account.end('user');
       await Promise.allSettled([
         ports.storage.flush(),
-        as.token && api.mutate(SignOut, {}, { as, patience: 5 * SECOND }),
+        as.token && api.mutate(SignOut, {}, { as, timeoutMs: 5 * SECOND }),
       ]);
     },
 
     async createProject(id: string, shortCode: string, values: SetupValues<'project'>) {
-      await api.mutate(CreateProject, { id, shortCode, values }, BRIEFLY);
+      await api.mutate(CreateProject, { id, shortCode, values }, SHORT_TIMEOUT);
       await refresh();
       selectProject(id);
     },

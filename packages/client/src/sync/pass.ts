@@ -6,6 +6,7 @@ import type { Outbox } from '../outbox/outbox';
 import { RETRIES, sendToBack, type Progress } from '../outbox/progress';
 import type { PhotoFiles } from '../photos/photo-files';
 import type { ClientPorts } from '../ports';
+import type { Counter } from '../recording/counter';
 import type { Account } from '../session/account';
 import type { Session } from '../session/session';
 
@@ -16,6 +17,7 @@ export interface SyncParts {
   api: Api;
   time: CorrectedClock;
   outbox: Outbox;
+  counter: Counter;
   current: CurrentReplica;
   files: PhotoFiles;
 }

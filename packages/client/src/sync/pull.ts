@@ -4,14 +4,18 @@ import { Pull } from '../api/documents';
 import { toClientError } from '../client-error';
 import type { Replica } from '../data/replica';
 import { sameScope, sendable } from '../outbox/progress';
+import type { CloneDetection } from './clone-detection';
 import { adaptiveSize, type Pass, type SyncParts } from './pass';
 
 /** A page of this many records is parsed within a frame or two. */
 const PAGE = 200;
-const PATIENCE = 30 * SECOND;
-const MOST_EXTENSIONS = 10;
+const TIMEOUT_MS = 30 * SECOND;
+const MAX_TIMEOUT_EXTENSIONS = 10;
 
-export function createPull({ api, time, outbox, account, current }: SyncParts) {
+export function createPull(
+  { api, time, outbox, account, current }: SyncParts,
+  cloneDetection: CloneDetection,
+) {
   const size = adaptiveSize(10, PAGE);
   let timeouts = 0;
 
@@ -31,31 +35,36 @@ export function createPull({ api, time, outbox, account, current }: SyncParts) {
   async function fetchPage({ signal }: Pass, { scope, cursor }: Replica) {
     const unsent = [...outbox.queue.entries].filter((entry) => sameScope(entry, scope)).length;
     const variables = { projectId: scope.projectId, cursor: cursor(), unsent, limit: size.get() };
-    // A boundary cannot be split into pages, so a slow link is given longer while nothing waits.
-    let extensions = Math.min(timeouts, MOST_EXTENSIONS);
-    const persist = () =>
+    // A boundary cannot be split into pages, so the timeout is extended while the queue is empty.
+    let extensions = Math.min(timeouts, MAX_TIMEOUT_EXTENSIONS);
+    const shouldExtendTimeout = () =>
       extensions-- > 0 && sendable(outbox.queue.entries, scope.server).length === 0;
-    const askedAt = time.now();
+    const requestedAt = time.now();
     try {
-      const { pull } = await api.query(Pull, variables, { signal, patience: PATIENCE, persist });
-      time.meet(pull.serverTime, askedAt);
+      const { pull } = await api.query(Pull, variables, {
+        signal,
+        timeoutMs: TIMEOUT_MS,
+        shouldExtendTimeout,
+      });
+      time.meet(pull.serverTime, requestedAt);
       if (pull.token && !signal.aborted) account.setToken(pull.token);
       timeouts = 0;
       size.grow();
       return pull;
     } catch (error) {
-      if (time.now() - askedAt >= PATIENCE) timeouts++;
+      if (time.now() - requestedAt >= TIMEOUT_MS) timeouts++;
       size.shrinkFrom(variables.limit);
       throw error;
     }
   }
 
-  /** Brings the current project up to date. False if it stopped early to let a push go first. */
-  return async function pull(pass: Pass, replica: Replica): Promise<boolean> {
+  /** Applies pages to `replica` until it is current. Returns false if it yielded to a push first. */
+  return async function pullChanges(pass: Pass, replica: Replica): Promise<boolean> {
     try {
       for (;;) {
         const page = await fetchPage(pass, replica);
         if (await outbox.confirm(replica.scope, page)) return false;
+        cloneDetection.inspectChanges(page.changes);
         await replica.apply(page);
         if (current.get() !== replica) return false;
         followMembership(page.changes);

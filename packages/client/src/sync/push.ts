@@ -2,26 +2,24 @@ import { LIMITS } from '@debris/core/limits';
 import type { PushItem, PushOutcome } from '@debris/core/sync/wire';
 import { SECOND } from '@debris/core/time';
 import type { ResultOf } from 'gql.tada';
-import { Push, RenewDevice } from '../api/documents';
+import { Push } from '../api/documents';
 import { badReply, toClientError } from '../client-error';
 import { nextInLine, sendable, type Scope } from '../outbox/progress';
 import type { Entry } from '../outbox/queue';
-import { paired } from '../storage/paired';
+import type { CloneDetection } from './clone-detection';
 import { adaptiveSize, countFailure, type Pass, type SyncParts } from './pass';
 
 /** Under three seconds at 200 kbit/s. A larger item, such as a boundary, goes alone. */
 const BATCH_BYTES = 64_000;
-const PATIENCE = 20 * SECOND;
+const TIMEOUT_MS = 20 * SECOND;
 
 type Batch = Map<Entry, PushItem | undefined>;
-type Answer = ResultOf<typeof Push>['push'];
+type PushResponse = ResultOf<typeof Push>['push'];
 
-export function createPush(parts: SyncParts) {
-  const { ports, api, time, outbox, account, session } = parts;
+export function createPush(parts: SyncParts, cloneDetection: CloneDetection) {
+  const { ports, api, time, outbox, account } = parts;
   const { queue } = outbox;
   const size = adaptiveSize(1, LIMITS.pushItems);
-  /** The server says so only once, so it is kept until the device has a new id. */
-  const clonedId = paired<string | null>(ports.storage, 'cloned');
 
   function isAnothers(item: PushItem | undefined): boolean {
     const { memberships } = account.store.getState();
@@ -30,31 +28,44 @@ export function createPush(parts: SyncParts) {
     );
   }
 
-  /** Edits of one row must arrive in the order they were made. Facts may arrive in any. */
-  const waitsForEarlier = (item: PushItem | undefined, batch: Batch) =>
-    item?.type === 'edit' &&
-    queue.about(item.rowId).some((entry) => entry.id === item.afterEditId && !batch.has(entry));
-
-  function nextBatch(waiting: Entry[]): Batch {
-    const batch: Batch = new Map();
-    const line = nextInLine(waiting);
-    let bytes = 0;
-    for (const entry of line) {
-      bytes += queue.text(entry).length;
-      if (batch.size === size.get() || (batch.size > 0 && bytes > BATCH_BYTES)) break;
-      const item = queue.item(entry);
-      if (item?.type === 'edit' && isAnothers(item)) entry.blocked = 'needsAuthor';
-      else if (!waitsForEarlier(item, batch)) batch.set(entry, item);
-    }
-    const allWait = batch.size === 0 && line.length > 0;
-    return allWait ? nextBatch(waiting.filter((entry) => !line.includes(entry))) : batch;
+  /** Returns the queued edit that must reach the server before `item`. Facts have no ordering. */
+  function findPredecessor(item: PushItem | undefined, batch: Batch): Entry | undefined {
+    if (item?.type !== 'edit') return undefined;
+    return queue
+      .about(item.rowId)
+      .find((entry) => entry.id === item.afterEditId && !batch.has(entry));
   }
 
-  async function ask({ signal }: Pass, projectId: string, items: unknown[]): Promise<Answer> {
-    const askedAt = time.now();
-    const { push } = await api.mutate(Push, { projectId, items }, { signal, patience: PATIENCE });
+  function buildBatch(waiting: Entry[]): Batch {
+    const batch: Batch = new Map();
+    const candidates = nextInLine(waiting);
+    let byteCount = 0;
+    for (const entry of candidates) {
+      byteCount += queue.text(entry).length;
+      if (batch.size === size.get() || (batch.size > 0 && byteCount > BATCH_BYTES)) break;
+      const item = queue.item(entry);
+      const predecessor = findPredecessor(item, batch);
+      if (item?.type === 'edit' && isAnothers(item)) entry.blocked = 'needsAuthor';
+      else if (predecessor) entry.blocked = predecessor.blocked;
+      else batch.set(entry, item);
+    }
+    if (batch.size > 0 || candidates.length === 0) return batch;
+    return buildBatch(waiting.filter((entry) => !candidates.includes(entry)));
+  }
+
+  async function pushItems(
+    { signal }: Pass,
+    projectId: string,
+    items: unknown[],
+  ): Promise<PushResponse> {
+    const requestedAt = time.now();
+    const { push } = await api.mutate(
+      Push,
+      { projectId, items },
+      { signal, timeoutMs: TIMEOUT_MS },
+    );
     if (push.results.length !== items.length) throw badReply();
-    time.meet(push.serverTime, askedAt);
+    time.meet(push.serverTime, requestedAt);
     return push;
   }
 
@@ -73,24 +84,26 @@ export function createPush(parts: SyncParts) {
     }
   }
 
-  /** Each item is somewhere else before it leaves the queue, so a kill can only repeat it. */
-  function settle(scope: Scope, batch: Batch, answer: Answer): void {
-    if (answer.deviceIsCloned) clonedId.set(account.store.getState().deviceId);
-    const done = [...batch].flatMap(([entry, item], at) => {
-      const { outcome, message } = answer.results[at] ?? {};
+  /** Each item is logged before it is dequeued, so a crash can only cause a repeated push. */
+  function applyResults(scope: Scope, batch: Batch, response: PushResponse): void {
+    if (response.deviceIsCloned) cloneDetection.markCloned();
+    const completed = [...batch].flatMap(([entry, item], index) => {
+      const { outcome, message } = response.results[index] ?? {};
       entry.blocked = whyKept(item, outcome);
       return entry.blocked ? [] : { entry, item, outcome, message: message ?? '' };
     });
-    const readable = done.flatMap(({ item, ...result }) => (item ? { item, ...result } : []));
-    const held = readable.filter(({ outcome }) => outcome !== 'notApplied').map(({ item }) => item);
-    if (held.length > 0) outbox.sent.add(scope, answer, held);
+    const readable = completed.flatMap(({ item, ...result }) => (item ? { item, ...result } : []));
+    const acknowledged = readable
+      .filter(({ outcome }) => outcome !== 'notApplied')
+      .map(({ item }) => item);
+    if (acknowledged.length > 0) outbox.logAcknowledged(scope, response, acknowledged);
     outbox.notices.add(readable.filter(({ outcome }) => outcome !== 'stored'));
-    const entries = done.map(({ entry }) => entry);
+    const entries = completed.map(({ entry }) => entry);
     entries.forEach(queue.remove);
     outbox.announce(entries);
   }
 
-  async function send(pass: Pass, batch: Batch, waiting: Entry[]): Promise<void> {
+  async function sendBatch(pass: Pass, batch: Batch, waiting: Entry[]): Promise<void> {
     const carried = [...batch.keys()];
     const scope = carried[0] as Scope;
     try {
@@ -98,9 +111,9 @@ export function createPush(parts: SyncParts) {
       outbox.announce();
       // What this phone cannot read any more, the server still keeps whole for an admin.
       const items = [...batch].map(([entry, item]) => item ?? { damaged: queue.text(entry) });
-      const answer = await ask(pass, scope.projectId, items);
-      await outbox.confirm(scope, answer);
-      settle(scope, batch, answer);
+      const response = await pushItems(pass, scope.projectId, items);
+      await outbox.confirm(scope, response);
+      applyResults(scope, batch, response);
       size.grow();
       pass.progressed = true;
     } catch (error) {
@@ -120,16 +133,14 @@ export function createPush(parts: SyncParts) {
 
   return {
     /** Sends all that the person signed in may send, whichever project it is for. */
-    async queued(pass: Pass): Promise<void> {
+    async drainQueue(pass: Pass): Promise<void> {
       for (;;) {
         const waiting = sendable(queue.entries, pass.server);
-        const batch = nextBatch(waiting);
+        const batch = buildBatch(waiting);
         if (batch.size === 0) break;
-        await send(pass, batch, waiting);
+        await sendBatch(pass, batch, waiting);
       }
-      if (clonedId.get() !== account.store.getState().deviceId) return;
-      const { renewDevice } = await api.mutate(RenewDevice, {}, { ...pass, patience: PATIENCE });
-      await session.adopt(renewDevice);
+      await cloneDetection.renewDeviceIfCloned(pass);
     },
 
     /** An empty push shows whether a project that is no longer pulled has been restored. */
@@ -137,7 +148,7 @@ export function createPush(parts: SyncParts) {
       try {
         return await outbox.confirm(
           { server: pass.server, projectId },
-          await ask(pass, projectId, []),
+          await pushItems(pass, projectId, []),
         );
       } catch (error) {
         if (toClientError(error).code === 'FORBIDDEN') return false;

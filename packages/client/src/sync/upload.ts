@@ -2,12 +2,14 @@ import { SECOND } from '@debris/core/time';
 import { MissingPhotos } from '../api/documents';
 import { badReply, toClientError, type ErrorCode } from '../client-error';
 import type { Upload } from '../outbox/photo-queue';
-import { nextInLine, sendable, type Progress } from '../outbox/progress';
+import { hasRetriesLeft, nextInLine, sendable, type Progress } from '../outbox/progress';
 import { photoPath } from '../photos/photos';
 import { parseStored } from '../storage/section';
 import { countFailure, type Pass, type SyncParts } from './pass';
 
-const PATIENCE = 20 * SECOND;
+const TIMEOUT_MS = 20 * SECOND;
+/** With this many extensions, a 400 KB photo can be uploaded at 12 kbit/s. */
+const MAX_TIMEOUT_EXTENSIONS = 3;
 const ASK_ABOUT = 100;
 
 /** Answers that the same photo would only get again, at the cost of its upload. */
@@ -35,7 +37,7 @@ export function createUpload(parts: SyncParts) {
     const variables = { projectId, photoIds: uploads.map(({ photoId }) => photoId) };
     const { missingPhotos } = await api.query(MissingPhotos, variables, {
       signal,
-      patience: PATIENCE,
+      timeoutMs: TIMEOUT_MS,
     });
     for (const upload of uploads) {
       if (missingPhotos.includes(upload.photoId)) knownMissing.add(upload);
@@ -43,20 +45,24 @@ export function createUpload(parts: SyncParts) {
     }
   }
 
-  async function send(pass: Pass, upload: Upload): Promise<void> {
+  async function uploadPhoto(pass: Pass, upload: Upload): Promise<void> {
     const body = await ports.photos.read(upload.photoId);
     if (!body) {
       ports.reporter.report('storage', 'photoMissing');
       return photos.remove(upload);
     }
     knownMissing.delete(upload);
+    // A photo cannot be split, so each failed attempt extends the timeout, unless a fact is queued.
+    let extensionsLeft = Math.min(upload.attempts, MAX_TIMEOUT_EXTENSIONS);
+    const shouldExtendTimeout = () =>
+      extensionsLeft-- > 0 && !hasRetriesLeft(outbox.queue.entries, pass.server);
     const reply = await api.send(
       photoPath(upload.projectId, upload.photoId),
       { method: 'PUT', headers: { 'content-type': 'image/jpeg' }, body },
       (response) => response.text(),
-      { signal: pass.signal, patience: PATIENCE },
+      { signal: pass.signal, timeoutMs: TIMEOUT_MS, shouldExtendTimeout },
     );
-    // A Wi-Fi sign-in page also answers 200.
+    // A captive portal also responds with status 200.
     if (!parseStored<{ stored?: string }>(reply)?.stored?.includes(upload.photoId))
       throw badReply();
     finish(upload);
@@ -74,7 +80,7 @@ export function createUpload(parts: SyncParts) {
         upload.sending = true;
         outbox.announce();
         if (mayBeThere(upload)) await skipStored(pass, upload.projectId, line.slice(0, ASK_ABOUT));
-        if (photos.uploads.has(upload.photoId)) await send(pass, upload);
+        if (photos.uploads.has(upload.photoId)) await uploadPhoto(pass, upload);
       } catch (error) {
         const { code, message } = toClientError(error);
         Object.assign(upload, { blocked: FINAL[code] ?? null, lastError: message });

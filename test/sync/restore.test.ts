@@ -94,3 +94,20 @@ test('sent facts and photos leave the phone after 30 days, but not a draft’s p
   // The token was renewed on the way, and the photo comes back when someone looks at it.
   expect(await loader.client.photos.uri(sent)).toMatch(/^file:/);
 });
+
+test('a void by an admin whom the backup lacks is set aside for the office', async () => {
+  const { crew, loader, truckId, load } = await newCrew();
+  const ticketId = await load(loader, truckId);
+  await sync(loader);
+  const backup = await world.backUp();
+  const phone = await world.phoneOf(await crew.add('admin'));
+  const factId = phone.client.newId();
+  await phone.client.recorder.record(factId, { type: 'voided', ticketId, reason: 'Private road' });
+  await sync(phone);
+
+  await world.restore(backup);
+  await world.signIn(phone, await crew.add('admin'));
+
+  const rows = await world.server.db.selectFrom('setAside').select('body').execute();
+  expect(rows.filter(({ body }) => body.includes(factId))).toHaveLength(1);
+});

@@ -51,7 +51,12 @@ export async function admit(
   const fromField = isFieldFact(fact);
   const own = fact.authorId === sender.memberId;
   if (action === null) return setAside('Only the server records this.');
-  if (!own && !fromField) return { outcome: 'needsAuthor' };
+  if (!own && !fromField) {
+    // An author who has no member row, as after a restore, can never send the fact.
+    return setup.members.has(fact.authorId)
+      ? { outcome: 'needsAuthor' }
+      : setAside('Its author is not a member of this project.');
+  }
 
   const marks: Finding[] = [];
   const forgotten = mayBeForgotten(write, fact);

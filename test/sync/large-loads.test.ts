@@ -49,13 +49,14 @@ test('2,000 tickets and 200 photos cross a slow link that keeps dropping, ticket
   expect(await crew.tickets()).toHaveLength(2000);
   expect(delivered.lastIndexOf('Push')).toBeLessThan(delivered.indexOf('PUT'));
 
-  const latecomer = await load(phone, truckIds[0]!);
+  const laterTicketId = await load(phone, truckIds[0]!);
   await world.pass(30 * SECOND);
-  expect(await crew.ticket(latecomer)).toBeTruthy();
+  expect(await crew.ticket(laterTicketId)).toBeTruthy();
   expect(statusOf(phone).photos).toBeGreaterThan(190);
 
   await world.pass(2 * HOUR);
   expect(statusOf(phone)).toMatchObject({ pending: 0, photos: 0, problem: null });
+  expect(phone.photoFiles.size).toBe(200);
   for (const id of phone.photoFiles.keys()) {
     const stored = await world.server.photos.get(photoKey(crew.projectId, id));
     expect(stored?.equals(pictureOf(id, 400_000))).toBe(true);

@@ -1,7 +1,7 @@
 import { encodeTag } from '@debris/core/codes/tag-code';
 import { codeOf } from '@debris/core/findings/finding';
-import { isPayable, type Ticket } from '@debris/core/tickets/ticket';
 import { MINUTE } from '@debris/core/time';
+import { readTotals } from '@debris/server/ledger/totals';
 import assert from 'node:assert/strict';
 import { expect, test } from 'vitest';
 import { createTag } from '../../dev/stand-ins/nfc/simulated-tag';
@@ -11,8 +11,11 @@ import { goOffline, openField, sync } from './field';
 
 const { world, newCrew } = await openField();
 
-const total = (tickets: Ticket[]) =>
-  tickets.filter(isPayable).reduce((sum, t) => sum + t.quantity!, 0);
+/** Reads the `totals` table, which the overview and the reports use. */
+async function readTotalQuantity(projectId: string): Promise<number> {
+  const totals = await readTotals(world.server.db, projectId, []);
+  return totals.reduce((sum, { quantity }) => sum + quantity, 0);
+}
 
 const ordersOf = <T>(items: T[]): T[][] =>
   items.length === 0
@@ -119,27 +122,61 @@ test.each(['first', 'later'])(
   },
 );
 
-test('clearing the tag to get two tickets for one load adds nothing', async () => {
-  const { certifier, loader, second, tower, tag, truckId, loadAt, dump, agreed } = await newHaul();
-  const honest = await loadAt(loader);
-  tag.text = encodeTag(truckId, null);
-  const extra = await loadAt(second);
-  await dump(extra, 80);
-  await dump(honest, 80);
+const SYNC_ORDERS = [
+  { order: ['tower', 'second', 'loader', 'certifier'] },
+  { order: ['certifier', 'loader', 'second', 'tower'] },
+] as const;
 
-  const tickets = await agreed(tower, second, loader, certifier);
-  expect(tickets.map(({ findings }) => findings.map(codeOf))).toEqual([[], ['overlap']]);
-  expect(total(tickets)).toBe(2000);
-});
+test.each(SYNC_ORDERS)(
+  'clearing the tag to get two tickets for one load counts one load: $order.0 syncs first',
+  async ({ order }) => {
+    const haul = await newHaul();
+    const { crew, loader, second, tag, truckId, loadAt, dump, agreed } = haul;
+    const originalCopy = await loadAt(loader);
+    tag.text = encodeTag(truckId, null);
+    const duplicateCopy = await loadAt(second);
+    await dump(duplicateCopy, 80);
+    await dump(originalCopy, 80);
 
-test('an old, larger placard adds nothing', async () => {
-  const { certifier, loader, tower, truckId, certify, loadAt, dump, agreed } = await newHaul();
+    const tickets = await agreed(...order.map((name) => haul[name]));
+    expect(tickets.map(({ findings }) => findings.map(codeOf))).toEqual([[], ['overlap']]);
+    expect(await readTotalQuantity(crew.projectId)).toBe(2000);
+  },
+);
+
+/** Recertifies the truck at 20 CY, then hauls a full load on its 25 CY placard. */
+async function haulOnOldPlacard() {
+  const haul = await newHaul();
+  const { certifier, loader, truckId, certify, loadAt, dump } = haul;
   await world.pass(10 * MINUTE);
   await certify(certifier, { truckId, bed: bedOf(18, 6, 5) });
   expect(await dump(await loadAt(loader), 100)).toMatchObject({ quantity: 2500 });
+  return haul;
+}
 
-  const tickets = await agreed(tower, loader, certifier);
-  expect(tickets).toMatchObject([{ quantity: 2000, held: true }]);
-  expect(tickets[0]!.findings.map(codeOf)).toEqual(['capacityMismatch']);
-  expect(total(tickets)).toBe(0);
+test.each(SYNC_ORDERS)(
+  'a load on an old, larger placard is held: $order.0 syncs first',
+  async ({ order }) => {
+    const haul = await haulOnOldPlacard();
+
+    const tickets = await haul.agreed(...order.map((name) => haul[name]));
+    expect(tickets).toMatchObject([{ quantity: 2000, held: true }]);
+    expect(tickets[0]!.findings.map(codeOf)).toEqual(['capacityMismatch']);
+    expect(await readTotalQuantity(haul.crew.projectId)).toBe(0);
+  },
+);
+
+test('an accepted load on an old, larger placard counts at the certified capacity', async () => {
+  const { crew, certifier, loader, tower, agreed } = await haulOnOldPlacard();
+  const [ticket] = await agreed(tower, loader, certifier);
+
+  const review = {
+    type: 'reviewed',
+    ticketId: ticket!.id,
+    accepted: ticket!.findings,
+    note: '',
+  } as const;
+  await crew.admin.push(crew.admin.facts.any(review));
+
+  expect(await readTotalQuantity(crew.projectId)).toBe(2000);
 });

@@ -3,40 +3,51 @@ import type { Day } from './day';
 import type { Monitor } from './monitor';
 
 /**
- * A skipped record is sent again with its next change, so the end of the shift would hide most
- * cursor faults. Instead, a phone that presents a cursor must hold all that the server did when it
- * gave that cursor out.
+ * Checks that a phone which sends a cursor holds every fact that the server had when it issued that
+ * cursor. The final comparison misses most cursor faults, because a skipped record is sent again
+ * with its next change.
  */
-export function auditCursors({ world, crew }: Day) {
-  const vouchedFor = new Map<string, { id: string; recordId: string }[]>();
-  const skipped = new Set<string>();
-  const storedFacts = () =>
-    world.server.db
+export function auditCursors({ world, crew: { projectId } }: Day) {
+  const factsByCursor = new Map<string, { id: string; recordId: string }[]>();
+  const violations = new Set<string>();
+
+  /**
+   * Excludes records that have no derived row yet, such as a print that arrived before its load.
+   * The server sends those facts with the record, once the row exists.
+   */
+  function readPullableFacts() {
+    const { db } = world.server;
+    const tickets = db.selectFrom('tickets').select('recordId').where('projectId', '=', projectId);
+    const trucks = db.selectFrom('trucks').select('id').where('projectId', '=', projectId);
+    return db
       .selectFrom('facts')
       .select(['id', 'recordId'])
-      .where('projectId', '=', crew.projectId);
-
-  async function note(reply: Response): Promise<Response> {
-    const text = await reply.text();
-    const page = JSON.parse(text).data?.pull;
-    if (page && !page.hasMore && !vouchedFor.has(page.cursor)) {
-      vouchedFor.set(page.cursor, await world.track(storedFacts().execute()));
-    }
-    return new Response(text, reply);
+      .where('projectId', '=', projectId)
+      .where((eb) => eb('recordId', 'in', tickets).or('recordId', 'in', trucks))
+      .execute();
   }
 
-  function watch({ name, phone }: Monitor): void {
-    const onward: Interference = phone.link.interference ?? ((_call, deliver) => deliver());
+  async function recordCursor(response: Response): Promise<Response> {
+    const body = await response.text();
+    const page = JSON.parse(body).data?.pull;
+    if (page && !page.hasMore && !factsByCursor.has(page.cursor)) {
+      factsByCursor.set(page.cursor, await world.track(readPullableFacts()));
+    }
+    return new Response(body, response);
+  }
+
+  function watchPhone({ name, phone }: Monitor): void {
+    const next: Interference = phone.link.interference ?? ((_call, deliver) => deliver());
     phone.link.interference = (call, deliver) => {
-      if (call.name !== 'Pull') return onward(call, deliver);
+      if (call.name !== 'Pull') return next(call, deliver);
       const { cursor } = JSON.parse(String(call.init.body)).variables;
-      for (const { id, recordId } of vouchedFor.get(cursor) ?? []) {
-        const isHeld = phone.client.data.facts(recordId).some((fact) => fact.id === id);
-        if (!isHeld) skipped.add(`${name} had a cursor past fact ${id}, which it lacked`);
+      for (const { id, recordId } of factsByCursor.get(cursor) ?? []) {
+        const hasFact = phone.client.data.facts(recordId).some((fact) => fact.id === id);
+        if (!hasFact) violations.add(`${name} had a cursor past fact ${id}, which it lacked`);
       }
-      return onward(call, () => deliver().then(note));
+      return next(call, () => deliver().then(recordCursor));
     };
   }
 
-  return { watch, skipped };
+  return { watchPhone, violations };
 }

@@ -39,8 +39,10 @@ export interface Day {
   crew: Crew;
   faults: ReadonlySet<Fault>;
   jobs: Job[];
-  /** Each time that a phone turned a good load away, or led the tower to another load's ticket. */
+  /** Valid loads for which the loader's scan did not route to a new ticket. */
   refusals: string[];
+  /** Tag reads at the tower that did not route to the ticket on the driver's load copy. */
+  tagMisses: string[];
   /** The faults stop, and the phones are left to catch up. */
   isOver: boolean;
   sleep(ms: number): Promise<void>;

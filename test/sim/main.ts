@@ -25,45 +25,57 @@ function readOptions() {
 }
 
 const options = readOptions();
-const totals = {
-  runs: 0,
-  sound: 0,
-  tickets: 0,
-  lost: 0,
-  duplicated: 0,
-  diverged: 0,
-  refused: 0,
-  stuck: 0,
-};
-// Ctrl-C ends it after the run under way, so that its database is dropped.
+const failureCounts = { lost: 0, duplicated: 0, diverged: 0, refused: 0, stuck: 0 };
+const withoutHardwareFaults = { runs: 0, loads: 0, refused: 0, tagMisses: 0 };
+const withHardwareFaults = { ...withoutHardwareFaults };
+let runCount = 0;
+let ticketCount = 0;
+
+function reportRun(seed: number, result: Awaited<ReturnType<typeof simulate>>): void {
+  const { failures, faults, jobs } = result;
+  if (options.story) console.log(result.story.join('\n'));
+  console.log(`seed ${seed}: ${jobs.length} tickets; ${faults.join(', ') || 'no faults'}`);
+  ticketCount += jobs.length;
+
+  const group = result.hardwareWorked ? withoutHardwareFaults : withHardwareFaults;
+  group.runs += 1;
+  group.loads += jobs.filter(({ truckNumber }) => truckNumber !== null).length;
+  group.refused += result.refusals.length;
+  group.tagMisses += result.tagMisses.length;
+
+  for (const [kind, messages] of Object.entries(failures)) {
+    failureCounts[kind as keyof typeof failures] += messages.length;
+    for (const message of messages) console.log(`  ${kind}: ${message}`);
+  }
+  if (Object.values(failures).flat().length > 0) {
+    console.log(`  Replay it: npm run sim -- --seed ${seed} --runs 1 --story`);
+    process.exitCode = 1;
+  }
+}
+
+function formatCounts(counts: Record<string, number>): string {
+  return Object.entries(counts)
+    .map(([name, count]) => `${name}=${count}`)
+    .join(' ');
+}
+
+// SIGINT stops the loop after the current run, so that its database is dropped.
 process.on('SIGINT', () => (options.runs = 0));
 
-while (totals.runs < options.runs) {
+while (runCount < options.runs) {
   const world = await createWorld();
   try {
     do {
-      const seed = options.seed + totals.runs++;
-      const { failures, hardwareWorked, faults, jobs, story } = await simulate(world, seed);
-      if (options.story) console.log(story.join('\n'));
-      console.log(`seed ${seed}: ${jobs.length} tickets; ${faults.join(', ') || 'no faults'}`);
-      totals.tickets += jobs.length;
-      totals.sound += Number(hardwareWorked);
-      for (const [kind, found] of Object.entries(failures)) {
-        totals[kind as keyof typeof failures] += found.length;
-        for (const failure of found) console.log(`  ${kind}: ${failure}`);
-      }
-      if (Object.values(failures).flat().length > 0) {
-        console.log(`  Replay it: npm run sim -- --seed ${seed} --runs 1 --story`);
-        process.exitCode = 1;
-      }
-    } while (totals.runs < options.runs && totals.runs % RUNS_PER_DATABASE > 0);
+      const seed = options.seed + runCount++;
+      reportRun(seed, await simulate(world, seed));
+    } while (runCount < options.runs && runCount % RUNS_PER_DATABASE > 0);
   } finally {
     await world.stop();
   }
 }
 
-const { runs, sound, refused, stuck, tickets, lost, duplicated, diverged } = totals;
-console.log(
-  `runs=${runs} stuck=${stuck} refused=${refused} (in ${sound} runs without hardware faults)`,
-);
-console.log(`tickets=${tickets} lost=${lost} duplicated=${duplicated} diverged=${diverged}`);
+const { stuck, lost, duplicated, diverged } = failureCounts;
+console.log(`without hardware faults: ${formatCounts(withoutHardwareFaults)}`);
+console.log(`with hardware faults: ${formatCounts(withHardwareFaults)}`);
+console.log(formatCounts({ runs: runCount, stuck }));
+console.log(formatCounts({ tickets: ticketCount, lost, duplicated, diverged }));

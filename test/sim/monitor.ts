@@ -14,7 +14,10 @@ export async function hireMonitor(
 ) {
   const { world, faults, log } = day;
   const phone = world.newPhone({ newId: chance.fork('ids').uuid });
-  if (faults.has('skewedClocks')) phone.skew = chance.between(-400 * DAY, 400 * DAY);
+  if (faults.has('skewedClocks')) {
+    phone.skew = chance.between(-400 * DAY, 400 * DAY);
+    log(`${name}'s clock is skewed by ${Math.round(phone.skew / DAY)} days`);
+  }
   await world.signIn(phone, person);
 
   async function wake(): Promise<void> {

@@ -8,6 +8,7 @@ import { FAULTS, type Day, type Fault } from './day';
 import { troublePhone, troubleServer } from './mishaps';
 import { hireMonitor, type Staff } from './monitor';
 import { judge } from './oracle';
+import { checkTotals } from './totals-check';
 import { doUnitWork, haul, voidOne } from './work';
 
 /** Each of these can destroy the evidence that a trip ended, so a refusal may be right. */
@@ -28,6 +29,7 @@ export async function simulate(world: World, seed: number, faults?: readonly Fau
     faults: new Set(faults ?? FAULTS.filter((fault) => chance.odds(oddsOf(fault)))),
     jobs: [],
     refusals: [],
+    tagMisses: [],
     isOver: false,
     sleep: (ms) => new Promise((wake) => world.clock.after(ms, wake)),
     log: (event) =>
@@ -54,7 +56,7 @@ export async function simulate(world: World, seed: number, faults?: readonly Fau
   for (const monitor of monitors)
     void troublePhone(day, chance.fork(`${monitor.name}'s luck`), monitor);
   const cursors = auditCursors(day);
-  monitors.forEach(cursors.watch);
+  monitors.forEach(cursors.watchPhone);
   const stuck: string[] = [];
   let isWorking = true;
   void Promise.allSettled([
@@ -82,9 +84,14 @@ export async function simulate(world: World, seed: number, faults?: readonly Fau
   }
 
   const verdict = await judge(day, monitors);
-  verdict.diverged.push(...cursors.skipped);
+  verdict.diverged.push(...cursors.violations, ...(await checkTotals(day)));
   await world.retirePhones().catch((crash) => stuck.push(String(crash)));
   const hardwareWorked = !HARDWARE.some((fault) => day.faults.has(fault));
-  const failures = { ...verdict, refused: hardwareWorked ? day.refusals : [], stuck };
-  return { failures, hardwareWorked, faults: [...day.faults], jobs: day.jobs, story };
+  const { jobs, refusals, tagMisses } = day;
+  const failures = {
+    ...verdict,
+    refused: hardwareWorked ? [...refusals, ...tagMisses] : [],
+    stuck,
+  };
+  return { failures, hardwareWorked, faults: [...day.faults], jobs, refusals, tagMisses, story };
 }

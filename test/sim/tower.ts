@@ -34,7 +34,7 @@ export function closeAtTower(day: Day, chance: Chance, arrival: Arrival): Promis
     if (by === 'tag') {
       const route = await tap(phone, truck.tag);
       if (matchesPaper(route)) return route;
-      day.refusals.push(`${tower.name} with the tag of truck ${truck.number}: ${route.to}`);
+      day.tagMisses.push(`${tower.name} with the tag of truck ${truck.number}: ${route.to}`);
     }
     if (papers.loadCopy && by !== 'typing') return scan(phone, papers.loadCopy);
     const route = scan(phone, papers.ticketNo.toLowerCase());

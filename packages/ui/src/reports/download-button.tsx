@@ -1,7 +1,9 @@
 import type { Report } from '@debris/core/reports/report';
+import { useIsFocused } from '@react-navigation/native';
 import Download from 'lucide-react-native/icons/download';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Button, type ButtonProps } from '../kit/button';
+import { useDialogs } from '../kit/dialogs';
 import { messageOf } from '../kit/failure';
 import { Notice } from '../kit/notice';
 import type { Tone } from '../kit/theme';
@@ -26,6 +28,16 @@ export function DownloadButton({ report, ...button }: Props) {
   const [activeDownload, setActiveDownload] = useState<ActiveDownload | null>(null);
   const [outcome, setOutcome] = useState<Outcome | null>(null);
 
+  const dialogs = useDialogs();
+  const isFocused = useIsFocused();
+  const isVisible = useRef(false);
+  useEffect(() => {
+    isVisible.current = isFocused;
+    return () => {
+      isVisible.current = false;
+    };
+  }, [isFocused]);
+
   async function startDownload(request: Report) {
     setOutcome(null);
     try {
@@ -36,7 +48,10 @@ export function DownloadButton({ report, ...button }: Props) {
           : { tone: 'blue', title: 'Cancelled' },
       );
     } catch (error) {
-      setOutcome({ tone: 'red', title: 'Not downloaded', message: messageOf(error) });
+      const failure = { title: 'Not downloaded', message: messageOf(error) };
+      // A download continues after the user closes the sheet or leaves the screen.
+      if (isVisible.current) setOutcome({ ...failure, tone: 'red' });
+      else void dialogs.tell({ ...failure, danger: true });
     } finally {
       setActiveDownload(null);
     }

@@ -47,5 +47,9 @@ export const COLUMNS = {
     ],
   },
   truck: { label: 'Truck', names: numbered('truck', 'vehicle', 'placard') },
-  distance: { label: 'Miles', names: ['mileage', 'distance', 'haul miles', 'haul distance'] },
+  distance: {
+    label: 'Miles',
+    names: ['mileage', 'distance', 'haul miles', 'haul distance'],
+    lenient: true,
+  },
 } satisfies Record<string, Column>;

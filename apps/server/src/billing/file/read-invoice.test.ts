@@ -46,6 +46,20 @@ test.each(
     ),
     'blank lines': `\n${HEADER}\n\n${FIRST_ROW}\n,,,\n\n${SECOND_ROW}\n\n`,
     'three decimals': CANONICAL_CSV.replace('36.0,8.85', '36.000,8.850'),
+    'section labels that resemble ticket numbers': `${HEADER}\nWeek 1\n${FIRST_ROW}\nTotal week 1,,,318.60\nWeek 2\n${SECOND_ROW}`,
+    'scientific notation': CANONICAL_CSV.replace('318.60', '3.186E+02'),
+    // 0xF1 is ñ and 0x96 is an en dash.
+    'Windows-1252 names, bands and remarks': Buffer.from(
+      [
+        'Pe\xf1a Hauling',
+        `${HEADER},Driver,Miles`,
+        `${FIRST_ROW},Pe\xf1a,0\x9615`,
+        SECOND_ROW,
+        'Total \x96 week 2,,,1553.10',
+        'Remit to Pe\xf1a Hauling',
+      ].join('\r\n'),
+      'latin1',
+    ),
     'header aliases': CANONICAL_CSV.replace(HEADER, 'Load Ticket #,CY,$/CY,Total ($)'),
     'formulas in a workbook': workbookOf({
       Invoice: [
@@ -83,6 +97,17 @@ test('every charge and credit is kept, even one that names no ticket', async () 
     ['', 25_000],
     [TICKET_A, -31_860],
     [TICKET_B, -500],
+  ]);
+});
+
+test('a row without a ticket number that equals the previous row is not a subtotal', async () => {
+  expect(await parseInvoice(`${HEADER}\n${FIRST_ROW}\n,36.0,8.85,318.60`)).toHaveLength(2);
+});
+
+test('an undecodable truck name is rejected with the format to save in', async () => {
+  const file = Buffer.from(`${HEADER},Truck\n${FIRST_ROW},Pe\xf1a 2`, 'latin1');
+  expect(await parseInvoice(file)).toEqual([
+    { row: 2, message: expect.stringContaining('CSV UTF-8') },
   ]);
 });
 

@@ -8,13 +8,13 @@ import { aboutCell, checked, saysNothing } from '../../imports/table/cells';
 import type { Fail, TableFormat } from '../../imports/table/format';
 import { readTable } from '../../imports/table/read-table';
 import { COLUMNS } from './columns';
-import { marksIn, readFigure, type DecimalMark } from './figures';
+import { detectDecimalMarks, readFigure, type DecimalMark } from './figures';
 
 type Key = keyof typeof COLUMNS;
 type Cells = Record<Key, string>;
 
 /** In hundredths: $10,000,000 on one row. */
-const LARGEST = 1e9;
+const MAX_VALUE = 1e9;
 const words = text(200);
 
 const TOTAL_LABEL =
@@ -23,12 +23,12 @@ const TOTAL_LABEL =
 const isBlank = (cell: string) => saysNothing(cell.replace(/^\$ ?/, ''));
 
 /** One spelling for each number. The project's code stays off where the hauler left it off. */
-function ticketNoIn(cell: string): string | null {
+function normalizeTicketNo(cell: string): string | null {
   const read = parseTicketNo(cell);
   return read && formatTicketNo(read.shortCode ?? '', read).replace(/^-/, '');
 }
 
-function rowOf(cells: Cells, marks: DecimalMark[], fail: Fail): InvoiceRow {
+function parseRow(cells: Cells, marks: DecimalMark[], fail: Fail): InvoiceRow {
   function figure(key: Key): number | null {
     if (isBlank(cells[key])) return null;
     const read = readFigure(cells[key], 2, marks);
@@ -49,7 +49,7 @@ function rowOf(cells: Cells, marks: DecimalMark[], fail: Fail): InvoiceRow {
   // Miles only explain a rate, so a band such as "0-15" in their place is no fault.
   const distance = readFigure(cells.distance, 1, marks);
   return {
-    ticketNo: ticketNoIn(cells.ticketNo) ?? written('ticketNo'),
+    ticketNo: normalizeTicketNo(cells.ticketNo) ?? written('ticketNo'),
     truck: written('truck'),
     quantity,
     distance: typeof distance === 'number' ? distance : null,
@@ -60,24 +60,43 @@ function rowOf(cells: Cells, marks: DecimalMark[], fail: Fail): InvoiceRow {
   };
 }
 
-/** Knows a total that has no label, because it adds up the rows above or those since the last. */
-function runningTotals() {
-  const all = { rows: 0, sum: 0 };
-  let part = { rows: 0, sum: 0 };
+/**
+ * Returns a stateful predicate for unlabelled totals: rows without a ticket number whose value is
+ * the sum of all previous rows, or of those since the previous total.
+ */
+function createTotalDetector() {
+  const grandTotal = { rowCount: 0, sum: 0 };
+  let subtotal = { rowCount: 0, sum: 0 };
   return (row: InvoiceRow): boolean => {
-    const figure = row.amountCents ?? row.quantity ?? 0;
-    // A spreadsheet adds its rows before rounding them, which is up to half a cent each.
-    const adds = ({ rows, sum }: typeof all) => rows > 0 && Math.abs(figure - sum) <= rows / 2;
-    if (row.ticketNo === '' && (adds(all) || adds(part))) {
-      part = { rows: 0, sum: 0 };
+    const value = row.amountCents ?? row.quantity ?? 0;
+    // A row with a rate that equals a single previous row is a second identical load.
+    const minRowCount = row.rateCents === null ? 1 : 2;
+    // A spreadsheet sums unrounded values, so the tolerance is half a cent per row.
+    const matchesSum = ({ rowCount, sum }: typeof grandTotal) =>
+      rowCount >= minRowCount && Math.abs(value - sum) <= rowCount / 2;
+    if (row.ticketNo === '' && (matchesSum(grandTotal) || matchesSum(subtotal))) {
+      subtotal = { rowCount: 0, sum: 0 };
       return true;
     }
-    for (const total of [all, part]) {
-      total.rows++;
-      total.sum += figure;
+    for (const total of [grandTotal, subtotal]) {
+      total.rowCount++;
+      total.sum += value;
     }
     return false;
   };
+}
+
+function isRemarkOrLabelledTotal(cells: Cells, wholeRow: string[]): boolean {
+  const isTicketCellTotal = /\b(sub)?totals?\b/i.test(cells.ticketNo);
+  if (normalizeTicketNo(cells.ticketNo)) {
+    // "Week 2" and "Total week 2" also parse as abbreviated ticket numbers.
+    const isAbbreviated = !/\d{6}/.test(cells.ticketNo);
+    return isAbbreviated && (isTicketCellTotal || wholeRow.filter(Boolean).length === 1);
+  }
+  const isRemark = !/\d/.test(cells.quantity + cells.amount);
+  return (
+    isRemark || isTicketCellTotal || wholeRow.some((cell) => TOTAL_LABEL.test(cell.slice(0, 200)))
+  );
 }
 
 export function readInvoiceFile(
@@ -85,30 +104,25 @@ export function readInvoiceFile(
   choices: ImportChoices = {},
 ): Promise<TablePreview<InvoiceRow>> {
   let marks: DecimalMark[] = [];
-  let isTotal = runningTotals();
+  let isTotal = createTotalDetector();
   const format: TableFormat<Key, InvoiceRow> = {
     columns: COLUMNS,
     maxRows: MAX_INVOICE_ROWS,
     survey(rows) {
-      isTotal = runningTotals();
-      marks = marksIn(rows.flatMap(({ quantity, rate, amount }) => [quantity, rate, amount]));
-      // A workbook's numbers arrive with a point, however it shows them.
+      isTotal = createTotalDetector();
+      marks = detectDecimalMarks(
+        rows.flatMap(({ quantity, rate, amount }) => [quantity, rate, amount]),
+      );
+      // XLSX stores numbers with a decimal point, whatever their display format.
       if (marks.length === 0 && isZip(bytes)) marks = ['.'];
     },
-    readRow(cells, fail, _headings, wholeRow) {
-      if (!ticketNoIn(cells.ticketNo)) {
-        const isRemark = !/\d/.test(cells.quantity + cells.amount);
-        const isLabelled =
-          /\btotals?\b/i.test(cells.ticketNo) ||
-          wholeRow.some((cell) => TOTAL_LABEL.test(cell.slice(0, 200)));
-        if (isRemark || isLabelled) return null;
-      }
-      const row = rowOf(cells, marks, fail);
+    shouldSkipRow: isRemarkOrLabelledTotal,
+    readRow(cells, fail) {
+      const row = parseRow(cells, marks, fail);
       if (isTotal(row)) return null;
       if (row.amountCents === null && (row.quantity ?? -1) < 0) fail('Amount is empty.');
-      if (
-        [row.quantity, row.rateCents, row.amountCents].some((it) => Math.abs(it ?? 0) > LARGEST)
-      ) {
+      const values = [row.quantity, row.rateCents, row.amountCents];
+      if (values.some((value) => Math.abs(value ?? 0) > MAX_VALUE)) {
         fail('A figure is over 10,000,000, which is too large for one row.');
       }
       return row;

@@ -5,6 +5,8 @@ export interface Column {
   required?: boolean;
   /** The key of a column that can stand in for this required one. */
   unless?: string;
+  /** `readRow` ignores values of this column that it cannot parse, so undecodable text is no error. */
+  lenient?: boolean;
 }
 
 /** Ends the reading of one row, with a message for the admin. */
@@ -15,6 +17,8 @@ export interface TableFormat<Key extends string, Row> {
   maxRows: number;
   /** Sees every row before any is read, for what only the whole file shows. */
   survey?(rows: Record<Key, string>[]): void;
+  /** True for a row that holds no data, such as a footer. Its text need not be decodable. */
+  shouldSkipRow?(cells: Record<Key, string>, wholeRow: string[]): boolean;
   /** Cells come trimmed, and empty where their column is absent. Null skips a row, such as totals. */
   readRow(
     cells: Record<Key, string>,

@@ -15,7 +15,7 @@ const fail: Fail = (message) => {
   throw new BadRow(message);
 };
 
-function faultOf(readRow: () => unknown): string | null {
+function catchRowError(readRow: () => unknown): string | null {
   try {
     readRow();
     return null;
@@ -58,7 +58,7 @@ function linesUnder(found: { grid: Grid; index: number; headings?: string[] }, m
   return lines;
 }
 
-/** Reads a CSV or XLSX file. A fault of one row is listed; a fault of the file is thrown. */
+/** Reads a CSV or XLSX file. Row errors are returned in `errors`; file errors are thrown. */
 export async function readTable<Key extends string, Row>(
   bytes: Uint8Array,
   format: TableFormat<Key, Row>,
@@ -73,47 +73,59 @@ export async function readTable<Key extends string, Row>(
   };
   if (preview.errors.length > 0) return preview;
 
-  const byKey = (cells: string[]) =>
+  const mapCellsToKeys = (cells: string[]) =>
     Object.fromEntries(
       preview.columns.map(({ key, index }) => [key, index === null ? '' : (cells[index] ?? '')]),
     ) as Record<Key, string>;
-  const headingsByKey = byKey(headings);
-  // In a list with no headings, the row that stood in for them must not be lost.
-  const isBare =
-    found.known === 0 && !faultOf(() => format.readRow(headingsByKey, fail, byKey([]), headings));
-  const seen = new Map<string, TablePreview<Row>['rows'][number]>();
+  const headingsByKey = mapCellsToKeys(headings);
+  // If the presumed header parses as data, the file has no header and that row is imported too.
+  const isHeaderless =
+    found.known === 0 &&
+    !catchRowError(() => format.readRow(headingsByKey, fail, mapCellsToKeys([]), headings));
+  const rowsByIdentity = new Map<string, TablePreview<Row>['rows'][number]>();
+  const strictKeys = (Object.keys(format.columns) as Key[]).filter(
+    (key) => !format.columns[key].lenient,
+  );
 
-  function take(cells: string[], row: number) {
+  function addRow(cells: string[], row: number) {
     if (grid.sheet === null && cells.slice(headings.length).some(Boolean)) {
       fail('There are more cells than headings. Put quotes around a value that holds a separator.');
     }
-    const used = byKey(cells);
-    const garbled = Object.values<string>(used).find((cell) => cell.includes('\ufffd'));
-    if (garbled) {
+    const cellsByKey = mapCellsToKeys(cells);
+    if (format.shouldSkipRow?.(cellsByKey, cells)) return;
+    const undecodableCell = strictKeys
+      .map((key) => cellsByKey[key])
+      .find((cell) => cell.includes('\ufffd'));
+    if (undecodableCell) {
       fail(
-        `${aboutCell('The text', garbled)} is not UTF-8. Save the file as CSV UTF-8 or as .xlsx.`,
+        `${aboutCell('The text', undecodableCell)} is not UTF-8. Save the file as CSV UTF-8 or as .xlsx.`,
       );
     }
-    const values = format.readRow(used, fail, isBare ? byKey([]) : headingsByKey, cells);
+    const values = format.readRow(
+      cellsByKey,
+      fail,
+      isHeaderless ? mapCellsToKeys([]) : headingsByKey,
+      cells,
+    );
     if (values === null) return;
     if (format.identity) {
-      const earlier = seen.get(format.identity.of(values));
-      if (earlier && dequal(earlier.values, values)) return;
-      if (earlier)
-        fail(`Row ${earlier.row} has the same ${format.identity.label} with other details.`);
-      seen.set(format.identity.of(values), { row, values });
+      const duplicate = rowsByIdentity.get(format.identity.of(values));
+      if (duplicate && dequal(duplicate.values, values)) return;
+      if (duplicate)
+        fail(`Row ${duplicate.row} has the same ${format.identity.label} with other details.`);
+      rowsByIdentity.set(format.identity.of(values), { row, values });
     }
     preview.rows.push({ row, values });
   }
 
-  const lines = linesUnder(isBare ? { grid, index: -1 } : found, format.maxRows);
-  format.survey?.(lines.map(({ cells }) => byKey(cells)));
+  const lines = linesUnder(isHeaderless ? { grid, index: -1 } : found, format.maxRows);
+  format.survey?.(lines.map(({ cells }) => mapCellsToKeys(cells)));
   for (const { cells, row } of lines) {
     if (preview.errors.length === MAX_ERRORS) {
       preview.errors.push({ row, message: `Reading stopped here, after ${MAX_ERRORS} errors.` });
       break;
     }
-    const message = faultOf(() => take(cells, row));
+    const message = catchRowError(() => addRow(cells, row));
     if (message && !TOTALS.test(cells.find(Boolean) ?? '')) preview.errors.push({ row, message });
   }
   if (preview.rows.length + preview.errors.length === 0) {

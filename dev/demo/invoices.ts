@@ -9,9 +9,10 @@ import { readInvoice } from '@debris/server/billing/invoices';
 import { linesOf } from '@debris/server/billing/lines';
 import { saveRate } from '@debris/server/billing/rates';
 import { summarise } from '@debris/server/billing/summary';
+import { createLedger } from '@debris/server/ledger/ledger';
 import type { ServerParts } from '@debris/server/services';
 import { randomUUID } from 'node:crypto';
-import type { Stage } from './journal';
+import { createJournal, type Stage } from './journal';
 import { createDemoRates } from './rates';
 
 const HAULER = 'Prime Hauling';
@@ -68,8 +69,20 @@ function addBillingErrors(billable: Ticket[], paid: Ticket[], all: Ticket[]): Bi
   ];
 }
 
+/** Moves `ticket` into the second mileage band, so that its invoice lists a change. */
+async function correctDistance(parts: ServerParts, stage: Stage, ticket: Ticket): Promise<void> {
+  const correction = createJournal(stage).record('Admin', stage.now, {
+    type: 'corrected',
+    ticketId: ticket.id,
+    changes: { distance: 172 },
+    reason: 'Detour while the causeway was closed',
+  });
+  await createLedger(parts).submit(stage.projectId, stage.staff.Admin, [correction]);
+}
+
 /** Saves the rates, one approved invoice, and one invoice with errors that awaits approval. */
-export async function seedBilling({ db }: ServerParts, stage: Stage): Promise<void> {
+export async function seedBilling(parts: ServerParts, stage: Stage): Promise<void> {
+  const { db } = parts;
   const { projectId, timeZone } = stage;
   const author = { projectId, authorId: stage.staff.Admin.memberId };
   const backdateParts = (days: number) => ({ db, now: () => stage.now - days * DAY });
@@ -116,6 +129,8 @@ export async function seedBilling({ db }: ServerParts, stage: Stage): Promise<vo
     type: 'approved',
     fingerprint,
   });
+  const paidLoad = paid.find(({ kind }) => kind === 'load');
+  if (paidLoad) await correctDistance(parts, stage, paidLoad);
 
   // The last two tickets are omitted, so that they are listed as not billed.
   const billable = listPayableThrough(getPastDay(1)).slice(paid.length, -2);

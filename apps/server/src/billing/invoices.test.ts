@@ -1,5 +1,9 @@
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { createBillingProject, createTicket } from '../../../../test/support/billing';
+import {
+  buildInvoiceCsv,
+  createBillingProject,
+  createTicket,
+} from '../../../../test/support/billing';
 import { startServer } from '../../../../test/support/server';
 
 const server = await startServer();
@@ -43,6 +47,17 @@ test('a row with only a quantity is billed at the contract rate', async () => {
   expect(await admin.checkInvoice(invoiceId)).toMatchObject({
     approvedCents: 31_860,
     groups: [{ verdict: 'match' }],
+  });
+});
+
+test('a flagged ticket is approved, but listed separately with its flag', async () => {
+  const { crew, admin } = await createBillingProject(server);
+  const ticket = await createTicket(crew, { load: { outOfBoundary: true } });
+  expect(
+    await admin.checkInvoice(await admin.importInvoice(buildInvoiceCsv([ticket]))),
+  ).toMatchObject({
+    approvedCents: 31_860,
+    groups: [{ verdict: 'flagged', lines: [{ notes: ['Flagged: Loaded outside the boundary.'] }] }],
   });
 });
 

@@ -1,5 +1,5 @@
 import type { Setup } from '../setup/rows';
-import { whyHeld } from './check-rows';
+import { describeHold } from './check-rows';
 import { billsFor, type InvoiceHead } from './invoice';
 import { basisOf, type Basis, type BilledTicket } from './line';
 import type { PriceOf } from './price';
@@ -34,7 +34,7 @@ export function changeSince(approved: Basis, ticket: BilledTicket, terms: Terms)
   if (ticket.status === 'void') return lost(`Voided: ${ticket.voidReason}`);
   if (ticket.status === 'open') return lost('Open again: its close was moved to another ticket.');
   const price = terms.priceOf(ticket);
-  if (price.is === 'notPayable') return lost(`Held: ${whyHeld(ticket)}`);
+  if (price.is === 'notPayable') return lost(`Held: ${describeHold(ticket)}`);
   if (!billsFor(terms.invoice, ticket.contractor))
     return lost(`The ticket now names ${ticket.contractor}.`);
   if (price.is === 'noRate') return { notes: [price.why], nowCents: null };

@@ -1,4 +1,4 @@
-import { codeOf, holds } from '../findings/finding';
+import { codeOf, holds, type Finding } from '../findings/finding';
 import { FINDINGS } from '../findings/table';
 import { differencesOf } from './differences';
 import { billsFor, type InvoiceHead, type NumberedRow } from './invoice';
@@ -19,7 +19,7 @@ interface Terms {
   netOfCredits: ReadonlyMap<string, number>;
 }
 
-function refused(
+function createUnpaidLine(
   row: NumberedRow,
   ticket: Candidate | undefined,
   verdict: Verdict,
@@ -35,40 +35,48 @@ function refused(
   };
 }
 
-export function whyHeld({ findings }: BilledTicket): string {
-  const titles = findings.filter(holds).map((finding) => FINDINGS[codeOf(finding)].title);
-  return `${[...new Set(titles)].join('. ') || 'Its quantity is not known'}.`;
+const listFindingTitles = (findings: Finding[]): string[] => [
+  ...new Set(findings.map((finding) => FINDINGS[codeOf(finding)].title)),
+];
+
+export function describeHold({ findings }: BilledTicket): string {
+  return `${listFindingTitles(findings.filter(holds)).join('. ') || 'Its quantity is not known'}.`;
 }
 
-function checkCharge(row: NumberedRow, ticket: Candidate, terms: Terms, net?: number): Line {
-  const refuse = (verdict: Verdict, note: string) => refused(row, ticket, verdict, note);
+/** `netCents` is the sum of the ticket's rows, and is set only if one of them is a credit. */
+function checkCharge(row: NumberedRow, ticket: Candidate, terms: Terms, netCents?: number): Line {
+  const rejectRow = (verdict: Verdict, note: string) =>
+    createUnpaidLine(row, ticket, verdict, note);
   if (ticket.paid) {
     const { cents, invoiceNo } = ticket.paid;
-    return refuse('earlier', `${formatMoney(cents)} was approved on invoice ${invoiceNo}.`);
+    return rejectRow('earlier', `${formatMoney(cents)} was approved on invoice ${invoiceNo}.`);
   }
-  if (ticket.status === 'void') return refuse('void', ticket.voidReason ?? 'Voided.');
+  if (ticket.status === 'void') return rejectRow('void', ticket.voidReason ?? 'Voided.');
   if (ticket.contractor !== null && !billsFor(terms.invoice, ticket.contractor)) {
-    return refuse('otherContractor', `The ticket names ${ticket.contractor}.`);
+    return rejectRow('otherContractor', `The ticket names ${ticket.contractor}.`);
   }
-  if (ticket.status === 'open') return refuse('open', 'The load has not been closed.');
+  if (ticket.status === 'open') return rejectRow('open', 'The load has not been closed.');
   const price = terms.priceOf(ticket);
-  if (price.is === 'notPayable') return refuse('held', whyHeld(ticket));
-  if (price.is === 'noRate') return refuse('noRate', price.why);
+  if (price.is === 'notPayable') return rejectRow('held', describeHold(ticket));
+  if (price.is === 'noRate') return rejectRow('noRate', price.why);
 
-  // A row with a quantity alone is billed at the contract's rate.
+  // A row with only a quantity is billed at the contract rate.
   const amountCents = row.amountCents ?? amountOf(row.quantity ?? 0, price.rateCents);
-  const billed = { ...row, amountCents };
-  const notes = differencesOf(billed, ticket, price);
-  const asked = Math.max(0, net ?? amountCents);
-  if (asked !== amountCents)
-    notes.push(`With its credit, the ticket is billed at ${formatMoney(asked)}.`);
+  const billedRow = { ...row, amountCents };
+  const differences = differencesOf(billedRow, ticket, price);
+  const requestedCents = Math.max(0, netCents ?? amountCents);
+  if (requestedCents !== amountCents) {
+    differences.push(`With its credit, the ticket is billed at ${formatMoney(requestedCents)}.`);
+  }
+  const flags = listFindingTitles(ticket.findings).map((title) => `Flagged: ${title}.`);
+  const matchVerdict = flags.length > 0 ? 'flagged' : 'match';
   return {
-    ...billed,
-    verdict: notes.length > 0 ? 'differs' : 'match',
-    notes,
+    ...billedRow,
+    verdict: differences.length > 0 ? 'differs' : matchVerdict,
+    notes: [...differences, ...flags],
     ticketId: ticket.id,
     basis: basisOf(ticket, price),
-    approvedCents: Math.min(asked, price.amountCents),
+    approvedCents: Math.min(requestedCents, price.amountCents),
   };
 }
 
@@ -81,7 +89,7 @@ export function rowChecker(terms: Terms) {
   function checkCredit(row: NumberedRow, cents: number, tickets: readonly Candidate[]): Line {
     const ticket = tickets.find(({ paid }) => paid) ?? tickets[0];
     const credit = (approvedCents: number, note: string) => ({
-      ...refused(row, ticket, 'credit', note),
+      ...createUnpaidLine(row, ticket, 'credit', note),
       approvedCents,
     });
     if (!ticket) return credit(cents, 'Taken off in full.');
@@ -100,7 +108,7 @@ export function rowChecker(terms: Terms) {
     const [first] = tickets;
     if (!first) {
       const note = row.ticketNo ? 'No ticket has this number.' : 'The row names no ticket.';
-      return refused(row, first, 'unknown', note);
+      return createUnpaidLine(row, first, 'unknown', note);
     }
     const net = netLeft.get(row.ticketNo);
     const [best] = tickets
@@ -108,7 +116,12 @@ export function rowChecker(terms: Terms) {
       .map((ticket) => checkCharge(row, ticket, terms, net))
       .sort((a, b) => ALL_VERDICTS.indexOf(a.verdict) - ALL_VERDICTS.indexOf(b.verdict));
     if (!best?.ticketId) {
-      return refused(row, first, 'repeat', `Already billed on row ${billedOnRow.get(first.id)}.`);
+      return createUnpaidLine(
+        row,
+        first,
+        'repeat',
+        `Already billed on row ${billedOnRow.get(first.id)}.`,
+      );
     }
     billedOnRow.set(best.ticketId, row.row);
     if (net !== undefined) netLeft.set(row.ticketNo, net - best.approvedCents);

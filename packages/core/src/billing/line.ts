@@ -5,6 +5,10 @@ import { sizeOf, type Priceable, type Priced } from './price';
 /** What a check can say of a row, in the order in which results are listed. */
 export const VERDICTS = {
   match: { label: 'Matches', meaning: 'These agree with the tickets and are approved as billed.' },
+  flagged: {
+    label: 'Matches, flagged',
+    meaning: 'These are approved as billed. At the check, their flags had not been reviewed.',
+  },
   differs: {
     label: 'Differs',
     meaning: 'Each is approved at the lower of what was billed and what the ticket supports.',

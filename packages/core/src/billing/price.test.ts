@@ -23,6 +23,7 @@ const LOAD = {
   contractor: 'Gulf Hauling',
   distance: 47,
   measure: null,
+  findings: [],
 };
 const getPrice = pricing([
   createRate([

@@ -1,4 +1,5 @@
 import { graphql } from '@debris/client/api/graphql';
+import type { Verdict } from '@debris/core/billing/line';
 import { formatMoney } from '@debris/core/billing/money';
 import CheckIcon from 'lucide-react-native/icons/check';
 import { useClient } from '../../app/client-context';
@@ -55,44 +56,47 @@ interface Props {
   invoiceKey: InvoiceKey;
   check: Check;
   /** Also called after a rejected mutation, which means that `check` was stale. */
-  reload(): void;
+  onSettled(): void;
 }
 
-export function ApproveButton({ invoiceKey, check, reload }: Props) {
+function describeApproval({ invoice, invoiceCheck: { billedCents, groups } }: Check): string {
+  const countRows = (...verdicts: Verdict[]) =>
+    groups
+      .filter(({ verdict }) => verdicts.includes(verdict))
+      .reduce((sum, { rows }) => sum + rows, 0);
+  const flaggedCount = countRows('flagged');
+  const deferredCount = countRows('noRate', 'held', 'open');
+  const sentences = [
+    `Invoice ${invoice.number} bills ${formatMoney(billedCents)}.`,
+    'Its approved tickets cannot be paid on another invoice.',
+    flaggedCount > 0 &&
+      `${counted(flaggedCount, 'matching ticket is', 'matching tickets are')} still flagged in Review.`,
+    deferredCount > 0 &&
+      `${counted(deferredCount, 'row that is', 'rows that are')} held, open or without a rate can be billed again later.`,
+  ];
+  return sentences.filter(Boolean).join(' ');
+}
+
+export function ApproveButton({ invoiceKey, check, onSettled }: Props) {
   const { api } = useClient();
   const dialogs = useDialogs();
   const id = useFactId();
-  const { approvedCents, billedCents, groups, fingerprint } = check.invoiceCheck;
-  const amount = formatMoney(approvedCents);
+  const { approvedCents, fingerprint } = check.invoiceCheck;
+  const label = `Approve ${formatMoney(approvedCents)}`;
 
   async function approveInvoice() {
-    const unsettledRowCount = groups
-      .filter(({ verdict }) => ['noRate', 'held', 'open'].includes(verdict))
-      .reduce((sum, { rows }) => sum + rows, 0);
-    const sentences = [
-      `Invoice ${check.invoice.number} bills ${formatMoney(billedCents)}.`,
-      'Its approved tickets cannot be paid on another invoice.',
-      unsettledRowCount > 0 &&
-        `${counted(unsettledRowCount, 'row that is', 'rows that are')} held, open or without a rate can be billed again later.`,
-    ];
-    const message = sentences.filter(Boolean).join(' ');
-    if (!(await dialogs.confirm({ title: `Approve ${amount}?`, message, confirm: 'Approve' })))
-      return;
-    await api.mutate(Approve, { ...invoiceKey, id, fingerprint }).finally(reload);
+    const confirmed = await dialogs.confirm({
+      title: `${label}?`,
+      message: describeApproval(check),
+      confirm: 'Approve',
+    });
+    if (confirmed) await api.mutate(Approve, { ...invoiceKey, id, fingerprint }).finally(onSettled);
   }
-  return (
-    <Button
-      grow
-      kind="main"
-      label={`Approve ${amount}`}
-      icon={CheckIcon}
-      onPress={approveInvoice}
-    />
-  );
+  return <Button grow kind="main" label={label} icon={CheckIcon} onPress={approveInvoice} />;
 }
 
 /** Withdraws an approval, or discards an invoice that has none. */
-export function WithdrawOrDiscardButton({ invoiceKey, check: { invoice }, reload }: Props) {
+export function WithdrawOrDiscardButton({ invoiceKey, check: { invoice }, onSettled }: Props) {
   const { api } = useClient();
   const dialogs = useDialogs();
   const id = useFactId();
@@ -107,7 +111,7 @@ export function WithdrawOrDiscardButton({ invoiceKey, check: { invoice }, reload
       danger: true,
     });
     if (reason)
-      await api.mutate(Withdraw, { ...invoiceKey, id, approvalId, reason }).finally(reload);
+      await api.mutate(Withdraw, { ...invoiceKey, id, approvalId, reason }).finally(onSettled);
   }
 
   async function discardInvoice() {
@@ -117,7 +121,7 @@ export function WithdrawOrDiscardButton({ invoiceKey, check: { invoice }, reload
       confirm: 'Discard',
       danger: true,
     });
-    if (reason) await api.mutate(Discard, { ...invoiceKey, id, reason }).finally(reload);
+    if (reason) await api.mutate(Discard, { ...invoiceKey, id, reason }).finally(onSettled);
   }
 
   if (!approval)

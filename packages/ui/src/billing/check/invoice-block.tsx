@@ -1,8 +1,8 @@
 import { ALL_CONTRACTORS } from '@debris/core/billing/invoice';
 import { formatMoney } from '@debris/core/billing/money';
-import { useToday } from '../../app/use-now';
+import { dayRange, formatDate } from '@debris/core/time';
+import { useProject } from '../../app/use-data';
 import { Badge } from '../../kit/badge';
-import { nameOfDay } from '../../kit/day-picker';
 import { Row } from '../../kit/layout';
 import { Text } from '../../kit/text';
 import { Cell, TitleBlock } from '../../kit/title-block';
@@ -18,7 +18,7 @@ const AMOUNT_LABELS = {
 
 export function InvoiceBlock({ invoice, invoiceCheck: { billedCents, approvedCents } }: Check) {
   const wide = useWide();
-  const today = useToday();
+  const { timeZone } = useProject();
   const { number, status, contractor, through } = invoice;
   const badge = STATUS_BADGES[status];
   const kind = wide ? 'id' : 'strong';
@@ -31,7 +31,10 @@ export function InvoiceBlock({ invoice, invoiceCheck: { billedCents, approvedCen
         </Row>
       </Cell>
       <Cell label="Contractor" value={contractor || ALL_CONTRACTORS} />
-      <Cell label="Work through" value={through ? nameOfDay(through, today) : 'To date'} />
+      <Cell
+        label="Work through"
+        value={through ? formatDate(dayRange(through, timeZone).from, timeZone) : 'To date'}
+      />
       <Cell label="Billed" kind={kind} value={formatMoney(billedCents)} />
       <Cell label="Not approved" kind={kind} value={formatMoney(billedCents - approvedCents)} />
       <Cell

@@ -42,7 +42,7 @@ function InvoiceCheck({ invoiceId }: { invoiceId: string }) {
   }
 
   const { number, fileName, status, decisions } = check.invoice;
-  const decisionProps = { invoiceKey, check, reload: () => refetch() };
+  const decisionProps = { invoiceKey, check, onSettled: () => refetch() };
   const approveButton = canManage && status === 'waiting' && (
     <ApproveButton key={decisions.length} {...decisionProps} />
   );

@@ -1,45 +1,51 @@
 import { formatDecimal } from '@debris/core/input/decimal';
 import { useIsFocused } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Badge } from '../../kit/badge';
-import { Row, Ruled, Section } from '../../kit/layout';
+import { Icon } from '../../kit/icon';
+import { Row, Section } from '../../kit/layout';
 import { Sheet } from '../../kit/sheet';
 import { Tap } from '../../kit/tap';
 import { Text } from '../../kit/text';
-import { colors, size, space } from '../../kit/theme';
+import { colors, sheet, size, space } from '../../kit/theme';
 import { useWide } from '../../kit/use-wide';
 import { useNav } from '../../navigation/route';
 import type { InvoiceKey } from '../invoices/invoice';
 import type { Check } from './documents';
 import { useResults, type Result } from './use-results';
 
-function ResultRow({
-  result,
-  selected,
-  onPress,
-}: {
+const MIN_TILE_WIDTH = 260;
+
+interface TileProps {
   result: Result;
   selected: boolean;
   onPress(): void;
-}) {
-  const { label, tone, count, amount } = result;
+}
+
+function ResultTile({ result: { label, tone, count, amount }, selected, onPress }: TileProps) {
+  const wide = useWide();
+  const flexBasis = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
   return (
     <Tap
       aria-current={selected}
       onPress={onPress}
-      style={[styles.result, selected && styles.selected]}
+      style={[styles.tile, { flexBasis }, selected && styles.selected]}
     >
-      <Row spread wrap={false}>
-        <Badge label={label} tone={tone} />
-        {count !== null && <Text kind="title">{formatDecimal(count, 0)}</Text>}
-      </Row>
-      <Text kind="hint">{amount}</Text>
+      <View style={styles.tileText}>
+        <Row>
+          <Badge label={label} tone={tone} />
+        </Row>
+        <Text kind="hint">{amount}</Text>
+      </View>
+      {count !== null && <Text kind="title">{formatDecimal(count, 0)}</Text>}
+      {!wide && <Icon of={ChevronRight} color="softInk" />}
     </Tap>
   );
 }
 
-/** Master-detail view of the results. The detail is a side pane in a wide window, otherwise a sheet. */
+/** A tile for each result. The selected one is listed below in a wide window, otherwise in a sheet. */
 export function Results({ invoiceKey, check }: { invoiceKey: InvoiceKey; check: Check }) {
   const nav = useNav();
   const wide = useWide();
@@ -49,22 +55,8 @@ export function Results({ invoiceKey, check }: { invoiceKey: InvoiceKey; check: 
   const defaultResult =
     results.find(({ tone }) => tone === 'amber' || tone === 'red') ?? results[0];
   const selectedResult =
-    results.find((result) => result.key === selectedKey) ?? (wide ? defaultResult : undefined);
+    results.find(({ key }) => key === selectedKey) ?? (wide ? defaultResult : undefined);
 
-  const menu = (
-    <Section title="Result">
-      <Ruled>
-        {results.map((result) => (
-          <ResultRow
-            key={result.key}
-            result={result}
-            selected={result === selectedResult}
-            onPress={() => setSelectedKey(result.key)}
-          />
-        ))}
-      </Ruled>
-    </Section>
-  );
   const detail = selectedResult && (
     <>
       <Text color="softInk">{selectedResult.meaning}</Text>
@@ -76,38 +68,54 @@ export function Results({ invoiceKey, check }: { invoiceKey: InvoiceKey; check: 
       })}
     </>
   );
-  if (!wide) {
-    return (
-      <>
-        {menu}
-        {selectedResult && isFocused && (
-          <Sheet title={selectedResult.label} width="column" onClose={() => setSelectedKey(null)}>
-            {detail}
-          </Sheet>
-        )}
-      </>
-    );
-  }
   return (
-    <View style={styles.split}>
-      <View style={styles.menu}>{menu}</View>
-      <View style={styles.detail}>
-        {selectedResult && <Section title={selectedResult.label}>{detail}</Section>}
+    <>
+      <View style={styles.frame}>
+        <View style={styles.grid}>
+          {results.map((result) => (
+            <ResultTile
+              key={result.key}
+              result={result}
+              selected={result === selectedResult}
+              onPress={() => setSelectedKey(result.key)}
+            />
+          ))}
+        </View>
       </View>
-    </View>
+      {selectedResult && wide && <Section title={selectedResult.label}>{detail}</Section>}
+      {selectedResult && !wide && isFocused && (
+        <Sheet title={selectedResult.label} width="column" onClose={() => setSelectedKey(null)}>
+          {detail}
+        </Sheet>
+      )}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  split: { flexDirection: 'row', gap: space.l },
-  menu: { width: 300 },
-  detail: { flex: 1 },
-  result: {
-    paddingHorizontal: space.m,
+  frame: { ...sheet, overflow: 'hidden' },
+  // The negative margins clip the borders of the last column and row.
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    marginRight: -size.rule,
+    marginBottom: -size.rule,
+  },
+  tile: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.s,
+    paddingLeft: space.s,
+    paddingRight: space.m,
     paddingVertical: space.s,
     borderLeftWidth: 2 * size.edge,
-    borderColor: colors.sheet,
-    backgroundColor: colors.sheet,
+    borderRightWidth: size.rule,
+    borderBottomWidth: size.rule,
+    borderColor: colors.rule,
+    borderLeftColor: 'transparent',
   },
-  selected: { borderColor: colors.blue, backgroundColor: colors.blueTint },
+  tileText: { flex: 1, gap: space.xs },
+  selected: { borderLeftColor: colors.blue, backgroundColor: colors.blueTint },
 });

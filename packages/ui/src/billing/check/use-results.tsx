@@ -28,6 +28,7 @@ export interface Result {
 /** Amber verdicts can be resolved by an admin. Red verdicts need a corrected invoice. */
 const TONES: Record<Verdict, Tone> = {
   match: 'green',
+  flagged: 'amber',
   differs: 'amber',
   noRate: 'amber',
   held: 'amber',

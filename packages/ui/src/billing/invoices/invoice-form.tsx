@@ -5,6 +5,7 @@ import { useProject } from '../../app/use-data';
 import { useFactId } from '../../app/use-fact-id';
 import { useToday } from '../../app/use-now';
 import { Button } from '../../kit/button';
+import { useDialogs } from '../../kit/dialogs';
 import { FormScreen } from '../../kit/form/form-screen';
 import { useSchemaForm } from '../../kit/form/use-schema-form';
 import { Cell, TitleBlock } from '../../kit/title-block';
@@ -29,6 +30,7 @@ export function InvoiceForm({
 }) {
   const { api } = useClient();
   const nav = useNav();
+  const dialogs = useDialogs();
   const today = useToday();
   const invoiceKey = { projectId: useProject().id, invoiceId: useFactId() };
   const contractors = [...useContractors(), ALL_CONTRACTORS_OPTION];
@@ -50,6 +52,20 @@ export function InvoiceForm({
       nav.replace('Invoice', { invoiceId: invoiceKey.invoiceId });
     },
   });
+
+  async function replaceFile() {
+    const confirmed =
+      form.state.isDefaultValue ||
+      (await dialogs.confirm({
+        title: 'Start again with another file?',
+        message: 'What you entered here will be lost.',
+        cancel: 'Keep editing',
+        confirm: 'Start again',
+        danger: true,
+      }));
+    if (confirmed) onAnotherFile();
+  }
+
   return (
     <FormScreen form={form} submit="Check invoice">
       <TitleBlock>
@@ -71,14 +87,14 @@ export function InvoiceForm({
         {(f) => (
           <f.Day
             label="Work through (optional)"
-            hint="Later tickets are not listed as missing from it"
+            hint="The last day that the invoice covers"
             today={today}
             placeholder="To date"
             onClear={() => f.handleChange(null)}
           />
         )}
       </form.AppField>
-      <Button kind="quiet" label="Another file" onPress={onAnotherFile} />
+      <Button kind="quiet" label="Another file" onPress={replaceFile} />
     </FormScreen>
   );
 }

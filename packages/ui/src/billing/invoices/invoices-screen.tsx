@@ -15,6 +15,7 @@ import { Online } from '../../kit/online';
 import { Screen } from '../../kit/screen';
 import { Empty } from '../../kit/states';
 import { Cell, TitleBlock } from '../../kit/title-block';
+import { useWide } from '../../kit/use-wide';
 import { useNav } from '../../navigation/route';
 import { useFocusedQuery } from '../use-focused-query';
 import { InvoiceFields, STATUS_BADGES, type Invoice } from './invoice';
@@ -45,6 +46,7 @@ const formatOptionalMoney = (cents?: number | null) =>
 
 function InvoiceList({ invoices }: { invoices: Invoice[] }) {
   const nav = useNav();
+  const wide = useWide();
   const { id: projectId, timeZone } = useProject();
   const [{ data, error }] = useFocusedQuery({ query: ReadChanged, variables: { projectId } });
 
@@ -83,8 +85,12 @@ function InvoiceList({ invoices }: { invoices: Invoice[] }) {
   return (
     <>
       <TitleBlock>
-        <Cell label="Approved to date" kind="title" value={formatMoney(approvedCents)} />
-        <Cell label="Waiting" kind="title" value={counted(waitingCount, 'invoice')} />
+        <Cell label="Approved to date" kind="id" full={!wide} value={formatMoney(approvedCents)} />
+        <Cell
+          label="Waiting"
+          kind={wide ? 'id' : 'strong'}
+          value={counted(waitingCount, 'invoice')}
+        />
       </TitleBlock>
       {error && (
         <Notice

@@ -91,16 +91,16 @@ export function TableImport<Kind extends keyof ImportRows>(props: Props<Kind>) {
       <TitleBlock>
         <Cell label="File" value={file.name} />
       </TitleBlock>
-      {tableErrors.length === 0 && (
-        <Row>
-          {ready && <Button grow label="Another file" onPress={pickFile} />}
+      <Row>
+        {rowErrors.length === 0 && <Button grow label="Another file" onPress={pickFile} />}
+        {tableErrors.length === 0 && (
           <Button
             grow
             label={columnsVisible ? 'Hide columns' : 'Columns'}
             onPress={() => setColumnsVisible(!columnsVisible)}
           />
-        </Row>
-      )}
+        )}
+      </Row>
       {tableErrors.length > 0 && (
         <Notice tone="amber" title="Check the columns" message={tableErrors.join(' ')} />
       )}
@@ -126,13 +126,14 @@ export function TableImport<Kind extends keyof ImportRows>(props: Props<Kind>) {
   const applyButton = (
     <Button
       kind="main"
-      label={applyLabel ?? `Import ${counted(rows.length, ...noun)}`}
+      label={applyLabel ?? (ready ? `Import ${counted(rows.length, ...noun)}` : 'Import')}
       busy={busy}
+      disabled={!ready}
       onPress={() => onApply(rows, fileState)}
     />
   );
   return (
-    <Screen scroll={false} action={ready ? applyButton : pickButton}>
+    <Screen scroll={false} action={rowErrors.length > 0 ? pickButton : applyButton}>
       <List
         tabIndex={0}
         data={ready ? rows.map(describe) : rowErrors}

@@ -1,5 +1,5 @@
 import { recordIdOf, type Fact } from '@debris/core/facts/fact';
-import { sameFact } from '@debris/core/facts/history';
+import { ofType, sameFact } from '@debris/core/facts/history';
 import type { Finding } from '@debris/core/findings/finding';
 import type { Ticket } from '@debris/core/tickets/ticket';
 import { recordIdOfTicket, ticketNoOf } from '@debris/core/tickets/ticket-id';
@@ -98,13 +98,20 @@ export async function openIntake(write: ProjectWrite, shortCode: string, incomin
       const recordId = recordIdOf(fact);
       const ticketNo = numberOf(fact);
       const sameId = [...(byId.get(fact.id) ?? [])];
-      const sameNumber = (recordsByNumber.get(ticketNo ?? '') ?? []).filter((id) =>
-        records.get(id)?.some((known) => known.type === 'opened' && !known.entered),
+      const getOpenings = (id: string) => ofType(records.get(id) ?? [], 'opened');
+      const wasOpenedOnPhone = (id: string) => getOpenings(id).some(({ entered }) => !entered);
+      const sameNumber = (recordsByNumber.get(ticketNo ?? '') ?? []).filter(
+        (id) => getOpenings(id).length > 0,
       );
+      const numberReused = sameNumber.some(wasOpenedOnPhone);
+      const otherRecordIds = sameNumber.filter((id) => id !== recordId);
+      // A ticket entered from paper under the wrong truck is the same load under another record id.
+      const isFromPaper = fact.type === 'opened' && fact.entered !== undefined;
+      const duplicatesPaper = otherRecordIds.some((id) => isFromPaper || !wasOpenedOnPhone(id));
       append(fact, sender, [
         ...marks,
-        ...(sameId.length > 0 ? (['reusedId'] as const) : []),
-        ...(sameNumber.some((id) => id !== recordId) ? (['sharedId'] as const) : []),
+        ...(sameId.length > 0 || duplicatesPaper ? (['reusedId'] as const) : []),
+        ...(otherRecordIds.length > 0 ? (['sharedId'] as const) : []),
       ]);
       if (ticketNo) addTo(recordsByNumber, ticketNo, recordId);
       const earlier = [
@@ -112,7 +119,7 @@ export async function openIntake(write: ProjectWrite, shortCode: string, incomin
         ...sameNumber,
       ];
       for (const id of new Set(earlier)) if (id !== recordId) noteSharing(id, sender);
-      return { numberReused: sameNumber.length > 0 };
+      return { numberReused };
     },
 
     /** Stores the new facts, and gives them with the whole of each record that they changed. */

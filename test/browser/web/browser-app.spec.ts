@@ -216,3 +216,39 @@ test('MapLibre draws a boundary of 100,000 corners, with and without its base ma
   await map.click();
   await expect(page.getByRole('dialog')).toContainText('Zone 1');
 });
+
+const getIdleMap = (page: Page) => page.locator('.maplibregl-map[aria-busy=false]');
+
+test('the map opens for the first time without a script request', async ({ openWindow, crew }) => {
+  const page = await openWindow();
+  await stubBaseMap(page);
+  const mapChunkResponse = page.waitForResponse(/draw-map/);
+  await signIn(page, crew.loader.email);
+  await (await mapChunkResponse).finished();
+
+  await page.route('**/*.js', (route) => route.abort('internetdisconnected'));
+  await page.getByRole('tab', { name: 'Map' }).click();
+
+  await expect(getIdleMap(page)).toBeVisible();
+});
+
+test('the map survives an update while its WebGL context is lost', async ({ openWindow, crew }) => {
+  const page = await openWindow();
+  await stubBaseMap(page);
+  await signIn(page, crew.loader.email);
+  await page.getByRole('tab', { name: 'Map' }).click();
+  const contextControl = await getIdleMap(page)
+    .locator('canvas')
+    .evaluateHandle(async (canvas: HTMLCanvasElement) => {
+      const extension = canvas.getContext('webgl2').getExtension('WEBGL_lose_context');
+      extension.loseContext();
+      await new Promise((resolve) => canvas.addEventListener('webglcontextlost', resolve));
+      return extension;
+    });
+
+  await page.context().setGeolocation({ latitude: CURB.lat + 0.01, longitude: CURB.lng });
+  await expect(page.locator('.maplibregl-map[aria-busy=true]')).toBeVisible();
+  await contextControl.evaluate((extension) => extension.restoreContext());
+
+  await expect(getIdleMap(page)).toBeVisible();
+});

@@ -1,7 +1,8 @@
 import { shrinkPhoto } from '@debris/client/photos/shrink-photo';
 import { PhotoError, type PhotoPort } from '@debris/client/ports/photos';
-import { openDB, type DBSchema } from 'idb';
+import type { DBSchema } from 'idb';
 import { chooseFile } from './choose-file';
+import { createDatabaseGetter } from './indexed-db';
 
 const JPEG = 'image/jpeg';
 
@@ -28,37 +29,40 @@ async function toJpeg(file: File) {
 
 /** `name` is that of the storage; photos have a database of their own beside it. */
 export async function openBrowserPhotos(name: string): Promise<PhotoPort> {
-  const database = await openDB<Schema>(`${name}-photos`, 1, {
-    upgrade: (created) => created.createObjectStore('photos'),
-    blocking: () => database.close(),
-  });
+  const getDatabase = createDatabaseGetter<Schema>(`${name}-photos`, ['photos']);
+  await getDatabase();
   const urls = new Map<string, string>();
 
-  const read = async (id: string) => (await database.get('photos', id)) ?? null;
+  async function readPhoto(id: string) {
+    const database = await getDatabase();
+    return (await database.get('photos', id)) ?? null;
+  }
 
-  async function save(id: string, bytes: Uint8Array<ArrayBuffer>) {
+  async function savePhoto(id: string, bytes: Uint8Array<ArrayBuffer>) {
+    const database = await getDatabase();
     const transaction = database.transaction('photos', 'readwrite', { durability: 'strict' });
     await Promise.all([transaction.store.put(bytes, id), transaction.done]);
   }
 
   return {
-    read,
-    save,
+    read: readPhoto,
+    save: savePhoto,
     async take(id) {
       const file = await chooseFile({ accept: 'image/*', capture: 'environment' });
       if (!file) return false;
-      await save(id, await toJpeg(file)).catch(() => {
+      await savePhoto(id, await toJpeg(file)).catch(() => {
         throw new PhotoError('The photo could not be saved. Free some space and try again.');
       });
       return true;
     },
     recover: async () => false,
     async uri(id) {
-      const bytes = urls.has(id) ? null : await read(id);
+      const bytes = urls.has(id) ? null : await readPhoto(id);
       if (bytes) urls.set(id, URL.createObjectURL(new Blob([bytes], { type: JPEG })));
       return urls.get(id) ?? null;
     },
     async delete(id) {
+      const database = await getDatabase();
       await database.delete('photos', id);
       URL.revokeObjectURL(urls.get(id) ?? '');
       urls.delete(id);

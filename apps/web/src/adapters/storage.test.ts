@@ -1,3 +1,4 @@
+import { forceCloseDatabase } from 'fake-indexeddb';
 import 'fake-indexeddb/auto';
 import { openDB } from 'idb';
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
@@ -72,6 +73,21 @@ it('lets a tab that slept through a hand-over save nothing', async () => {
   await awake.flush();
   await expect(asleep.flush()).rejects.toThrow('another tab');
   expect((await open()).stores.own.get('ticket 1')).toBe('awake');
+});
+
+it('reconnects after the browser terminates the connection', async () => {
+  const openSpy = vi.spyOn(indexedDB, 'open');
+  const { stores, flush } = await open();
+  const connection = openSpy.mock.results[0].value.result;
+  await new Promise((resolve) => {
+    connection.addEventListener('close', resolve);
+    forceCloseDatabase(connection);
+  });
+
+  stores.own.set('ticket', '7');
+  await flush();
+
+  expect((await open()).stores.own.get('ticket')).toBe('7');
 });
 
 it('opens the database of the first release', async () => {

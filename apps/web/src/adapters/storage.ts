@@ -1,5 +1,6 @@
 import { STORE_NAMES, type KeyValueStore, type StoragePort } from '@debris/client/ports/storage';
-import { openDB, type DBSchema, type IDBPDatabase } from 'idb';
+import type { DBSchema, IDBPDatabase } from 'idb';
+import { createDatabaseGetter } from './indexed-db';
 
 const TABLES = [...STORE_NAMES, 'secrets'] as const;
 const ALL_TABLES = [...TABLES, 'opening'] as const;
@@ -58,12 +59,9 @@ async function commit(database: Database, opening: string, writes: Write[]) {
 
 /** Reads come from memory, and writes follow to IndexedDB in order. */
 export async function openBrowserStorage(name: string): Promise<BrowserStorage> {
-  const database = await openDB<Schema>(name, 1, {
-    upgrade: (created) => ALL_TABLES.forEach((table) => created.createObjectStore(table)),
-    blocking: () => database.close(),
-  });
+  const getDatabase = createDatabaseGetter<Schema>(name, ALL_TABLES);
   const opening = crypto.randomUUID();
-  const tables = await takeOver(database, opening);
+  const tables = await takeOver(await getDatabase(), opening);
   const unstored = new Map<string, Write>();
   let storing: Promise<unknown> = Promise.resolve();
   let next: Promise<void> | null = null;
@@ -74,7 +72,7 @@ export async function openBrowserStorage(name: string): Promise<BrowserStorage> 
     next = null;
     if (unstored.size === 0) return;
     const batch = new Map(unstored);
-    await commit(database, opening, [...batch.values()]);
+    await commit(await getDatabase(), opening, [...batch.values()]);
     for (const [id, write] of batch) if (unstored.get(id) === write) unstored.delete(id);
   }
 
@@ -114,7 +112,7 @@ export async function openBrowserStorage(name: string): Promise<BrowserStorage> 
     flush,
     close() {
       closed = true;
-      return flush().finally(() => database.close());
+      return flush().finally(async () => (await getDatabase()).close());
     },
   };
 }

@@ -57,12 +57,18 @@ export function drawMap(
   map.addControl(new NavigationControl({ showCompass: false }));
   map.addControl(new ScaleControl({ unit: 'imperial' }));
 
-  const show = (data: FeatureCollection, source: string) => {
+  // MapLibre discards its style with the WebGL context, and `getSource` throws until it reloads.
+  let hasStyle = false;
+  const updateSource = (data: FeatureCollection, source: string) => {
     container.ariaBusy = 'true';
-    map.getSource<GeoJSONSource>(source)?.setData(data);
+    if (hasStyle) map.getSource<GeoJSONSource>(source)?.setData(data);
   };
   const plainStyleLoaded = map.once('style.load');
-  map.on('style.load', () => shapes.forEach(show));
+  map.on('style.load', () => {
+    hasStyle = true;
+    shapes.forEach(updateSource);
+  });
+  map.on('webglcontextlost', () => (hasStyle = false));
   map.on('idle', () => (container.ariaBusy = 'false'));
   // A style or tile that is out of reach leaves the plain background, which is not a fault.
   map.on('error', () => {});
@@ -76,7 +82,7 @@ export function drawMap(
   return {
     setShapes(source, data) {
       shapes.set(source, data);
-      show(data, source);
+      updateSource(data, source);
     },
     async setBaseMap(url) {
       if (url === baseMapUrl) return;

@@ -39,7 +39,9 @@ export function createTabRoot(name: string): ComponentType {
       isEditing: () => !dispatchEvent(new Event('beforeunload', { cancelable: true })),
       stop() {
         flushSync(() => show(<Loading />));
-        return ports.storage.close();
+        // `close` rejects if another tab has already taken over the storage, which is no storage
+        // failure. Each save awaits its own flush, so none was confirmed and then dropped.
+        return ports.storage.close().catch(() => {});
       },
     };
   }

@@ -32,9 +32,11 @@ export function workbookOf(sheets: Record<string, (string | number)[][]>) {
   });
 }
 
-/** The .shp and .dbf of one named polygon with one clockwise ring. */
-export function shapefileOf(name: string, ring: number[][]) {
-  const shp = Buffer.alloc(156 + ring.length * 16);
+/** The .shp and .dbf of one named polygon record. Outer rings are clockwise, and holes are not. */
+export function createShapefile(name: string, ...rings: number[][][]) {
+  const points = rings.flat();
+  const pointsOffset = 152 + rings.length * 4;
+  const shp = Buffer.alloc(pointsOffset + points.length * 16);
   shp.writeInt32BE(9994, 0);
   shp.writeInt32BE(shp.length / 2, 24);
   shp.writeInt32LE(1000, 28);
@@ -42,9 +44,12 @@ export function shapefileOf(name: string, ring: number[][]) {
   shp.writeInt32BE(1, 100);
   shp.writeInt32BE((shp.length - 108) / 2, 104);
   shp.writeInt32LE(5, 108);
-  shp.writeInt32LE(1, 144);
-  shp.writeInt32LE(ring.length, 148);
-  ring.flat().forEach((value, index) => shp.writeDoubleLE(value, 156 + index * 8));
+  shp.writeInt32LE(rings.length, 144);
+  shp.writeInt32LE(points.length, 148);
+  rings.forEach((_, index) =>
+    shp.writeInt32LE(rings.slice(0, index).flat().length, 152 + index * 4),
+  );
+  points.flat().forEach((value, index) => shp.writeDoubleLE(value, pointsOffset + index * 8));
 
   const dbf = Buffer.alloc(96);
   dbf.writeUInt8(3, 0);

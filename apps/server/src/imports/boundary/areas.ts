@@ -1,8 +1,9 @@
-import type { LoosePolygon } from '@debris/core/places/boundary-shapes';
+import { squareMilesOf, type LoosePolygon } from '@debris/core/places/boundary-shapes';
 import type { Shape } from './geojson';
 
 interface Area {
   name: string;
+  squareMiles: number;
   polygons: LoosePolygon[];
 }
 
@@ -66,12 +67,20 @@ function tellApart(name: string, namesakes: Shape[]): [string, Shape[]][] {
   );
 }
 
+/** A polygon is filled by the even-odd rule, so one that lists all the rings needs no assignment. */
+const getFillPolygons = ({ polygons, hasUnassignedHoles }: Shape) =>
+  hasUnassignedHoles ? [polygons.flat()] : polygons;
+
 /** The areas that an admin can choose among, in order of name. */
 export function areasOf(shapes: Shape[]): Area[] {
   const withGround = shapes.filter(({ polygons }) => polygons.length > 0);
   const { compare } = new Intl.Collator('en-US', { numeric: true });
   return groupBy(withGround, (shape, index) => nameOf(shape) || `Area ${index + 1}`)
     .flatMap(([name, namesakes]) => tellApart(name, namesakes))
-    .map(([name, pieces]) => ({ name, polygons: pieces.flatMap(({ polygons }) => polygons) }))
+    .map(([name, pieces]) => ({
+      name,
+      squareMiles: squareMilesOf(pieces.flatMap(({ polygons }) => polygons)),
+      polygons: pieces.flatMap(getFillPolygons),
+    }))
     .sort((a, b) => compare(a.name, b.name));
 }

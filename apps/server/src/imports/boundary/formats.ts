@@ -1,14 +1,11 @@
-import { kml } from '@tmcw/togeojson';
-import { DOMParser } from '@xmldom/xmldom';
-import { combine, parseDbf, parseShp } from 'shpjs';
 import { isZip, startsWith, textOf, UnreadableFile, unzip, type ZipEntry } from '../import-file';
 import { shapesInGeoJson, type Shape } from './geojson';
-import { projectionFrom } from './projection';
+import { parseKml } from './kml';
+import { parseProjection } from './projection';
+import { parseShapefile } from './shapefile';
 
 const SHAPEFILE = '0000270a';
 const FORMATS = 'Choose GeoJSON, KML, KMZ or a zipped shapefile.';
-/** Map programs leave these prefixes undeclared. Only a fatal error stops the reading. */
-const XML_OPTIONS = { xmlns: { gx: 'gx', xsi: 'xsi', atom: 'atom' }, locator: false, onError() {} };
 
 function parsedAs<T>(format: string, parse: () => T): T {
   try {
@@ -19,8 +16,7 @@ function parsedAs<T>(format: string, parse: () => T): T {
 }
 
 function shapesInKml(text: string): Shape[] {
-  const parser = new DOMParser(XML_OPTIONS);
-  const collection = parsedAs('KML file', () => kml(parser.parseFromString(text, 'text/xml')));
+  const collection = parsedAs('KML file', () => parseKml(text));
   // The frame of a picture or of a link comes as a polygon too, marked with this property.
   const placemarks = collection.features.filter((it) => !it.properties?.['@geometry-type']);
   if (placemarks.length === 0 && text.includes('<NetworkLink')) {
@@ -42,14 +38,11 @@ function shapesInShapefile(shp: ZipEntry, entries: ZipEntry[]): Shape[] {
     const wanted = shp.name.toLowerCase().replace(/shp$/, extension);
     return entries.find(({ name }) => name.toLowerCase() === wanted)?.bytes;
   });
-  const collection = parsedAs('shapefile', () =>
-    combine([
-      parseShp(Buffer.from(shp.bytes)),
-      dbf ? parseDbf(Buffer.from(dbf), Buffer.from(cpg ?? [])) : [],
-    ]),
-  );
+  const collection = parsedAs('shapefile', () => parseShapefile(shp.bytes, dbf, cpg));
   // shpjs would project too, but it passes over a projection that it cannot read.
-  return shapesInGeoJson(collection, prj ? projectionFrom(textOf(prj)) : null);
+  const shapes = shapesInGeoJson(collection, prj ? parseProjection(textOf(prj)) : null);
+  // shpjs assigns a hole by bounding box, so it can land on a neighbouring outer ring.
+  return shapes.map((shape) => ({ ...shape, hasUnassignedHoles: true }));
 }
 
 function shapesInZip(bytes: Uint8Array): Shape[] {

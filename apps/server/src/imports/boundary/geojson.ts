@@ -7,6 +7,8 @@ import { projectionNamed, type ToDegrees } from './projection';
 export interface Shape {
   properties: Record<string, unknown>;
   polygons: LoosePolygon[];
+  /** A hole may be listed under any of `polygons`, not only the one that contains it. */
+  hasUnassignedHoles?: boolean;
   lines: number;
   points: number;
 }
@@ -74,7 +76,7 @@ export function shapesInGeoJson(root: unknown, projection: ToDegrees | null = nu
       );
     }
     for (const rings of polygons) {
-      shape.polygons.push(rings.map((ring) => closed(toDegrees ? ring.map(toDegrees) : ring)));
+      shape.polygons.push(rings.map((ring) => closed(toDegrees ? toDegrees(ring) : ring)));
     }
   }
 

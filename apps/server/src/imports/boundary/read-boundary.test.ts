@@ -1,6 +1,6 @@
 import { boundarySchema, isOutside } from '@debris/core/places/boundary';
 import { expect, test } from 'vitest';
-import { bytesOf, shapefileOf, shoreOf, zipOf } from '../../../../../test/support/import-files';
+import { bytesOf, createShapefile, shoreOf, zipOf } from '../../../../../test/support/import-files';
 import { readBoundary } from './read-boundary';
 
 const box = (west, south, east, north) => [
@@ -30,10 +30,12 @@ const KML = `<kml xmlns="http://www.opengis.net/kml/2.2"><Document xsi:schemaLoc
 </coordinates></LinearRing></outerBoundaryIs></Polygon></Placemark></Document></kml>`;
 const WGS_84 =
   'GEOGCS["GCS_WGS_1984",DATUM["D_WGS_1984",SPHEROID["WGS_1984",6378137.0,298.257223563]],PRIMEM["Greenwich",0.0],UNIT["Degree",0.0174532925199433]]';
+const OLD_HAWAIIAN =
+  'GEOGCS["GCS_Old_Hawaiian",DATUM["D_Old_Hawaiian",SPHEROID["Clarke_1866",6378206.4,294.9786982]],PRIMEM["Greenwich",0.0],UNIT["Degree",0.0174532925199433]]';
 const FLORIDA_WEST_FEET =
   'PROJCS["NAD_1983_StatePlane_Florida_West_FIPS_0902_Feet",GEOGCS["GCS_North_American_1983",DATUM["D_North_American_1983",SPHEROID["GRS_1980",6378137.0,298.257222101]],PRIMEM["Greenwich",0.0],UNIT["Degree",0.0174532925199433]],PROJECTION["Transverse_Mercator"],PARAMETER["False_Easting",656166.6666666665],PARAMETER["False_Northing",0.0],PARAMETER["Central_Meridian",-82.0],PARAMETER["Scale_Factor",0.9999411764705882],PARAMETER["Latitude_Of_Origin",24.33333333333333],UNIT["Foot_US",0.3048006096012192]]';
 /** Its south-west corner is the projection's origin, 24° 20′ N 82° W. */
-const { shp, dbf } = shapefileOf('Zone Peña', box(656166.6667, 0, 756166, 100000));
+const { shp, dbf } = createShapefile('Zone Peña', box(656166.6667, 0, 756166, 100000));
 
 test.each(
   Object.entries({
@@ -50,11 +52,12 @@ test.each(
     CRS84: declared('urn:ogc:def:crs:OGC:1.3:CRS84', RING),
     'Web Mercator': declared('EPSG:3857', MERCATOR),
     KML,
-    'a shapefile in degrees': zipOf({ 'a.shp': shapefileOf('Lee', RING).shp, 'a.prj': WGS_84 }),
+    'a shapefile in degrees': zipOf({ 'a.shp': createShapefile('Lee', RING).shp, 'a.prj': WGS_84 }),
     'a shapefile in Web Mercator': zipOf({
-      'a.shp': shapefileOf('Lee', MERCATOR).shp,
+      'a.shp': createShapefile('Lee', MERCATOR).shp,
       'a.prj': `PROJCS["WGS_1984_Web_Mercator_Auxiliary_Sphere",${WGS_84},PROJECTION["Mercator_Auxiliary_Sphere"],PARAMETER["False_Easting",0.0],PARAMETER["False_Northing",0.0],PARAMETER["Central_Meridian",0.0],PARAMETER["Standard_Parallel_1",0.0],PARAMETER["Auxiliary_Sphere_Type",0.0],UNIT["Meter",1.0]]`,
     }),
+    'KML with spaces after commas': KML.replace('-81,27,0', '-81, 27, 0'),
     KMZ: zipOf({ 'doc.kml': KML }),
   }),
 )('%s gives the same boundary', (_, content) => {
@@ -75,6 +78,30 @@ test('a zipped shapefile is placed by its projection', () => {
   expect(areas).toEqual([
     { name: 'Zone Peña', squareMiles: expect.closeTo((100000 / 5280) ** 2, -0.5) },
   ]);
+});
+
+test('a shapefile hole inside the bounding box of a neighbouring part stays a hole', () => {
+  const mainland = [
+    [-82, 26],
+    [-82, 27],
+    [-81, 26],
+    [-82, 26],
+  ];
+  const island = [
+    [-81.8, 26.9],
+    [-81.1, 26.9],
+    [-81.1, 26.2],
+    [-81.8, 26.9],
+  ];
+  const holeInMainland = box(-81.7, 26.3, -81.6, 26.4).reverse();
+
+  const { boundary } = read(
+    zipOf({ 'a.shp': createShapefile('Lee', mainland, holeInMainland, island).shp }),
+  );
+
+  expect(isOutside(boundary, { lng: -81.65, lat: 26.35 })).toBe(true);
+  expect(isOutside(boundary, { lng: -81.9, lat: 26.1 })).toBe(false);
+  expect(isOutside(boundary, { lng: -81.2, lat: 26.8 })).toBe(false);
 });
 
 test('areas are chosen by name, with pieces together and namesakes apart', () => {
@@ -108,6 +135,14 @@ test.each([
   ['does not name their projection', zipOf({ 'zone.shp': shp })],
   ['The projection in the .prj file', zipOf({ 'zone.shp': shp, 'zone.prj': 'local grid' })],
   ['NAD27', zipOf({ 'zone.shp': shp, 'zone.prj': FLORIDA_WEST_FEET.replaceAll('1983', '1927') })],
+  ['old datum', zipOf({ 'zone.shp': shp, 'zone.prj': OLD_HAWAIIAN })],
+  ['in degrees, but the file names a projection', declared('EPSG:3857', RING)],
+  ['shapefile is damaged', zipOf({ 'zone.shp': shp.subarray(0, -8) })],
+  [
+    'shapefile is damaged',
+    zipOf({ 'zone.shp': createShapefile('Stray hole', RING, box(-80, 26, -79, 27).reverse()).shp }),
+  ],
+  ['KML file is damaged', KML.replace('-81,27,0', '-81;27')],
   ['EPSG:2237, is not one that can be read', declared('EPSG:2237', MERCATOR)],
   ['Zip it with its .prj', shp],
   ['look swapped', polygon(box(26, -82, 27, -81))],

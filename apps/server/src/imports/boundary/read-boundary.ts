@@ -1,11 +1,7 @@
 import { MAX_AREAS, type BoundaryPreview, type ImportChoices } from '@debris/core/imports/preview';
 import { LIMITS } from '@debris/core/limits';
 import { countVertices, type Boundary } from '@debris/core/places/boundary';
-import {
-  shapeBoundary,
-  squareMilesOf,
-  type LoosePolygon,
-} from '@debris/core/places/boundary-shapes';
+import { shapeBoundary, type LoosePolygon } from '@debris/core/places/boundary-shapes';
 import { UnreadableFile } from '../import-file';
 import { areasOf } from './areas';
 import { shapesIn } from './formats';
@@ -53,7 +49,7 @@ export function readBoundary(bytes: Uint8Array, choices: ImportChoices = {}): Bo
   const takesAll = choices.areas === 'all' || areas.length === 1;
   const chosen = areas.filter((_, index) => takesAll || choices.areas?.[index] === '1');
   return {
-    areas: areas.map(({ name, polygons }) => ({ name, squareMiles: squareMilesOf(polygons) })),
+    areas: areas.map(({ name, squareMiles }) => ({ name, squareMiles })),
     leftOut: lines + points,
     boundary: chosen.length > 0 ? join(chosen.flatMap(({ polygons }) => polygons)) : null,
   };

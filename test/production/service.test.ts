@@ -1,6 +1,8 @@
 import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import { readdir } from 'node:fs/promises';
+import https from 'node:https';
 import { afterAll, describe, expect, test, vi } from 'vitest';
 import { PUSH } from '../support/api';
 import { createCrew, PASSWORD } from '../support/crew';
@@ -53,6 +55,24 @@ test('behind a proxy it takes only what that proxy received over TLS', async () 
   expect(await statusVia({ 'x-forwarded-proto': 'http' })).toBe(400);
   expect(await statusVia({})).toBe(400);
   await proxied.kill('SIGKILL');
+});
+
+test('a SIGTERM that arrives twice, as through npm, still drains in-flight requests', async () => {
+  const { url, kill } = await deployment.start();
+  const request = https.request(`${url}/graphql`, {
+    method: 'POST',
+    ca: deployment.cert,
+    headers: { 'content-type': 'application/json', expect: '100-continue', ...loader.headers },
+  });
+  await once(request, 'continue');
+
+  void kill('SIGTERM');
+  await vi.waitFor(() => expect(fetch(`${url}/healthz`)).rejects.toThrow(), 30_000);
+  const exitCode = kill('SIGTERM');
+  const [response] = await once(request.end('{"query":"{ me { email } }"}'), 'response');
+
+  expect(response.statusCode).toBe(200);
+  expect(await exitCode).toBe(0);
 });
 
 test('a photo is kept under its project, and never replaced', async () => {

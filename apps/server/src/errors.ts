@@ -31,6 +31,9 @@ export class Refusal extends Error {
   }
 }
 
+/** A configuration error. Its message names the setting that the operator must change. */
+export class CannotStart extends Error {}
+
 export const tooLarge = (limit: string) =>
   new Refusal('TOO_LARGE', `The request is over the limit of ${limit}.`);
 

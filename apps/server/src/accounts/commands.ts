@@ -29,19 +29,21 @@ async function reset(db: Db, email: string): Promise<string> {
 }
 
 export const accountCommands: Commands = ({ admin }) => {
-  const add = (name: string, does: string, work: (db: Db, email: string) => Promise<string>) =>
+  const addCommand = (name: string, summary: string, run: (email: string) => Promise<string>) =>
     admin
       .command(name)
-      .summary(does)
-      .description(`${does}. The password is asked for, or read from standard input.`)
+      .summary(summary)
+      .description(`${summary}. The password is asked for, or read from standard input.`)
       .argument('<email>', 'the account’s e-mail address', (typed) => checked(emailSchema, typed))
-      .action(async (email: string) => console.log(await withDatabase((db) => work(db, email))));
+      .action(async (email: string) => console.log(await run(email)));
 
-  add('create-admin', 'make an account that can create projects', (db, email) =>
-    create(db, email, true),
+  addCommand('create-admin', 'make an account that can create projects', (email) =>
+    withDatabase((db) => create(db, email, true), { allowEmpty: true }),
   );
-  add('create-user', 'make an account that joins projects without a code', (db, email) =>
-    create(db, email, false),
+  addCommand('create-user', 'make an account that joins projects without a code', (email) =>
+    withDatabase((db) => create(db, email, false), { allowEmpty: true }),
   );
-  add('reset-password', 'set an account’s password and end its sign-ins', reset);
+  addCommand('reset-password', 'set an account’s password and end its sign-ins', (email) =>
+    withDatabase((db) => reset(db, email)),
+  );
 };

@@ -1,5 +1,6 @@
 import { describeRowError } from '@debris/core/imports/preview';
 import { readFile, stat } from 'node:fs/promises';
+import { resolve } from 'node:path';
 import type { Commands } from '../commands';
 import { assertImportSize, UnreadableFile } from './import-file';
 import { IMPORT_KINDS, readImport } from './readers';
@@ -9,7 +10,9 @@ export const importCommands: Commands = ({ preview }) => {
     preview
       .command(`${kind} <file>`)
       .description(kind === 'boundary' ? 'GeoJSON, KML, KMZ or a zipped shapefile' : 'CSV or XLSX')
-      .action(async (path: string) => {
+      .action(async (argument: string) => {
+        // npm runs scripts in the repository root, and passes the caller's directory as INIT_CWD.
+        const path = resolve(process.env.INIT_CWD ?? '', argument);
         const file = await stat(path).catch(() => null);
         if (!file || file.isDirectory()) throw new UnreadableFile(`There is no file at ${path}.`);
         assertImportSize(file.size);

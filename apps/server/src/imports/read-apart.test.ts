@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { bytesOf } from '../../../../test/support/import-files';
-import { readApart } from './read-apart';
+import { createExitError, readApart } from './read-apart';
 
 const job = { kind: 'boundary', bytes: bytesOf(`[${'[[]],'.repeat(3e6)}[]]`), choices: {} };
 
@@ -10,3 +10,7 @@ test.each([{ heapMb: 48 }, { timeout: 1 }])(
     await expect(readApart(job, limit)).rejects.toThrow('too large or intricate');
   },
 );
+
+test('a reader terminated by a server shutdown does not blame the file', () => {
+  expect(createExitError(null, 'SIGTERM')).toMatchObject({ code: 'UNAVAILABLE' });
+});

@@ -1,9 +1,9 @@
 import { photoKey } from '@debris/core/facts/photos';
 import { randomBytes, randomUUID } from 'node:crypto';
-import { mkdtemp, rm } from 'node:fs/promises';
+import { mkdtemp, open, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { startSeaweed } from '../../../../test/support/seaweed';
 import { createDiskStore } from './disk-store';
 import { openS3Store } from './s3-store';
@@ -38,4 +38,18 @@ describe.each(process.env.TEST_S3 ? ['disk', 'S3'] : ['disk'])('photos on %s', (
     expect(await store.put(key, randomBytes(10))).toBe(false);
     expect((await store.get(key)).equals(rivals[stored.indexOf(true)])).toBe(true);
   });
+});
+
+test('the disk store does not acknowledge a photo if the directory fsync fails', async () => {
+  const directory = await mkdtemp(join(tmpdir(), 'debris-photos-'));
+  onTestFinished(() => rm(directory, { recursive: true }));
+  const handle = await open(directory);
+  await handle.close();
+  const syncSpy = vi.spyOn(Object.getPrototypeOf(handle), 'sync');
+  onTestFinished(() => syncSpy.mockRestore());
+  syncSpy.mockImplementation(async function () {
+    if ((await this.stat()).isDirectory()) throw new Error('EIO');
+  });
+
+  await expect(createDiskStore(directory).put('a.jpg', randomBytes(10))).rejects.toThrow('EIO');
 });

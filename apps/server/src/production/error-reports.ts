@@ -1,5 +1,5 @@
 import type { NodeOptions } from '@sentry/node';
-import type { Logger } from 'pino';
+import { pino, type DestinationStream, type Logger } from 'pino';
 
 /** A message can quote a row or a token, so only the error's type, code and stack frames go on. */
 function withoutContents(error: unknown): Error {
@@ -12,6 +12,24 @@ function withoutContents(error: unknown): Error {
       .match(/^ {4}at .*$/gm) ?? [];
   bare.stack = [`${bare.name}: ${bare.message}`, ...frames].join('\n');
   return bare;
+}
+
+/** Fastify and its plugins log errors too, such as a failed download's. Those lose their message. */
+export function createLogger(level: string, destination?: DestinationStream): Logger {
+  return pino(
+    {
+      level,
+      hooks: {
+        logMethod(args, writeLog) {
+          const [first] = args;
+          const error = first instanceof Error ? first : (Object(first) as { err?: unknown }).err;
+          if (error) writeLog.call(this, { stack: withoutContents(error).stack }, 'fault');
+          else writeLog.apply(this, args);
+        },
+      },
+    },
+    destination,
+  );
 }
 
 /** Logs each fault, and sends it to Sentry too if there is a DSN. */

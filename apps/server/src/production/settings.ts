@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { REQUESTS_PER_MINUTE } from '../create-server';
+import { CannotStart } from '../errors';
 
 const optional = z.string().optional();
 
@@ -65,9 +66,6 @@ const schema = z.object({
 
 export type Settings = z.infer<typeof schema>;
 export const SETTING_NAMES = Object.keys(schema.shape);
-
-/** A reason not to start, in words that say what to change. */
-export class CannotStart extends Error {}
 
 function conflictsIn(given: Partial<Record<keyof Settings, string>>): (string | false)[] {
   const { TLS_CERT_FILE, TLS_KEY_FILE, TLS_PROXY, PHOTO_DIR, S3_BUCKET } = given;

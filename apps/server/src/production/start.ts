@@ -1,8 +1,6 @@
 import { LogController } from 'fastify';
-import { access, constants, mkdir } from 'node:fs/promises';
 import type { AddressInfo } from 'node:net';
 import { fileURLToPath } from 'node:url';
-import { pino } from 'pino';
 import { passwords } from '../accounts/passwords';
 import { createTokens } from '../accounts/tokens';
 import { createServer } from '../create-server';
@@ -10,46 +8,62 @@ import { openDatabase } from '../database/database';
 import { migrate } from '../database/migrate';
 import { listenForNotifications } from '../database/notifications';
 import { wasRestored } from '../database/restored';
+import { CannotStart } from '../errors';
 import { createDiskStore } from '../photos/disk-store';
 import type { PhotoStore } from '../photos/photo-store';
-import { startErrorReports } from './error-reports';
+import { drainOnClose, expireRejectedUpgrades } from './connections';
+import { checkDatabase } from './database-checks';
+import { createLogger, startErrorReports } from './error-reports';
 import { addMonitoring } from './monitoring';
-import { CannotStart, type Settings } from './settings';
+import type { Settings } from './settings';
 import { requireTls, transportOptions } from './tls';
 import { webApp } from './web-app';
 
 const WEB_BUILD = fileURLToPath(new URL('../../../web/dist', import.meta.url));
 
-const blame = (names: string) => (error: NodeJS.ErrnoException) => {
-  throw new CannotStart(`Check ${names}: ${error.message || error.code}`);
+/** Written at start, so that a read-only store fails then and not at the first photo. */
+const WRITE_CHECK_KEY = 'write-check';
+
+type StartError = NodeJS.ErrnoException & { $metadata?: { httpStatusCode?: number } };
+
+/** Returns a rejection handler that throws `CannotStart`, naming `settingNames` and the cause. */
+const rejectSettings = (settingNames: string) => (error: StartError) => {
+  // An S3 HEAD response has no body, so its status is the only information.
+  const status = error.$metadata?.httpStatusCode;
+  const cause = status ? `HTTP ${status} (${error.name})` : error.message || error.code;
+  throw new CannotStart(`Check ${settingNames}: ${cause}`);
 };
 
+async function checkWritable(store: PhotoStore): Promise<PhotoStore> {
+  await store.put(WRITE_CHECK_KEY, Buffer.from('ok'));
+  return store;
+}
+
 async function openPhotoStore(settings: Settings): Promise<PhotoStore> {
-  const { PHOTO_DIR: folder, S3_ENDPOINT: endpoint, S3_REGION: region } = settings;
-  if (folder) {
-    await mkdir(folder, { recursive: true })
-      .then(() => access(folder, constants.W_OK))
-      .catch(blame('PHOTO_DIR'));
-    return createDiskStore(folder);
-  }
+  const { PHOTO_DIR: directory, S3_ENDPOINT: endpoint, S3_REGION: region } = settings;
+  if (directory)
+    return checkWritable(createDiskStore(directory)).catch(rejectSettings('PHOTO_DIR'));
   const { S3_BUCKET: bucket = '', S3_ACCESS_KEY_ID: accessKeyId = '' } = settings;
   const { S3_SECRET_ACCESS_KEY: secretAccessKey = '' } = settings;
   const { openS3Store } = await import('../photos/s3-store');
-  return openS3Store({ bucket, endpoint, region, accessKeyId, secretAccessKey }).catch(
-    blame('S3_BUCKET, its endpoint and its key'),
-  );
+  return openS3Store({ bucket, endpoint, region, accessKeyId, secretAccessKey })
+    .then(checkWritable)
+    .catch(rejectSettings('S3_BUCKET, its endpoint, its region and its key'));
 }
 
 /** Builds the real parts, checks each, and listens. */
 export async function start(settings: Settings, webBuildDirectory = WEB_BUILD) {
   const { DATABASE_URL, TLS_CERT_FILE } = settings;
-  const log = pino({ level: settings.LOG_LEVEL });
-  const transport = await transportOptions(settings).catch(blame('TLS_CERT_FILE and TLS_KEY_FILE'));
+  const log = createLogger(settings.LOG_LEVEL);
+  const transport = await transportOptions(settings).catch(
+    rejectSettings('TLS_CERT_FILE and TLS_KEY_FILE'),
+  );
   const photos = await openPhotoStore(settings);
   const errors = await startErrorReports(log, { dsn: settings.SENTRY_DSN });
 
   const db = openDatabase(DATABASE_URL, settings.DATABASE_CONNECTIONS);
-  await migrate(db).catch(blame('DATABASE_URL'));
+  await checkDatabase(db);
+  await migrate(db).catch(rejectSettings('DATABASE_URL'));
   if (await wasRestored(db)) {
     throw new CannotStart(
       'This database was restored. Run `npm run admin -- after-restore` first.',
@@ -67,6 +81,8 @@ export async function start(settings: Settings, webBuildDirectory = WEB_BUILD) {
       requestsPerMinute: settings.REQUESTS_PER_MINUTE,
     },
   );
+  drainOnClose(app);
+  expireRejectedUpgrades(app);
   requireTls(app);
   addMonitoring(app, db, settings.METRICS_TOKEN);
   await app.register(webApp, { root: webBuildDirectory, mapOrigins: settings.MAP_ORIGINS });
@@ -76,7 +92,9 @@ export async function start(settings: Settings, webBuildDirectory = WEB_BUILD) {
   const scheme = TLS_CERT_FILE ? 'https' : 'http';
   const listenTextResolver = () =>
     `listening on ${scheme}://${host}:${(app.server.address() as AddressInfo).port}`;
-  await app.listen({ host, port: settings.PORT, listenTextResolver }).catch(blame('HOST and PORT'));
+  await app
+    .listen({ host, port: settings.PORT, listenTextResolver })
+    .catch(rejectSettings('HOST and PORT'));
 
   return {
     /** Finishes the requests under way first. */

@@ -1,5 +1,6 @@
 import { MINUTE, SECOND } from '@debris/core/time';
 import type { FastifyInstance, FastifyServerOptions } from 'fastify';
+import { X509Certificate } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import http from 'node:http';
 import https from 'node:https';
@@ -19,6 +20,8 @@ export async function transportOptions(settings: Settings): Promise<FastifyServe
   const tls = { cert: await readFile(TLS_CERT_FILE), key: await readFile(TLS_KEY_FILE) };
   // Fails now, by name, on a key that does not match.
   createSecureContext(tls);
+  const { validTo } = new X509Certificate(tls.cert);
+  if (Date.parse(validTo) < Date.now()) throw new Error(`the certificate expired on ${validTo}.`);
   return {
     trustProxy,
     serverFactory: (handler) => https.createServer({ ...tls, ...TIMEOUTS }, handler),

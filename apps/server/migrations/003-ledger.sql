@@ -70,7 +70,7 @@ create table tickets (
   findings text[] not null,
   version integer not null,
   data json not null,
-  primary key (project_id, id)
+  primary key (id, project_id)
 );
 create index on tickets (project_id, seq);
 create index on tickets (project_id, at, id);
@@ -107,6 +107,6 @@ create table device_syncs (
 
 -- Lets the server notice a restored backup, which phones must be told about.
 create function home_fingerprint() returns text language sql stable
-  return (select oid || '/' || 'facts'::regclass::oid from pg_database
-          where datname = current_database());
+  return (select concat_ws('/', system_identifier, oid, 'facts'::regclass::oid)
+          from pg_control_system(), pg_database where datname = current_database());
 create table home as select home_fingerprint() as fingerprint;

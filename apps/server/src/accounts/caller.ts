@@ -1,6 +1,6 @@
 import { id } from '@debris/core/input/fields';
-import DataLoader from 'dataloader';
-import { sql } from 'kysely';
+import { createBatchLoader } from '../database/batch-loader';
+import { defineStatement, unnestArray } from '../database/statement';
 import type { Tables } from '../database/tables';
 import type { ServerParts } from '../services';
 
@@ -27,29 +27,34 @@ export interface Caller extends Session {
 /** Takes an Authorization header. Reads the database every time, so access can end at once. */
 export type Authenticate = (authorization: unknown) => Promise<Caller | null>;
 
-export function createAuthenticator({ db, tokens, now }: ServerParts): Authenticate {
-  // Requests that arrive together share one query.
-  const sessions = new DataLoader<string, Session | undefined>(
-    async (ids) => {
-      const { rows } = await sql<Session>`-- prepare: live sessions
-        select s.id as session_id, s.user_id, s.device_id, u.email, u.is_server_admin,
-          (select coalesce(json_agg(json_build_object(
-             'id', m.id, 'projectId', m.project_id, 'role', m.role,
-             'rolesHeld', m.roles_held, 'active', m.active)), '[]')
-           from members m where m.user_sub = u.id) as memberships
+const createSessionsQuery = defineStatement<readonly string[], { sessions: Session[] | null }>(
+  'live sessions',
+  (bind) => {
+    const sessionIds = bind((ids) => ids);
+    return `
+      select json_agg(session) as sessions from ${unnestArray(sessionIds, 'uuid')} keys(id), lateral (
+        select s.id as "sessionId", u.id as "userId", s.device_id as "deviceId", u.email,
+          u.is_server_admin as "isServerAdmin",
+          (select coalesce(json_agg(m), '[]') from (
+             select id, project_id as "projectId", role, roles_held as "rolesHeld", active
+             from members where user_sub = u.id) m) as memberships
         from sessions s join users u on u.id = s.user_id
-        where s.id = any(${ids}::uuid[]) and s.ended_at is null`.execute(db);
-      const found = new Map(rows.map((row) => [row.sessionId, row]));
-      return ids.map((sessionId) => found.get(sessionId));
-    },
-    { cache: false, batchScheduleFn: setImmediate },
-  );
+        where s.id = keys.id and s.ended_at is null offset 0) session`;
+  },
+);
+
+export function createAuthenticator({ db, tokens, now }: ServerParts): Authenticate {
+  const loadSession = createBatchLoader(async (sessionIds: readonly string[]) => {
+    const { rows } = await db.executeQuery(createSessionsQuery(sessionIds));
+    const sessionsById = new Map(rows[0]?.sessions?.map((session) => [session.sessionId, session]));
+    return sessionIds.map((sessionId) => sessionsById.get(sessionId));
+  });
 
   return async (authorization) => {
     if (typeof authorization !== 'string' || !/^Bearer /i.test(authorization)) return null;
     const claims = await tokens.verify(authorization.slice('Bearer '.length), now());
     if (!claims || !id.safeParse(claims.sessionId).success) return null;
-    const session = await sessions.load(claims.sessionId);
+    const session = await loadSession(claims.sessionId);
     if (session?.userId !== claims.sub) return null;
     return { ...session, authorization, tokenIssuedAt: claims.issuedAt };
   };

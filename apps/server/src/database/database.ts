@@ -31,6 +31,7 @@ export function openDatabase(url: string, connections = 10): Db {
     max: connections,
     connectionTimeoutMillis: 30_000,
     keepAlive: true,
+    keepAliveInitialDelayMillis: 30_000,
     types,
   });
   // The pool replaces an idle connection that drops.

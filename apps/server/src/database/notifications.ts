@@ -3,15 +3,19 @@ import { EventEmitter, once } from 'node:events';
 import { setTimeout } from 'node:timers/promises';
 import pg from 'pg';
 
-const CHANNEL = 'debris';
+export const CHANNEL = 'debris';
 const RECONNECT_MS = 500;
 
 /** A project changed, a user's access may have ended, or some notices may have been missed. */
 type Topic = `project:${string}` | `user:${string}` | 'reconnected';
 
+export function encodeNotification(topic: Topic, ids: string[]): string {
+  return JSON.stringify([topic, ids]);
+}
+
 /** An expression that tells every server, once its transaction commits. At most 8,000 bytes. */
 export function notify(topic: Topic, ids: string[] = []) {
-  return sql`pg_notify(${CHANNEL}, ${JSON.stringify([topic, ids])})`;
+  return sql`pg_notify(${CHANNEL}, ${encodeNotification(topic, ids)})`;
 }
 
 export interface Notifications {

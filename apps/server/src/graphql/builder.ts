@@ -1,13 +1,14 @@
 import type { Fact } from '@debris/core/facts/fact';
 import { id, instant } from '@debris/core/input/fields';
 import { ROLES } from '@debris/core/permissions';
-import type { Changes } from '@debris/core/sync/wire';
 import type { Ticket } from '@debris/core/tickets/ticket';
 import { ALL_KINDS } from '@debris/core/tickets/work';
 import SchemaBuilder from '@pothos/core';
 import type { Caller } from '../accounts/caller';
 import { checked } from '../errors';
 import type { Services } from '../services';
+import type { RowLoader } from '../tickets/row-loader';
+import type { ResponseSerializer } from './response-serializer';
 
 export interface Context {
   services: Services;
@@ -15,6 +16,9 @@ export interface Context {
   caller: Caller | null;
   /** The client's IP address. */
   address: string;
+  loadTruck: RowLoader<'trucks'>;
+  loadTicket: RowLoader<'tickets'>;
+  embedJson: ResponseSerializer['embedJson'];
 }
 
 interface Scalar<Output, Input = Output> {
@@ -30,7 +34,8 @@ export const builder = new SchemaBuilder<{
     UUID: Scalar<string>;
     Instant: Scalar<number>;
     JSON: Scalar<unknown>;
-    Changes: Scalar<Changes, never>;
+    /** Resolves to a placeholder from `Context.embedJson`. */
+    Changes: Scalar<string, never>;
     FactData: Scalar<Fact, never>;
     TicketData: Scalar<Ticket, never>;
   };

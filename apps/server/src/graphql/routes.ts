@@ -3,10 +3,12 @@ import type { GraphQLError } from 'graphql';
 import mercurius from 'mercurius';
 import { HTTP_STATUS, Refusal } from '../errors';
 import type { Routes } from '../services';
+import { createRowLoader } from '../tickets/row-loader';
 import type { Context } from './builder';
 import { explainErrors } from './explain-errors';
 import { QUERY_LIMITS, withinLimits } from './limits';
 import { BODY_LIMITS, readGraphqlBody, type GraphqlBody } from './request-body';
+import { createResponseSerializer } from './response-serializer';
 import { schema } from './schema';
 import { subscriptionHandler } from './subscriptions';
 
@@ -34,16 +36,28 @@ export const graphqlRoutes: Routes = async (app, services) => {
   app.removeAllContentTypeParsers();
   app.addContentTypeParser('application/json', readGraphqlBody);
 
+  const loadTruck = createRowLoader(services.db, 'trucks');
+  const loadTicket = createRowLoader(services.db, 'tickets');
   app.post<{ Body?: GraphqlBody }>('/graphql', async ({ body, caller, ip }, reply) => {
-    const context: Context = { services, caller, address: ip };
+    const { embedJson, serializeResponse } = createResponseSerializer();
+    const context = {
+      services,
+      caller,
+      address: ip,
+      loadTruck,
+      loadTicket,
+      embedJson,
+    } satisfies Context;
     const { query = '', variables, operationName } = body ?? {};
     try {
-      return await reply.graphql(
+      const result = await reply.graphql(
         query,
-        { ...context },
+        context,
         variables ?? {},
         operationName ?? undefined,
       );
+      void reply.type('application/json; charset=utf-8');
+      return serializeResponse(result);
     } catch (error) {
       const { code, errors = [] } = error as { code?: string; errors?: GraphQLError[] };
       if (code !== 'MER_ERR_GQL_VALIDATION') throw error;

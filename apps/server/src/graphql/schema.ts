@@ -1,3 +1,4 @@
+import { isObjectType, type GraphQLSchema } from 'graphql';
 import '../accounts/resolvers';
 import '../billing/resolvers';
 import '../imports/resolvers';
@@ -13,4 +14,14 @@ import '../tickets/resolvers';
 import '../trucks/resolvers';
 import { builder } from './builder';
 
+/** Pothos gives each exposed field a resolver, but graphql-jit is faster on a field without one. */
+function removeTrivialResolvers(schema: GraphQLSchema): void {
+  for (const type of Object.values(schema.getTypeMap()).filter(isObjectType)) {
+    for (const field of Object.values(type.getFields())) {
+      if (field.extensions.pothosExposedField === field.name) field.resolve = undefined;
+    }
+  }
+}
+
 export const schema = builder.toSchema();
+removeTrivialResolvers(schema);

@@ -44,7 +44,11 @@ export function subscriptionHandler(services: Services) {
             return [new GraphQLError('Send queries and mutations by POST.')];
           }
           const { caller = null, request } = extra;
-          const contextValue: Context = { services, caller, address: request.ip };
+          const contextValue: Partial<Context> = {
+            services,
+            caller,
+            address: request.ip,
+          };
           return { schema, document, operationName, variableValues: variables, contextValue };
         } catch (syntaxError) {
           return [syntaxError as GraphQLError];

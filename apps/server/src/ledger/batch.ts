@@ -1,34 +1,59 @@
 import type { Fact } from '@debris/core/facts/fact';
 import { can } from '@debris/core/permissions';
 import type { Edit } from '@debris/core/setup/edit';
+import type { Ticket } from '@debris/core/tickets/ticket';
 import { deviceCodeOf, serialOf } from '@debris/core/tickets/ticket-id';
+import type { Truck } from '@debris/core/trucks/truck';
 import { hash } from 'node:crypto';
+import type { Tables } from '../database/tables';
 import { applyEdit } from '../setup/apply-edit';
 import { readSetup, type ServerSetup } from '../setup/read-setup';
 import { admit } from './admission';
+import { createChanges, type Changes } from './changes';
 import { openIntake } from './intake';
-import type { ProjectWrite } from './project-write';
-import { recompute } from './recompute';
+import type { ProjectCounter, ProjectWrite } from './project-write';
+import { recomputeRecords } from './recompute';
+import type { Records } from './records';
 import type { Entry, ItemResult, PushResult, Sender, Submission } from './submission';
 
 const STORED: ItemResult = { outcome: 'stored' };
 
-async function keepAside(write: ProjectWrite, sender: Sender, sent: unknown, reason: string) {
-  // JSON escapes whatever PostgreSQL cannot store, so the item survives whole.
+/** Valid only while the project's stored counter equals `counter`. */
+export interface ProjectCache {
+  counter: ProjectCounter;
+  setup: ServerSetup;
+  /** The trucks read so far, by id. */
+  trucks: Map<string, Truck>;
+}
+
+interface ProcessedBatch {
+  /** In the order of the submissions. */
+  results: PushResult[];
+  changes: Changes;
+  setAsideRows: Tables['setAside'][];
+  /** Every record that the batch's facts were checked against or added to. */
+  records: Records;
+  /** The set-up after the batch's edits. */
+  setup: ServerSetup;
+}
+
+function createSetAsideRow(
+  write: ProjectWrite,
+  sender: Sender,
+  sent: unknown,
+  reason: string,
+): Tables['setAside'] {
+  // JSON escapes the characters that PostgreSQL cannot store, so the item is kept unchanged.
   const body = JSON.stringify(sent);
-  await write.trx
-    .insertInto('setAside')
-    .values({
-      projectId: write.projectId,
-      digest: hash('sha256', body),
-      receivedAt: new Date(write.at),
-      uploaderId: sender.memberId,
-      deviceId: sender.deviceId,
-      reason: reason.replaceAll('\0', ''),
-      body,
-    })
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
+  return {
+    projectId: write.projectId,
+    digest: hash('sha256', body),
+    receivedAt: new Date(write.at),
+    uploaderId: sender.memberId,
+    deviceId: sender.deviceId,
+    reason: reason.replaceAll('\0', ''),
+    body,
+  };
 }
 
 /** A phone numbers tickets from its own device code. Only paper carries another's. */
@@ -39,21 +64,31 @@ const usesAnothersNumber = (fact: Fact) =>
   'ticketId' in fact &&
   serialOf(fact.ticketId).deviceCode !== deviceCodeOf(fact.deviceId);
 
-const factsIn = ({ entries }: Submission) =>
-  entries.flatMap((entry) => ('item' in entry && entry.item.type !== 'edit' ? entry.item : []));
+function getFacts(submissions: Submission[]): Fact[] {
+  const facts: Fact[] = [];
+  for (const { entries } of submissions) {
+    for (const entry of entries) {
+      if ('item' in entry && entry.item.type !== 'edit') facts.push(entry.item);
+    }
+  }
+  return facts;
+}
 
-/** Takes several requests' items, in order, within one transaction. */
-export async function writeBatch(
+/**
+ * Processes the items of `submissions` in order. Edits and truck rows are written at once, so they
+ * need the project's lock. The caller stores the returned changes and set-aside rows.
+ */
+export async function processBatch(
   write: ProjectWrite,
-  setupAtStart: ServerSetup,
+  cache: Pick<ProjectCache, 'setup' | 'trucks'>,
   submissions: Submission[],
-): Promise<PushResult[]> {
-  let setup = setupAtStart;
-  const intake = await openIntake(write, setup.project.shortCode, submissions.flatMap(factsIn));
-  const cloned = new Set<string>();
+): Promise<ProcessedBatch> {
+  let { setup } = cache;
+  const intake = await openIntake(write, setup.project.shortCode, getFacts(submissions));
+  const clonedDeviceIds = new Set<string>();
   const createdRowIds: string[] = [];
 
-  async function takeEdit(edit: Edit, sender: Sender): Promise<ItemResult> {
+  async function processEdit(edit: Edit, { sender }: Submission): Promise<ItemResult> {
     if (edit.authorId !== sender.memberId) return { outcome: 'needsAuthor' };
     const author = setup.members.get(edit.authorId);
     if (!author?.active || !can(author.role, 'manage')) {
@@ -66,7 +101,7 @@ export async function writeBatch(
     return STORED;
   }
 
-  async function takeFact(
+  async function processFact(
     fact: Fact,
     { sender, expectedVersion }: Submission,
   ): Promise<ItemResult> {
@@ -74,38 +109,52 @@ export async function writeBatch(
     if (usesAnothersNumber(fact)) {
       return { outcome: 'setAside', message: 'Its number belongs to another phone.' };
     }
-    if (expectedVersion !== undefined && expectedVersion !== intake.versionOf(fact)) {
+    if (expectedVersion !== undefined && expectedVersion !== intake.getVersion(fact)) {
       return { outcome: 'notApplied', message: 'The ticket has changed. Read it again first.' };
     }
     const marks = await admit(write, setup, sender, fact);
     if (!Array.isArray(marks)) return marks;
-    const { numberReused } = intake.add(fact, sender, marks);
-    if (numberReused && opensOwnNumber(fact)) cloned.add(fact.deviceId);
+    const { numberReused } = intake.addFact(fact, sender, marks);
+    if (numberReused && opensOwnNumber(fact)) clonedDeviceIds.add(fact.deviceId);
     return STORED;
   }
 
-  async function take(entry: Entry, submission: Submission): Promise<ItemResult> {
+  function processEntry(entry: Entry, submission: Submission): ItemResult | Promise<ItemResult> {
     if ('unreadable' in entry) return { outcome: 'setAside', message: entry.unreadable };
     const { item } = entry;
-    return item.type === 'edit' ? takeEdit(item, submission.sender) : takeFact(item, submission);
+    return item.type === 'edit' ? processEdit(item, submission) : processFact(item, submission);
   }
 
-  const answers: PushResult[] = [];
+  const results: PushResult[] = [];
+  const setAsideRows: Tables['setAside'][] = [];
+  const changedTickets = new Map<string, Ticket>();
   for (const submission of submissions) {
     const { sender, entries } = submission;
-    const results: ItemResult[] = [];
+    const itemResults: ItemResult[] = [];
     for (const entry of entries) {
-      const result = await take(entry, submission);
-      if (result.outcome === 'setAside')
-        await keepAside(write, sender, entry.sent, result.message ?? '');
-      results.push(result);
+      const result = await processEntry(entry, submission);
+      if (result.outcome === 'setAside') {
+        setAsideRows.push(createSetAsideRow(write, sender, entry.sent, result.message ?? ''));
+      }
+      itemResults.push(result);
     }
-    answers.push({
-      results,
+    results.push({
+      results: itemResults,
       epoch: write.counter.epoch,
-      deviceIsCloned: cloned.has(sender.deviceId),
+      deviceIsCloned: clonedDeviceIds.has(sender.deviceId),
+      changedTickets,
     });
   }
-  await recompute(write, setup, { ...(await intake.store()), createdRowIds });
-  return answers;
+
+  const { factRows, records } = intake;
+  const revisions = await recomputeRecords(write, {
+    setup,
+    trucks: cache.trucks,
+    factRows,
+    records,
+    createdRowIds,
+  });
+  for (const { after } of revisions) changedTickets.set(after.id, after);
+  const changes = createChanges(write, factRows, revisions);
+  return { results, changes, setAsideRows, records, setup };
 }

@@ -1,131 +1,133 @@
-import { recordIdOf, type Fact } from '@debris/core/facts/fact';
+import { isTicketFact, recordIdOf, type Fact, type Receipt } from '@debris/core/facts/fact';
 import { ofType, sameFact } from '@debris/core/facts/history';
 import type { Finding } from '@debris/core/findings/finding';
-import type { Ticket } from '@debris/core/tickets/ticket';
-import { recordIdOfTicket, ticketNoOf } from '@debris/core/tickets/ticket-id';
-import { sql } from 'kysely';
+import { ticketNoOf } from '@debris/core/tickets/ticket-id';
 import { randomUUID } from 'node:crypto';
+import { defineStatement, unnestArray } from '../database/statement';
 import type { Tables } from '../database/tables';
 import type { ProjectWrite } from './project-write';
-import { readFactsById, readRecords, type Records } from './records';
-import { appendFacts } from './rows';
+import type { Records } from './records';
 import type { Sender } from './submission';
 
-function addTo<T>(groups: Map<string, T[]>, key: string, value: T): number {
+/** Returns the group's new length. */
+function appendToGroup<T>(groups: Map<string, T[]>, key: string, value: T): number {
   const group = groups.get(key) ?? [];
   groups.set(key, group);
   return group.push(value);
 }
 
-async function readNumbered({ trx, projectId }: ProjectWrite, ticketNos: string[]) {
-  if (ticketNos.length === 0) return [];
-  const { rows } = await sql<
-    Pick<Ticket, 'id' | 'projectId' | 'ticketNo'>
-  >`-- prepare: tickets by number
-    select t.* from unnest(${ticketNos}::text[]) wanted(no), lateral (
-      select id, project_id, ticket_no from tickets where ticket_no = wanted.no offset 0) t`.execute(
-    trx,
-  );
-  return rows.filter((row) => row.projectId === projectId);
+interface RecordKeys {
+  projectId: string;
+  recordIds: string[];
+  factIds: string[];
+  ticketNos: string[];
 }
 
-/** The facts of one transaction, beside what is already stored under their ids and numbers. */
+/** Selects every fact of each record that matches one of the keys. */
+const createRelatedFactsQuery = defineStatement<RecordKeys, { facts: Fact[] | null }>(
+  'related facts',
+  (bind) => {
+    const projectId = bind((keys) => keys.projectId);
+    const recordIds = bind((keys) => keys.recordIds);
+    const factIds = bind((keys) => keys.factIds);
+    const ticketNos = bind((keys) => keys.ticketNos);
+    return `
+    with matches as (
+      select f.* from ${unnestArray(factIds, 'uuid')} keys(id),
+        lateral (select project_id, record_id from facts where id = keys.id offset 0) f
+      union all
+      select t.* from ${unnestArray(ticketNos, 'text')} keys(ticket_no), lateral (
+        select project_id, record_id from tickets where ticket_no = keys.ticket_no offset 0) t
+    ), records(id) as (
+      select ${unnestArray(recordIds, 'uuid')}
+      union select record_id from matches where project_id = ${projectId}
+    )
+    select json_agg(body) as facts from records, lateral (
+      select body from facts where project_id = ${projectId} and record_id = records.id offset 0) f`;
+  },
+);
+
+/** Reads what is stored under the ids and numbers of `incoming`, and collects the new facts. */
 export async function openIntake(write: ProjectWrite, shortCode: string, incoming: Fact[]) {
   const { trx, projectId, at } = write;
-  const numberOf = (fact: Fact) =>
+  const getOpenedTicketNo = (fact: Fact) =>
     fact.type === 'opened' ? ticketNoOf(shortCode, fact.ticketId) : null;
 
-  const byId = new Map<string, Fact[]>();
-  const stored = await readFactsById(
-    trx,
-    projectId,
-    incoming.map(({ id }) => id),
+  const { rows } = await trx.executeQuery(
+    createRelatedFactsQuery({
+      projectId,
+      recordIds: incoming.map(recordIdOf),
+      factIds: incoming.map(({ id }) => id),
+      ticketNos: incoming.map(getOpenedTicketNo).filter((ticketNo) => ticketNo !== null),
+    }),
   );
-  for (const fact of stored) addTo(byId, fact.id, fact);
 
-  const recordsByNumber = new Map<string, string[]>();
-  const numbered = await readNumbered(
-    write,
-    incoming.flatMap((fact) => numberOf(fact) ?? []),
-  );
-  for (const { id, ticketNo } of numbered) addTo(recordsByNumber, ticketNo, recordIdOfTicket(id));
-
-  const records = await readRecords(trx, projectId, [
-    ...[...incoming, ...stored].map(recordIdOf),
-    ...[...recordsByNumber.values()].flat(),
-  ]);
-  const changed: Records = new Map();
-  const rows: Tables['facts'][] = [];
+  const records: Records = new Map();
+  const factsById = new Map<string, Fact[]>();
+  const recordIdsByTicketNo = new Map<string, string[]>();
+  const factRows: Tables['facts'][] = [];
   const receivedAt = new Date(at);
 
-  function append(fact: Fact, { memberId }: Sender, marks: Finding[]): void {
-    const receipt = {
-      at,
-      ...(memberId !== fact.authorId && { by: memberId }),
-      ...(marks.length > 0 && { marks }),
-    };
+  /** Returns the position of `fact` in its record, counted from 1. */
+  function indexFact(fact: Fact, recordId: string): number {
+    appendToGroup(factsById, fact.id, fact);
+    const ticketNo = getOpenedTicketNo(fact);
+    if (ticketNo) appendToGroup(recordIdsByTicketNo, ticketNo, recordId);
+    return appendToGroup(records, recordId, fact);
+  }
+  for (const fact of rows[0]?.facts ?? []) indexFact(fact, recordIdOf(fact));
+
+  function appendFact(fact: Fact, { memberId: uploaderId }: Sender, marks: Finding[]): void {
+    const receipt: Receipt = { at };
+    if (uploaderId !== fact.authorId) receipt.by = uploaderId;
+    if (marks.length > 0) receipt.marks = marks;
     const body = { ...fact, receipt };
     const recordId = recordIdOf(fact);
-    const position = addTo(records, recordId, body);
-    addTo(byId, fact.id, body);
-    changed.set(recordId, records.get(recordId) ?? []);
-    rows.push({
-      projectId,
-      recordId,
-      position,
-      id: fact.id,
-      receivedAt,
-      uploaderId: memberId,
-      body,
-    });
+    const position = indexFact(body, recordId);
+    factRows.push({ projectId, recordId, position, id: fact.id, receivedAt, uploaderId, body });
   }
 
-  /** Flags the earlier ticket too, so that review sees both. */
-  function noteSharing(ticketId: string, sender: Sender): void {
-    const when = { at, offset: 0, syncedAt: at };
-    const who = { authorId: sender.memberId, deviceId: sender.deviceId };
+  function wasOpenedOnPhone(recordId: string): boolean {
+    return ofType(records.get(recordId) ?? [], 'opened').some(({ entered }) => !entered);
+  }
+
+  /** Flags the earlier ticket too, so that review lists both. */
+  function flagSharedId(ticketId: string, sender: Sender): void {
+    const times = { at, offset: 0, syncedAt: at };
+    const author = { authorId: sender.memberId, deviceId: sender.deviceId };
     const note = { type: 'noted', ticketId, finding: 'sharedId' } as const;
-    append({ id: randomUUID(), v: 1, projectId, ...who, ...when, ...note }, sender, []);
+    appendFact({ id: randomUUID(), v: 1, projectId, ...author, ...times, ...note }, sender, []);
   }
 
   return {
-    isRepeat: (fact: Fact) => byId.get(fact.id)?.some((known) => sameFact(known, fact)) ?? false,
+    /** The records that were read, including the facts added since. */
+    records,
+    /** The added facts, which the caller stores. */
+    factRows,
 
-    versionOf: (fact: Fact) => records.get(recordIdOf(fact))?.length ?? 0,
+    isRepeat: (fact: Fact) =>
+      factsById.get(fact.id)?.some((known) => sameFact(known, fact)) ?? false,
 
-    /** Takes a new fact, and says whether it opened a ticket under a number already used. */
-    add(fact: Fact, sender: Sender, marks: Finding[]): { numberReused: boolean } {
+    getVersion: (fact: Fact) => records.get(recordIdOf(fact))?.length ?? 0,
+
+    /** Adds a new fact. `numberReused` is true if it opens a ticket under an existing number. */
+    addFact(fact: Fact, sender: Sender, marks: Finding[]): { numberReused: boolean } {
       const recordId = recordIdOf(fact);
-      const ticketNo = numberOf(fact);
-      const sameId = [...(byId.get(fact.id) ?? [])];
-      const getOpenings = (id: string) => ofType(records.get(id) ?? [], 'opened');
-      const wasOpenedOnPhone = (id: string) => getOpenings(id).some(({ entered }) => !entered);
-      const sameNumber = (recordsByNumber.get(ticketNo ?? '') ?? []).filter(
-        (id) => getOpenings(id).length > 0,
-      );
-      const numberReused = sameNumber.some(wasOpenedOnPhone);
-      const otherRecordIds = sameNumber.filter((id) => id !== recordId);
+      const sameIdFacts = factsById.get(fact.id) ?? [];
+      const sameNumberIds = recordIdsByTicketNo.get(getOpenedTicketNo(fact) ?? '') ?? [];
+      const numberReused = sameNumberIds.some(wasOpenedOnPhone);
+      const otherRecordIds = sameNumberIds.filter((id) => id !== recordId);
       // A ticket entered from paper under the wrong truck is the same load under another record id.
       const isFromPaper = fact.type === 'opened' && fact.entered !== undefined;
       const duplicatesPaper = otherRecordIds.some((id) => isFromPaper || !wasOpenedOnPhone(id));
-      append(fact, sender, [
-        ...marks,
-        ...(sameId.length > 0 || duplicatesPaper ? (['reusedId'] as const) : []),
-        ...(otherRecordIds.length > 0 ? (['sharedId'] as const) : []),
-      ]);
-      if (ticketNo) addTo(recordsByNumber, ticketNo, recordId);
-      const earlier = [
-        ...sameId.filter((known) => 'ticketId' in known).map(recordIdOf),
-        ...sameNumber,
-      ];
-      for (const id of new Set(earlier)) if (id !== recordId) noteSharing(id, sender);
-      return { numberReused };
-    },
+      const earlierIds = [...sameIdFacts.filter(isTicketFact).map(recordIdOf), ...sameNumberIds];
 
-    /** Stores the new facts, and gives them with the whole of each record that they changed. */
-    async store(): Promise<{ added: Fact[]; records: Records }> {
-      await appendFacts(write, rows);
-      return { added: rows.map(({ body }) => body), records: changed };
+      const allMarks = [...marks];
+      if (sameIdFacts.length > 0 || duplicatesPaper) allMarks.push('reusedId');
+      if (otherRecordIds.length > 0) allMarks.push('sharedId');
+      appendFact(fact, sender, allMarks);
+      for (const id of new Set(earlierIds)) if (id !== recordId) flagSharedId(id, sender);
+      return { numberReused };
     },
   };
 }

@@ -2,86 +2,120 @@ import type { Ticket } from '@debris/core/tickets/ticket';
 import { checkTrips, tripTime } from '@debris/core/tickets/trips';
 import { dequal } from 'dequal/lite';
 import { sql } from 'kysely';
+import { defineStatement, unnestArray, unnestTimestamps } from '../database/statement';
 import type { ProjectWrite } from './project-write';
 import type { Revision } from './totals';
 
-export async function readTickets(
-  { trx, projectId }: ProjectWrite,
-  ids: string[],
-): Promise<Ticket[]> {
+interface Neighbours {
+  /** The stored versions of the derived tickets. */
+  stored: Ticket[];
+  /** A truck's other trips, from its earliest changed trip to the first closed one after its latest. */
+  affected: Ticket[];
+  /** A truck's last closed trip before those. It is only compared against. */
+  preceding: Ticket[];
+}
+
+const createNeighboursQuery = defineStatement<{ projectId: string; derived: Ticket[] }, Neighbours>(
+  'neighbours',
+  (bind) => {
+    // No index can serve this form. With `=`, and no statistics on a new project, the planner may
+    // choose to scan all of the project's tickets for each lookup.
+    const isInProject = `project_id is not distinct from ${bind((input) => input.projectId)}`;
+    const ids = bind(({ derived }) => derived.map(({ id }) => id));
+    const truckIds = bind(({ derived }) => derived.map(({ truckId }) => truckId));
+    const tripTimes = bind(({ derived }) => derived.map(tripTime));
+    return `
+    with derived(id, truck_id, trip_at) as (
+      select ${unnestArray(ids, 'uuid')}, ${unnestArray(truckIds, 'uuid')},
+        ${unnestTimestamps(tripTimes)}
+    ), stored as (
+      select t.* from derived, lateral (
+        select id, truck_id, trip_at, data from tickets
+        where id = derived.id and ${isInProject} offset 0) t
+    ), changed as (
+      select * from derived union select id, truck_id, trip_at from stored
+    ), spans as (
+      select truck_id, min(least(trip_at, referrers.first)) as first,
+        max(greatest(trip_at, referrers.last)) as last
+      from changed, lateral (select min(trip_at) as first, max(trip_at) as last
+                             from tickets where back_empty_after = changed.id) referrers
+      where truck_id is not null group by truck_id
+    ), trips as (
+      select t.* from spans s, lateral (
+        (select id, data, false as is_affected from tickets
+         where truck_id = s.truck_id and ${isInProject}
+           and status = 'closed' and trip_at < s.first
+         order by trip_at desc, id desc limit 1)
+        union all
+        select id, data, true from tickets
+        where truck_id = s.truck_id and ${isInProject}
+          and status in ('open', 'closed') and trip_at >= s.first
+          and trip_at <= coalesce((
+            select trip_at from tickets
+            where truck_id = s.truck_id and ${isInProject}
+              and status = 'closed' and trip_at > s.last
+            order by trip_at limit 1), 'infinity')
+      ) t
+    )
+    select (select coalesce(json_agg(data), '[]') from stored) as stored,
+      coalesce(json_agg(data) filter (where is_affected), '[]') as affected,
+      coalesce(json_agg(data) filter (where not is_affected), '[]') as preceding
+    from trips where id not in (select id from stored)`;
+  },
+);
+
+async function readTickets({ trx, projectId }: ProjectWrite, ids: string[]): Promise<Ticket[]> {
   if (ids.length === 0) return [];
   const { rows } = await sql<{ data: Ticket }>`-- prepare: tickets by id
-    select t.data from unnest(${ids}::uuid[]) wanted(id), lateral (
-      select data from tickets where project_id = ${projectId} and id = wanted.id offset 0) t`.execute(
+    select t.data from unnest(${ids}::uuid[]) keys(id), lateral (
+      select data from tickets where project_id = ${projectId} and id = keys.id offset 0) t`.execute(
     trx,
   );
   return rows.map(({ data }) => data);
 }
 
-/**
- * The stored trips that these tickets can affect: those of the same truck from the earliest of them
- * to the first closed trip after the latest. The last closed trip before comes too, as context.
- */
-async function readAround({ trx, projectId }: ProjectWrite, tickets: Ticket[]) {
-  const hauled = tickets.filter(({ truckId }) => truckId !== null);
-  if (hauled.length === 0) return [];
-  const { rows } = await sql<{ data: Ticket; affected: boolean }>`-- prepare: trips around
-    with changed as (
-      select * from unnest(
-        ${hauled.map(({ id }) => id)}::uuid[],
-        ${hauled.map(({ truckId }) => truckId)}::uuid[],
-        ${hauled.map((ticket) => new Date(tripTime(ticket)).toISOString())}::timestamptz[]
-      ) c(id, truck_id, trip_at)
-    ), spans as (
-      select truck_id, min(least(trip_at, passers.first)) as first,
-        max(greatest(trip_at, passers.last)) as last
-      from changed, lateral (select min(trip_at) as first, max(trip_at) as last
-                             from tickets where back_empty_after = changed.id) passers
-      group by truck_id
-    )
-    select t.* from spans s, lateral (
-      (select data, false as affected from tickets
-       where truck_id = s.truck_id and project_id = ${projectId}
-         and status = 'closed' and trip_at < s.first
-       order by trip_at desc, id desc limit 1)
-      union all
-      select data, true from tickets
-      where truck_id = s.truck_id and project_id = ${projectId}
-        and status in ('open', 'closed') and trip_at >= s.first
-        and trip_at <= coalesce((
-          select trip_at from tickets
-          where truck_id = s.truck_id and project_id = ${projectId}
-            and status = 'closed' and trip_at > s.last
-          order by trip_at limit 1), 'infinity')
-    ) t`.execute(trx);
-  return rows;
+function indexById(tickets: Ticket[]): Map<string, Ticket> {
+  return new Map(tickets.map((ticket) => [ticket.id, ticket]));
+}
+
+function groupByTruck(tickets: Iterable<Ticket>): Iterable<Ticket[]> {
+  const groups = new Map<string | null, Ticket[]>();
+  for (const ticket of tickets) {
+    const group = groups.get(ticket.truckId);
+    if (group) group.push(ticket);
+    else groups.set(ticket.truckId, [ticket]);
+  }
+  return groups.values();
 }
 
 /**
- * Checks freshly derived tickets against their trucks' other trips, without reading all of those.
- * Gives those that differ from their stored rows, and each neighbour whose findings they changed.
+ * Checks `derived` against the adjacent trips of the same trucks. Returns a revision for each
+ * ticket that differs from its stored row, and for each neighbour whose findings changed.
  */
 export async function checkWithNeighbours(
   write: ProjectWrite,
-  fresh: Ticket[],
-  stored: Ticket[],
+  derived: Ticket[],
 ): Promise<Revision[]> {
-  const around = await readAround(write, [...fresh, ...stored]);
-  const trips = new Map([...around.map(({ data }) => data), ...fresh].map((t) => [t.id, t]));
-  const passedOver = [...trips.values()].flatMap(({ backEmptyAfter: id }) =>
-    id && !trips.has(id) ? id : [],
-  );
-  for (const ticket of await readTickets(write, passedOver)) trips.set(ticket.id, ticket);
+  if (derived.length === 0) return [];
+  const { trx, projectId } = write;
+  const { rows } = await trx.executeQuery(createNeighboursQuery({ projectId, derived }));
+  const { stored, affected, preceding } = rows[0] as Neighbours;
 
-  const byTruck = new Map<string | null, Ticket[]>();
-  for (const ticket of trips.values()) {
-    if (!byTruck.get(ticket.truckId)?.push(ticket)) byTruck.set(ticket.truckId, [ticket]);
+  const trips = indexById([...preceding, ...affected, ...derived]);
+  const unreadIds: string[] = [];
+  for (const { backEmptyAfter } of trips.values()) {
+    if (backEmptyAfter && !trips.has(backEmptyAfter)) unreadIds.push(backEmptyAfter);
   }
-  const affected = around.filter((row) => row.affected).map(({ data }) => data);
-  const rechecked = new Set([...fresh, ...affected].map(({ id }) => id));
-  const rows = new Map([...stored, ...affected].map((ticket) => [ticket.id, ticket]));
-  return [...byTruck.values()]
-    .flatMap((tickets) => checkTrips(tickets))
-    .map((after) => ({ before: rows.get(after.id), after }))
-    .filter(({ before, after }) => rechecked.has(after.id) && !dequal(before, after));
+  for (const ticket of await readTickets(write, unreadIds)) trips.set(ticket.id, ticket);
+
+  const recheckedIds = new Set([...derived, ...affected].map(({ id }) => id));
+  const storedById = indexById([...stored, ...affected]);
+  const revisions: Revision[] = [];
+  for (const truckTrips of groupByTruck(trips.values())) {
+    for (const after of checkTrips(truckTrips)) {
+      const before = storedById.get(after.id);
+      if (recheckedIds.has(after.id) && !dequal(before, after)) revisions.push({ before, after });
+    }
+  }
+  return revisions;
 }

@@ -3,25 +3,35 @@ import type { Setup } from '@debris/core/setup/rows';
 import { deriveRecord } from '@debris/core/tickets/derive-ticket';
 import { deriveTruck, type Truck } from '@debris/core/trucks/truck';
 import { sql } from 'kysely';
-import { checkWithNeighbours, readTickets } from './neighbours';
+import type { Tables } from '../database/tables';
+import { checkWithNeighbours } from './neighbours';
 import type { ProjectWrite } from './project-write';
 import { readRecords, type Records } from './records';
-import { saveTickets, saveTrucks } from './rows';
-import { adjustTotals } from './totals';
+import { saveTrucks } from './rows';
+import type { Revision } from './totals';
 
-function truckIdOf(fact: Fact): string[] {
-  if (fact.type === 'opened') return 'truck' in fact.job ? [fact.job.truck.truckId] : [];
-  return 'truckId' in fact ? [fact.truckId] : [];
+export function getTruckId(fact: Fact): string | null {
+  if (fact.type === 'opened') return 'truck' in fact.job ? fact.job.truck.truckId : null;
+  return 'truckId' in fact ? fact.truckId : null;
 }
 
-async function readTrucks({ trx, projectId }: ProjectWrite, ids: Set<string>) {
-  if (ids.size === 0) return new Map<string, Truck>();
+/** Adds to `trucks` each stored truck that a fact in `records` refers to. */
+async function loadMissingTrucks(
+  { trx, projectId }: ProjectWrite,
+  trucks: Map<string, Truck>,
+  records: Fact[][],
+): Promise<void> {
+  const missingIds = new Set<string>();
+  for (const facts of records) {
+    for (const id of facts.map(getTruckId)) if (id && !trucks.has(id)) missingIds.add(id);
+  }
+  if (missingIds.size === 0) return;
   const { rows } = await sql<{ data: Truck }>`-- prepare: trucks by id
-    select t.data from unnest(${[...ids]}::uuid[]) wanted(id), lateral (
-      select data from trucks where project_id = ${projectId} and id = wanted.id offset 0) t`.execute(
+    select t.data from unnest(${[...missingIds]}::uuid[]) keys(id), lateral (
+      select data from trucks where project_id = ${projectId} and id = keys.id offset 0) t`.execute(
     trx,
   );
-  return new Map(rows.map(({ data }) => [data.id, data]));
+  for (const { data } of rows) trucks.set(data.id, data);
 }
 
 /** Tickets that were waiting for, or are paid under, something that has just changed. */
@@ -42,44 +52,46 @@ async function dependentRecordIds(
   ].map(({ recordId }) => recordId);
 }
 
-interface News {
-  added: Fact[];
-  /** The whole of each record that a fact was added to. */
+interface RecomputeInput {
+  setup: Setup;
+  /** A cache, which must be empty if any of `factRows` is about a truck. */
+  trucks: Map<string, Truck>;
+  factRows: Tables['facts'][];
+  /** Contains the complete record of each of `factRows`. */
   records: Records;
   createdRowIds: string[];
 }
 
-/** Brings the `trucks` and `tickets` rows into line with the facts. */
-export async function recompute(write: ProjectWrite, setup: Setup, news: News): Promise<void> {
-  const recordsOf = (facts: Fact[]) =>
-    [...new Set(facts.map(recordIdOf))].map((id) => news.records.get(id) ?? []);
-
-  const truckFacts = news.added.filter((fact) => !isTicketFact(fact));
+/** Derives what the new facts affect. Saves the trucks, and returns the tickets' revisions unsaved. */
+export async function recomputeRecords(
+  write: ProjectWrite,
+  input: RecomputeInput,
+): Promise<Revision[]> {
+  const { setup, trucks, factRows, records, createdRowIds } = input;
+  const truckFacts: Fact[] = [];
+  const truckRecords: Records = new Map();
+  const ticketRecords: Records = new Map();
+  for (const { recordId, body } of factRows) {
+    const record = records.get(recordId) ?? [];
+    if (isTicketFact(body)) {
+      ticketRecords.set(recordId, record);
+    } else {
+      truckFacts.push(body);
+      truckRecords.set(recordId, record);
+    }
+  }
   await saveTrucks(
     write,
-    recordsOf(truckFacts).flatMap((facts) => deriveTruck(facts) ?? []),
+    [...truckRecords.values()].flatMap((facts) => deriveTruck(facts) ?? []),
   );
 
-  const dependentIds = await dependentRecordIds(write, truckFacts, news.createdRowIds);
-  const unread = dependentIds.filter((id) => !news.records.has(id));
-  const dependents = await readRecords(write.trx, write.projectId, unread);
-  const records = [...recordsOf(news.added.filter(isTicketFact)), ...dependents.values()];
+  const dependentIds = await dependentRecordIds(write, truckFacts, createdRowIds);
+  const unreadIds = dependentIds.filter((id) => !ticketRecords.has(id));
+  const dependents = await readRecords(write.trx, write.projectId, unreadIds);
+  const affectedRecords = [...ticketRecords.values(), ...dependents.values()];
 
-  const trucks = await readTrucks(write, new Set(records.flat().flatMap(truckIdOf)));
+  await loadMissingTrucks(write, trucks, affectedRecords);
   const context = { setup, truck: (id: string) => trucks.get(id) ?? null };
-  const fresh = records.flatMap((facts) => deriveRecord(facts, context));
-  // A ticket with one fact, just added, has no row yet.
-  const mayBeStored = fresh.filter(
-    ({ id, version }) => version > 1 || news.records.get(id)?.length !== 1,
-  );
-  const stored = await readTickets(
-    write,
-    mayBeStored.map(({ id }) => id),
-  );
-  const revisions = await checkWithNeighbours(write, fresh, stored);
-  await saveTickets(
-    write,
-    revisions.map(({ after }) => after),
-  );
-  await adjustTotals(write, revisions);
+  const derived = affectedRecords.flatMap((facts) => deriveRecord(facts, context));
+  return checkWithNeighbours(write, derived);
 }

@@ -2,7 +2,8 @@ import { isPayable, type Ticket } from '@debris/core/tickets/ticket';
 import { recordIdOfTicket } from '@debris/core/tickets/ticket-id';
 import { tripTime } from '@debris/core/tickets/trips';
 import type { Truck } from '@debris/core/trucks/truck';
-import { sql } from 'kysely';
+import { bindColumns, type ColumnType } from '../database/bulk-insert';
+import { defineStatement } from '../database/statement';
 import type { Tables } from '../database/tables';
 import type { ProjectWrite } from './project-write';
 
@@ -14,7 +15,7 @@ function truckRow(truck: Truck, seq: number) {
 }
 export type TruckRow = ReturnType<typeof truckRow>;
 
-function ticketRow(ticket: Ticket, seq: number) {
+export function createTicketRow(ticket: Ticket, seq: number) {
   return {
     projectId: ticket.projectId,
     id: ticket.id,
@@ -42,41 +43,75 @@ function ticketRow(ticket: Ticket, seq: number) {
     data: ticket,
   };
 }
-export type TicketRow = ReturnType<typeof ticketRow>;
+export type TicketRow = ReturnType<typeof createTicketRow>;
 
-const snakeCase = (name: string) => name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
+/** Every column but `project_id`, which is the same for all rows of a statement. */
+type ColumnTypes<Row> = Record<Exclude<keyof Row, 'projectId'>, ColumnType>;
 
-/** Sends any number of rows as one JSON parameter, so that the statement can be prepared. */
-async function insertRows<T extends 'facts' | 'trucks' | 'tickets'>(
-  { trx }: ProjectWrite,
-  table: T,
-  rows: Tables[T][],
-): Promise<void> {
-  if (!rows[0]) return;
-  const columns = Object.keys(rows[0]).map(snakeCase);
-  const named = rows.map((row) => {
-    const record: Record<string, unknown> = {};
-    Object.values(row).forEach((value, index) => (record[columns[index] ?? ''] = value));
-    return record;
-  });
-  const replace = columns.map((column) => `${column} = excluded.${column}`).join();
-  const conflict = table === 'facts' ? '' : `on conflict (project_id, id) do update set ${replace}`;
-  await sql`-- prepare: save ${sql.raw(table)}
-    insert into ${sql.table(table)}
-    select * from json_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(named)})
-    ${sql.raw(conflict)}`.execute(trx);
-}
+export const FACT_COLUMN_TYPES: ColumnTypes<Tables['facts']> = {
+  recordId: 'uuid',
+  position: 'integer',
+  id: 'uuid',
+  receivedAt: 'timestamptz',
+  uploaderId: 'uuid',
+  body: 'json',
+};
 
-export const appendFacts = (write: ProjectWrite, rows: Tables['facts'][]) =>
-  insertRows(write, 'facts', rows);
+export const TICKET_COLUMN_TYPES: ColumnTypes<TicketRow> = {
+  id: 'uuid',
+  seq: 'bigint',
+  recordId: 'uuid',
+  ticketNo: 'text',
+  kind: 'text',
+  status: 'text',
+  at: 'timestamptz',
+  tripAt: 'timestamptz',
+  truckId: 'uuid',
+  contractor: 'text',
+  debrisTypeId: 'uuid',
+  loadSiteId: 'uuid',
+  loadBy: 'uuid',
+  disposalSiteId: 'uuid',
+  closeBy: 'uuid',
+  backEmptyAfter: 'uuid',
+  percentFull: 'integer',
+  quantity: 'integer',
+  payable: 'boolean',
+  held: 'boolean',
+  findings: 'text[]',
+  version: 'integer',
+  data: 'json',
+};
 
-export function saveTrucks(write: ProjectWrite, trucks: Truck[]): Promise<void> {
+const TRUCK_COLUMN_TYPES: ColumnTypes<TruckRow> = {
+  id: 'uuid',
+  seq: 'bigint',
+  truckNumber: 'text',
+  plate: 'text',
+  contractor: 'text',
+  capacityCy: 'integer',
+  expiresAt: 'timestamptz',
+  version: 'integer',
+  data: 'json',
+};
+
+const createSaveTrucksQuery = defineStatement<{ projectId: string; rows: TruckRow[] }>(
+  'save trucks',
+  (bind) => {
+    const { names, values, assignments } = bindColumns(
+      bind,
+      TRUCK_COLUMN_TYPES,
+      ({ rows }) => rows,
+    );
+    return `
+    insert into trucks (project_id, ${names})
+    select ${bind(({ projectId }) => projectId)}::uuid, ${values}
+    on conflict (project_id, id) do update set ${assignments}`;
+  },
+);
+
+export async function saveTrucks(write: ProjectWrite, trucks: Truck[]): Promise<void> {
+  if (trucks.length === 0) return;
   const rows = trucks.map((truck) => truckRow(truck, write.nextSeq()));
-  return insertRows(write, 'trucks', rows);
-}
-
-export function saveTickets(write: ProjectWrite, tickets: Ticket[]): Promise<void> {
-  for (const { id } of tickets) write.changedTicketIds.push(id);
-  const rows = tickets.map((ticket) => ticketRow(ticket, write.nextSeq()));
-  return insertRows(write, 'tickets', rows);
+  await write.trx.executeQuery(createSaveTrucksQuery({ projectId: write.projectId, rows }));
 }

@@ -1,56 +1,86 @@
 import { isPayable, type Ticket } from '@debris/core/tickets/ticket';
 import type { Day } from '@debris/core/time';
-import { sql, type RawBuilder } from 'kysely';
+import { dequal } from 'dequal/lite';
+import { CompiledQuery, sql } from 'kysely';
 import type { Db } from '../database/database';
+import { bindColumns } from '../database/bulk-insert';
+import type { Bind } from '../database/statement';
 import type { ProjectWrite } from './project-write';
 
-const DIMENSIONS = ['debrisTypeId', 'loadSiteId', 'disposalSiteId', 'contractor'] as const;
-type Dimensions = Pick<Ticket, (typeof DIMENSIONS)[number]> & { day: Day };
+type Dimension = 'debrisTypeId' | 'loadSiteId' | 'disposalSiteId' | 'contractor';
+type Dimensions = Pick<Ticket, Dimension> & { day: Day };
 
-const GROUP = sql.raw('kind, debris_type_id, load_site_id, disposal_site_id, contractor');
+const GROUP = 'kind, debris_type_id, load_site_id, disposal_site_id, contractor';
 
-/** `source` gives `at`, the group's columns, `tickets` and `quantity`. */
-const addToTotals = (projectId: string, source: RawBuilder<unknown>) => sql`
-  insert into totals
-  select p.id, d.day, ${GROUP}, sum(s.tickets), sum(s.quantity)
-  from projects p, ${source} s(at, ${GROUP}, tickets, quantity),
-    lateral (values ((s.at at time zone p.time_zone)::date), ('infinity')) d(day)
-  where p.id = ${projectId}
-  group by p.id, d.day, ${GROUP}
-  on conflict (project_id, day, ${GROUP}) do update
-  set tickets = totals.tickets + excluded.tickets, quantity = totals.quantity + excluded.quantity`;
+/** `source` is a relation `s` with `project_id`, `at`, the `GROUP` columns, `tickets` and `quantity`. */
+function buildTotalsUpsert(source: string): string {
+  return `
+    insert into totals
+    select p.id, d.day, ${GROUP}, sum(s.tickets), sum(s.quantity)
+    from ${source} join projects p on p.id = s.project_id,
+      lateral (values ((s.at at time zone p.time_zone)::date), ('infinity')) d(day)
+    group by p.id, d.day, ${GROUP}
+    on conflict (project_id, day, ${GROUP}) do update
+    set tickets = totals.tickets + excluded.tickets, quantity = totals.quantity + excluded.quantity`;
+}
 
 export interface Revision {
   before: Ticket | undefined;
   after: Ticket;
 }
 
-function share(ticket: Ticket | undefined, sign: number) {
-  if (!ticket || !isPayable(ticket)) return [];
-  const group = DIMENSIONS.map((name) => ticket[name]);
-  return [
-    [new Date(ticket.at).toISOString(), ticket.kind, ...group, sign, sign * (ticket.quantity ?? 0)],
-  ];
+/** What one ticket adds to the totals or, with negative amounts, takes from them. */
+export type TotalDelta = Pick<Ticket, 'kind' | Dimension> & {
+  at: Date;
+  tickets: number;
+  quantity: number;
+};
+
+const DELTA_COLUMN_TYPES = {
+  at: 'timestamptz',
+  kind: 'text',
+  debrisTypeId: 'uuid',
+  loadSiteId: 'uuid',
+  disposalSiteId: 'uuid',
+  contractor: 'text',
+  tickets: 'integer',
+  quantity: 'integer',
+} as const;
+
+function createDelta(ticket: Ticket | undefined): TotalDelta | null {
+  if (!ticket || !isPayable(ticket)) return null;
+  const { kind, debrisTypeId, loadSiteId, disposalSiteId, contractor } = ticket;
+  const at = new Date(ticket.at);
+  const quantity = ticket.quantity ?? 0;
+  return { at, kind, debrisTypeId, loadSiteId, disposalSiteId, contractor, tickets: 1, quantity };
 }
 
-export async function adjustTotals({ trx, projectId }: ProjectWrite, revisions: Revision[]) {
-  const shares = revisions
-    .filter(({ before, after }) => String(share(before, 1)) !== String(share(after, 1)))
-    .flatMap(({ before, after }) => [...share(before, -1), ...share(after, 1)]);
-  if (shares.length === 0) return;
-  const columns = ['timestamptz', 'text', 'uuid', 'uuid', 'uuid', 'text', 'int', 'int'].map(
-    (type, index) => sql`${shares.map((row) => row[index])}::${sql.raw(type)}[]`,
-  );
-  await sql`-- prepare: adjust totals
-    ${addToTotals(projectId, sql`unnest(${sql.join(columns)})`)}`.execute(trx);
+export function getTotalDeltas(revisions: Revision[]): TotalDelta[] {
+  const deltas: TotalDelta[] = [];
+  for (const { before, after } of revisions) {
+    const removed = createDelta(before);
+    const added = createDelta(after);
+    if (dequal(removed, added)) continue;
+    if (removed) deltas.push({ ...removed, tickets: -1, quantity: -removed.quantity });
+    if (added) deltas.push(added);
+  }
+  return deltas;
 }
 
-/** Another time zone puts midnight elsewhere. */
+/** Returns SQL that applies the deltas to the project in the statement's `project` CTE. */
+export function buildTotalsAdjustment<Input>(
+  bind: Bind<Input>,
+  getDeltas: (input: Input) => TotalDelta[],
+): string {
+  const { names, values } = bindColumns(bind, DELTA_COLUMN_TYPES, getDeltas);
+  return buildTotalsUpsert(`(select project_id, ${values} from project) s(project_id, ${names})`);
+}
+
+/** Needed when the project's time zone changes, because that moves the boundaries of its days. */
 export async function rebuildTotals({ trx, projectId }: ProjectWrite): Promise<void> {
   await sql`delete from totals where project_id = ${projectId}`.execute(trx);
-  const payable = sql`(select at, ${GROUP}, 1, quantity from tickets
-                       where project_id = ${projectId} and payable)`;
-  await addToTotals(projectId, payable).execute(trx);
+  const source = '(select *, 1 as tickets from tickets where project_id = $1 and payable) s';
+  await trx.executeQuery(CompiledQuery.raw(buildTotalsUpsert(source), [projectId]));
 }
 
 export type Total<By extends keyof Dimensions> = Pick<Dimensions, By> &

@@ -11,11 +11,9 @@ import { addDays, MINUTE, type Day } from '@debris/core/time';
 import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import type { Db } from '../database/database';
-import { openIntake } from '../ledger/intake';
 import { writeProject } from '../ledger/project-write';
-import { recompute } from '../ledger/recompute';
+import { appendServerFacts } from '../ledger/server-facts';
 import type { ServerParts } from '../services';
-import { readSetup } from '../setup/read-setup';
 import { readProgress, saveProgress } from './progress';
 import { readProject } from './read-project';
 import { ticketCondition, type SearchedProject } from './ticket-condition';
@@ -71,10 +69,7 @@ async function noteCalls(parts: Parts, project: SearchedProject, { monitorId, da
         ticketId: id,
         finding,
       }));
-      const intake = await openIntake(write, project.shortCode, notes);
-      for (const note of notes) intake.add(note, SERVER, []);
-      const setup = await readSetup(trx, projectId);
-      await recompute(write, setup, { ...(await intake.store()), createdRowIds: [] });
+      await appendServerFacts(write, SERVER, notes);
       return rows.length === NOTES_PER_TRANSACTION;
     });
   }

@@ -2,10 +2,12 @@ import { SECOND } from '@debris/core/time';
 import type { Notifications } from '../database/notifications';
 import { NAMED_TICKETS } from '../ledger/project-write';
 
-/** A quiet project is told of each change at once; a busy one, twice a minute. */
-const BURST = 60;
-const BUSY_GAP = 30 * SECOND;
-const SHORTEST_GAP = SECOND / 4;
+// A token bucket: after `BURST_SIZE` quick deliveries, a project gets one per `SUSTAINED_INTERVAL`.
+const BURST_SIZE = 60;
+const SUSTAINED_INTERVAL = 30 * SECOND;
+const MIN_INTERVAL = SECOND / 4;
+/** Each message causes a sign-in check and a pull, so more listeners get fewer deliveries. */
+const MAX_MESSAGES_PER_SECOND = 200;
 
 type Listener = (ticketIds: string[]) => void;
 
@@ -14,56 +16,60 @@ export interface ChangeFeed {
   follow(projectId: string, listener: Listener): () => void;
 }
 
-function coalesce(deliver: Listener) {
-  const changed = new Set<string>();
+/** Collects changed ticket ids, and delivers them to `listeners` at a limited rate. */
+function createThrottle(listeners: ReadonlySet<Listener>) {
+  const changedIds = new Set<string>();
   let timer: NodeJS.Timeout | undefined;
-  let lastSent = -Infinity;
-  /** When the notices so far would have ended, had they been sent at the busy pace. */
-  let paidUntil = -Infinity;
+  let lastDeliveryAt = -Infinity;
+  let bucketFullAt = -Infinity;
 
-  function send(): void {
+  function deliverChanges(): void {
     timer = undefined;
-    lastSent = performance.now();
-    paidUntil = Math.max(paidUntil, lastSent) + BUSY_GAP;
-    const ticketIds = [...changed];
-    changed.clear();
-    deliver(ticketIds);
+    lastDeliveryAt = performance.now();
+    bucketFullAt = Math.max(bucketFullAt, lastDeliveryAt) + SUSTAINED_INTERVAL;
+    const ticketIds = [...changedIds];
+    changedIds.clear();
+    for (const listener of listeners) listener(ticketIds);
   }
 
   return {
-    add(ticketIds: string[]): void {
-      for (const id of ticketIds) if (changed.size < NAMED_TICKETS) changed.add(id);
-      const due = Math.max(lastSent + SHORTEST_GAP, paidUntil - BURST * BUSY_GAP);
-      timer ??= setTimeout(send, Math.max(0, due - performance.now()));
+    addChanges(ticketIds: string[]): void {
+      for (const id of ticketIds) if (changedIds.size < NAMED_TICKETS) changedIds.add(id);
+      const interval = Math.max(MIN_INTERVAL, (listeners.size * SECOND) / MAX_MESSAGES_PER_SECOND);
+      const dueAt = Math.max(
+        lastDeliveryAt + interval,
+        bucketFullAt - BURST_SIZE * SUSTAINED_INTERVAL,
+      );
+      timer ??= setTimeout(deliverChanges, Math.max(0, dueAt - performance.now()));
     },
-    stop: () => clearTimeout(timer),
+    cancelDelivery: () => clearTimeout(timer),
   };
 }
 
-/** Turns the database's notifications into one paced stream for each followed project. */
+/** Turns the database's notifications into one rate-limited stream per followed project. */
 export function createChangeFeed({ events }: Notifications): ChangeFeed {
-  const feeds = new Map<string, { listeners: Set<Listener>; close(): void }>();
+  const feeds = new Map<string, { listeners: Set<Listener>; closeFeed(): void }>();
 
-  function open(projectId: string) {
+  function openFeed(projectId: string) {
     const listeners = new Set<Listener>();
-    const { add, stop } = coalesce((ticketIds) => listeners.forEach((hear) => hear(ticketIds)));
+    const { addChanges, cancelDelivery } = createThrottle(listeners);
     const topics = [`project:${projectId}`, 'reconnected'] as const;
-    for (const topic of topics) events.on(topic, add);
-    const close = () => {
-      for (const topic of topics) events.off(topic, add);
-      stop();
+    for (const topic of topics) events.on(topic, addChanges);
+    function closeFeed(): void {
+      for (const topic of topics) events.off(topic, addChanges);
+      cancelDelivery();
       feeds.delete(projectId);
-    };
-    feeds.set(projectId, { listeners, close });
-    return { listeners, close };
+    }
+    feeds.set(projectId, { listeners, closeFeed });
+    return { listeners, closeFeed };
   }
 
   return {
     follow(projectId, listener) {
-      const { listeners, close } = feeds.get(projectId) ?? open(projectId);
+      const { listeners, closeFeed } = feeds.get(projectId) ?? openFeed(projectId);
       listeners.add(listener);
       return () => {
-        if (listeners.delete(listener) && listeners.size === 0) close();
+        if (listeners.delete(listener) && listeners.size === 0) closeFeed();
       };
     },
   };

@@ -20,7 +20,7 @@ export const listArgs = builder.args((arg) => ({
   first: arg.int({ defaultValue: LIMITS.pageRecords }),
 }));
 
-/** Rows in the order they last changed. A cursor from before a restore starts again. */
+/** Returns rows in the order of their last change. A cursor from an earlier epoch restarts the list. */
 export async function listChanged<T extends 'trucks' | 'tickets'>(
   table: T,
   args: { projectId: string; updatedAfter?: string | null; first: number },
@@ -30,19 +30,25 @@ export async function listChanged<T extends 'trucks' | 'tickets'>(
   requireMember(caller, projectId, 'readProject');
   const first = pageSize(args.first);
   const position = updatedAfter ? decodeCursor(positionSchema, updatedAfter) : null;
-  const { epoch } = await db
-    .selectFrom('projectCounters')
-    .select('epoch')
-    .where('projectId', '=', projectId)
-    .executeTakeFirstOrThrow();
-  const after = position?.epoch === epoch ? position.seq : 0;
-  const { rows } = await sql<Pick<Tables[T], 'data' | 'seq'>>`-- prepare: list ${sql.raw(table)}
-    select data, seq from ${sql.table(table)}
-    where project_id = ${projectId} and seq > ${after} order by seq limit ${first + 1}`.execute(db);
-  const page = rows.slice(0, first);
+  const counters = await sql<{ epoch: string }>`-- prepare: project epoch
+    select epoch from project_counters where project_id = ${projectId}`.execute(db);
+  const epoch = counters.rows[0]?.epoch;
+  const after = position && position.epoch === epoch ? position.seq : 0;
+  // One JSON array parses faster than a JSON value per row.
+  const { rows } = await sql<{
+    items: Tables[T]['data'][] | null;
+    seqs: number[] | null;
+  }>`-- prepare: list ${sql.raw(table)}
+    select json_agg(data) as items, json_agg(seq) as seqs from (
+      select data, seq from ${sql.table(table)}
+      where project_id = ${projectId} and seq > ${after} order by seq limit ${first + 1}) page`.execute(
+    db,
+  );
+  const items = rows[0]?.items ?? [];
+  const lastSeq = rows[0]?.seqs?.slice(0, first).at(-1) ?? after;
   return {
-    items: page.map(({ data }) => data),
-    cursor: encodeCursor({ epoch, seq: page.at(-1)?.seq ?? after }),
-    hasMore: rows.length > first,
+    items: items.slice(0, first),
+    cursor: encodeCursor({ epoch, seq: lastSeq }),
+    hasMore: items.length > first,
   };
 }

@@ -4,7 +4,6 @@ import type { Changes } from '@debris/core/sync/wire';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Db } from '../database/database';
-import { readRecords } from '../ledger/records';
 import { readSetupChanges } from '../setup/read-setup';
 import type { Counter } from './check-in';
 import { encodeCursor, readCursor } from './cursor';
@@ -23,7 +22,8 @@ const positionSchema = z.object({
 type Position = z.infer<typeof positionSchema>;
 
 export interface Page {
-  changes: Changes;
+  /** A serialized `Changes`. */
+  changesJson: string;
   cursor: string;
   hasMore: boolean;
   reset: boolean;
@@ -37,22 +37,53 @@ interface Request {
   limit: number;
 }
 
-async function changedAfter(db: Db, table: 'trucks' | 'tickets', request: Request, after: number) {
-  const head = request.counter.seq;
-  if (after >= head) return { ids: [], reached: head };
-  const { rows } = await sql<{ id: string; seq: number }>`-- prepare: changed ${sql.raw(table)}
-    select ${sql.ref(table === 'trucks' ? 'id' : 'record_id')} as id, seq from ${sql.table(table)}
-    where project_id = ${request.projectId} and seq > ${after} and seq <= ${head}
-    order by seq limit ${request.limit}`.execute(db);
-  return { ids: rows.map((row) => row.id), reached: rows[request.limit - 1]?.seq ?? head };
+/** A truck's or ticket's record, with its facts as the JSON text of an array. */
+interface RecordRow {
+  recordId: string;
+  factsJson: string;
 }
 
-async function goBack(db: Db, { projectId, limit }: Request, from: NonNullable<Position['back']>) {
+/** Selects `factsJson` for the record whose id is in the column `recordIdColumn`. */
+function selectFactsJson(projectId: string, recordIdColumn: string) {
+  return sql<string>`array_to_json(array(
+    select body from facts where project_id = ${projectId} and record_id = ${sql.ref(recordIdColumn)}
+    order by position))::text`;
+}
+
+/** Reads one page of the records that changed after `afterSeq`. */
+async function readChangedRecords(
+  db: Db,
+  table: 'trucks' | 'tickets',
+  { projectId, counter, limit }: Request,
+  afterSeq: number,
+) {
+  if (afterSeq >= counter.seq) return { rows: [], lastSeq: counter.seq };
+  const recordIdColumn = table === 'trucks' ? 'trucks.id' : 'tickets.record_id';
+  const { rows } = await sql<RecordRow & { seq: number }>`-- prepare: changed ${sql.raw(table)}
+    select seq, ${sql.ref(recordIdColumn)} as record_id,
+      ${selectFactsJson(projectId, recordIdColumn)} as facts_json
+    from ${sql.table(table)}
+    where project_id = ${projectId} and seq > ${afterSeq} and seq <= ${counter.seq}
+    order by seq limit ${limit}`.execute(db);
+  return { rows, lastSeq: rows[limit - 1]?.seq ?? counter.seq };
+}
+
+/** Reads one page of a first sync, newest ticket first. */
+async function readOlderTickets(
+  db: Db,
+  { projectId, limit }: Request,
+  from: NonNullable<Position['back']>,
+) {
   const onlyOpen = from.left <= 0;
-  const size = onlyOpen ? limit : Math.min(limit, from.left);
+  const pageSize = onlyOpen ? limit : Math.min(limit, from.left);
   const rows = await db
     .selectFrom('tickets')
-    .select(['id', 'recordId', 'at'])
+    .select([
+      'id',
+      'recordId',
+      'at',
+      selectFactsJson(projectId, 'tickets.record_id').as('factsJson'),
+    ])
     .where('projectId', '=', projectId)
     .$if(onlyOpen, (query) => query.where('status', '=', sql.lit('open')))
     .$if(from.id !== undefined, (query) =>
@@ -60,13 +91,24 @@ async function goBack(db: Db, { projectId, limit }: Request, from: NonNullable<P
     )
     .orderBy('at', 'desc')
     .orderBy('id', 'desc')
-    .limit(size)
+    .limit(pageSize)
     .execute();
-  const last = rows[size - 1];
-  return {
-    ids: rows.map(({ recordId }) => recordId),
-    back: last && { left: from.left - size, at: last.at.getTime(), id: last.id },
-  };
+  const last = rows[pageSize - 1];
+  return { rows, back: last && { left: from.left - pageSize, at: last.at.getTime(), id: last.id } };
+}
+
+/** Facts are spliced in as stored, because parsing and serializing them would dominate a pull. */
+function serializeChanges(
+  setup: Changes,
+  records: Record<'trucks' | 'tickets', RecordRow[]>,
+): string {
+  const members = Object.entries(setup).map(([key, rows]) => `"${key}":${JSON.stringify(rows)}`);
+  for (const [key, rows] of Object.entries(records)) {
+    // Twin tickets share one record, which is sent once.
+    const factsByRecordId = new Map(rows.map((row) => [row.recordId, row.factsJson]));
+    if (rows.length > 0) members.push(`"${key}":[${[...factsByRecordId.values()].join()}]`);
+  }
+  return `{${members.join()}}`;
 }
 
 /** A phone this far behind would download more than it can keep, so it starts afresh. */
@@ -94,8 +136,8 @@ async function resume(db: Db, request: Request): Promise<Position | null> {
     : position;
 }
 
-/** One page of what a phone lacks: set-up, then trucks, then tickets. */
-export async function pull(db: Db, request: Request): Promise<Page> {
+/** Reads the next page after the request's cursor: set-up, then trucks, then tickets. */
+export async function readPullPage(db: Db, request: Request): Promise<Page> {
   const { projectId, counter, withEmails } = request;
   const resumed = await resume(db, request);
   const position: Position = resumed ?? {
@@ -106,29 +148,28 @@ export async function pull(db: Db, request: Request): Promise<Page> {
     tickets: counter.seq,
     back: { left: LIMITS.recentTickets },
   };
-  const factsOf = async (ids: string[]) => [...(await readRecords(db, projectId, ids)).values()];
 
-  const changes: Changes =
+  const setup =
     position.setup < counter.setupSeq
       ? await readSetupChanges(db, projectId, { after: position.setup, withEmails })
       : {};
   position.setup = counter.seq;
 
-  const trucks = await changedAfter(db, 'trucks', request, position.trucks);
-  if (trucks.ids.length > 0) changes.trucks = await factsOf(trucks.ids);
-  position.trucks = trucks.reached;
+  const trucks = await readChangedRecords(db, 'trucks', request, position.trucks);
+  position.trucks = trucks.lastSeq;
 
+  let ticketRows: RecordRow[] = [];
   if (position.trucks === counter.seq) {
     const tickets = position.back
-      ? await goBack(db, request, position.back)
-      : await changedAfter(db, 'tickets', request, position.tickets);
-    if (tickets.ids.length > 0) changes.tickets = await factsOf(tickets.ids);
-    if ('reached' in tickets) position.tickets = tickets.reached;
+      ? await readOlderTickets(db, request, position.back)
+      : await readChangedRecords(db, 'tickets', request, position.tickets);
+    ticketRows = tickets.rows;
+    if ('lastSeq' in tickets) position.tickets = tickets.lastSeq;
     else position.back = tickets.back;
   }
 
   return {
-    changes,
+    changesJson: serializeChanges(setup, { trucks: trucks.rows, tickets: ticketRows }),
     cursor: encodeCursor(position),
     hasMore:
       position.back !== undefined || Math.min(position.trucks, position.tickets) < counter.seq,

@@ -1,12 +1,16 @@
 import { can } from '@debris/core/permissions';
 import { PUSH_OUTCOMES } from '@debris/core/sync/wire';
+import pLimit from 'p-limit';
 import { requireCaller, requireEverMember, requireMember } from '../accounts/access';
 import { renewedToken } from '../accounts/sessions';
 import { builder } from '../graphql/builder';
 import type { ItemResult, PushResult } from '../ledger/submission';
 import { checkIn } from './check-in';
 import { pageSize } from './cursor';
-import { pull, type Page } from './pull';
+import { readPullPage, type Page } from './pull';
+
+/** Thousands of simultaneous pulls must leave pool connections free for sign-in checks and pushes. */
+const limitPullConcurrency = pLimit(4);
 
 const Outcome = builder.enumType('PushOutcome', { values: PUSH_OUTCOMES });
 
@@ -28,7 +32,10 @@ const PushResultType = builder.objectRef<PushResult>('PushResult').implement({
 
 const PullResultType = builder.objectRef<Page & { epoch: string }>('PullResult').implement({
   fields: (t) => ({
-    changes: t.expose('changes', { type: 'Changes' }),
+    changes: t.field({
+      type: 'Changes',
+      resolve: (page, _args, { embedJson }) => embedJson(page.changesJson),
+    }),
     cursor: t.exposeString('cursor'),
     hasMore: t.exposeBoolean('hasMore'),
     reset: t.exposeBoolean('reset', {
@@ -69,25 +76,27 @@ builder.queryField('pull', (t) =>
       limit: t.arg.int({ defaultValue: 400, description: 'Trucks or tickets in one page.' }),
       unsent: t.arg.int({ required: false, description: 'How many items wait on the phone.' }),
     },
-    async resolve(_root, args, { services: { db, now }, caller }) {
+    resolve(_root, args, { services: { db, now }, caller }) {
       const { projectId, updatedAfter, unsent } = args;
       const member = requireMember(caller, projectId, 'readProject');
-      const counter = await checkIn(db, {
-        projectId,
-        deviceId: requireCaller(caller).deviceId,
-        memberId: member.id,
-        syncedAt: new Date(now()),
-        unsent: Math.max(0, unsent ?? 0),
+      return limitPullConcurrency(async () => {
+        const counter = await checkIn(db, {
+          projectId,
+          deviceId: requireCaller(caller).deviceId,
+          memberId: member.id,
+          syncedAt: new Date(now()),
+          unsent: Math.max(0, unsent ?? 0),
+        });
+        const withEmails = can(member.role, 'readOffice');
+        const page = await readPullPage(db, {
+          projectId,
+          counter,
+          withEmails,
+          updatedAfter: updatedAfter ?? null,
+          limit: pageSize(args.limit),
+        });
+        return { ...page, epoch: counter.epoch };
       });
-      const withEmails = can(member.role, 'readOffice');
-      const page = await pull(db, {
-        projectId,
-        counter,
-        withEmails,
-        updatedAfter: updatedAfter ?? null,
-        limit: pageSize(args.limit),
-      });
-      return { ...page, epoch: counter.epoch };
     },
   }),
 );

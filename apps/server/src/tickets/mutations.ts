@@ -1,5 +1,5 @@
 import { FACT_FORMAT } from '@debris/core/facts/envelope';
-import { factSchema, type FactBody } from '@debris/core/facts/fact';
+import type { FactBody } from '@debris/core/facts/fact';
 import { wholeNumber } from '@debris/core/input/fields';
 import type { Action } from '@debris/core/permissions';
 import type { Ticket } from '@debris/core/tickets/ticket';
@@ -9,7 +9,7 @@ import { inForceAt } from '@debris/core/trucks/truck';
 import { requireCaller, requireMember } from '../accounts/access';
 import { checked, Refusal } from '../errors';
 import { builder, type Context } from '../graphql/builder';
-import { findIn } from './find';
+import { compiledFactSchema } from '../ledger/submission';
 import { TicketType } from './ticket-type';
 
 const requestId = {
@@ -59,29 +59,30 @@ const UpdateTicketInput = builder.inputType('UpdateTicketInput', {
   }),
 });
 
-/** Checks the caller's role, and gives the way to record one fact as them, by the phones' path. */
-function recorderFor(
-  { services, caller }: Context,
+/** Checks the caller's role. The returned function submits one fact to the ledger as the caller. */
+function createFactRecorder(
+  { services, caller, loadTicket }: Context,
   { requestId: id, projectId }: { requestId: string; projectId: string },
   action: Action,
 ) {
   const memberId = requireMember(caller, projectId, action).id;
   const { deviceId } = requireCaller(caller);
-  const who = { id, v: FACT_FORMAT, projectId, authorId: memberId, deviceId };
+  const envelope = { id, v: FACT_FORMAT, projectId, authorId: memberId, deviceId };
   return async (
     at: number,
     body: FactBody<'opened' | 'closed' | 'voided'>,
     version?: number,
   ): Promise<Ticket> => {
-    const fact = checked(factSchema, { ...who, at, offset: 0, syncedAt: 0, ...body });
-    const { results } = await services.ledger.submit(
+    const fact = checked(compiledFactSchema, { ...envelope, at, offset: 0, syncedAt: 0, ...body });
+    const { results, changedTickets } = await services.ledger.submit(
       projectId,
       { memberId, deviceId },
       [fact],
       version,
     );
     if (results[0]?.message) throw new Refusal('CONFLICT', results[0].message);
-    return findIn(services.db, 'tickets', projectId, body.ticketId);
+    // A repeated request changes nothing, so its ticket has to be read.
+    return changedTickets.get(body.ticketId) ?? loadTicket({ projectId, id: body.ticketId });
   };
 }
 
@@ -91,10 +92,13 @@ builder.mutationFields((t) => ({
     type: TicketType,
     args: { input: t.arg({ type: CreateTicketInput }) },
     async resolve(_root, { input }, context) {
-      const record = recorderFor(context, input, 'openTicket');
+      const recordFact = createFactRecorder(context, input, 'openTicket');
       const { loadLat: lat, loadLng: lng, loadAccuracyM: accuracyM, loadAt: at } = input;
-      const truck = await findIn(context.services.db, 'trucks', input.projectId, input.truckId);
-      return record(at, {
+      const truck = await context.loadTruck({
+        projectId: input.projectId,
+        id: input.truckId,
+      });
+      return recordFact(at, {
         type: 'opened',
         ticketId: makeTicketId(truck.id, {
           deviceCode: deviceCodeOf(requireCaller(context.caller).deviceId),
@@ -118,12 +122,16 @@ builder.mutationFields((t) => ({
     args: { input: t.arg({ type: UpdateTicketInput }) },
     async resolve(_root, { input }, context) {
       const { id: ticketId, at, close, voidReason: reason } = input;
-      const record = recorderFor(context, input, close ? 'closeTicket' : 'voidTicket');
-      const { truckId } = await findIn(context.services.db, 'tickets', input.projectId, ticketId);
-      if (reason && !close) return record(at, { type: 'voided', ticketId, reason }, input.version);
+      const recordFact = createFactRecorder(context, input, close ? 'closeTicket' : 'voidTicket');
+      const { truckId } = await context.loadTicket({
+        projectId: input.projectId,
+        id: ticketId,
+      });
+      if (reason && !close)
+        return recordFact(at, { type: 'voided', ticketId, reason }, input.version);
       if (reason || !close) throw new Refusal('BAD_INPUT', 'Give either close or voidReason.');
       if (!truckId) throw new Refusal('BAD_INPUT', 'A unit ticket is complete without a close.');
-      return record(at, {
+      return recordFact(at, {
         type: 'closed',
         ticketId,
         truckId,

@@ -59,10 +59,16 @@ export async function createServer(
     void reply.removeHeader('connection');
     return reply.status(HTTP_STATUS[refusal.code]).send({ errors: [refusal] });
   });
-  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
   await app.register(rateLimit, {
     global: false,
     max: requestsPerMinute,
+    // Only a 429 carries these headers, because phones pay for every byte of a response.
+    addHeadersOnExceeding: {
+      'x-ratelimit-limit': false,
+      'x-ratelimit-remaining': false,
+      'x-ratelimit-reset': false,
+    },
     keyGenerator: ({ caller, ip }) => caller?.sessionId ?? ip,
     errorResponseBuilder: (_request, { after }) =>
       new Refusal('TOO_MANY', `Too many requests. Try again in ${after}.`),

@@ -120,14 +120,15 @@ export function openReplica({
   }
 
   let trimAbove = LIMITS.recentTickets + TRIM_SLACK;
-  async function trim() {
+  async function evictOldTickets() {
     if (records.ticketCount() <= trimAbove) return;
     await lists.warm();
-    const old = new Set(records.ticketIds());
-    lists.tickets.items().forEach(({ id, status }, rank) => {
-      if (rank < LIMITS.recentTickets || status === 'open') old.delete(recordIdOfTicket(id));
+    const evictedIds = new Set(records.ticketIds());
+    await eachInSlices(clock, lists.tickets.items().entries(), ([index, { id, status }]) => {
+      if (index < LIMITS.recentTickets || status === 'open')
+        evictedIds.delete(recordIdOfTicket(id));
     });
-    await drop('ticket', old);
+    await drop('ticket', evictedIds);
     trimAbove = Math.max(LIMITS.recentTickets, records.ticketCount()) + TRIM_SLACK;
   }
 
@@ -161,7 +162,7 @@ export function openReplica({
         }
         bookmark = { server: scope.server, cursor, filled: bookmark?.filled || !hasMore, echoedAt };
         cache.setBookmark(bookmark);
-        if (changes.tickets?.length) await trim();
+        if (changes.tickets?.length) await evictOldTickets();
       } finally {
         publish();
       }

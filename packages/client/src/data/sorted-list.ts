@@ -57,9 +57,17 @@ export function createSortedList<T>({ groups, read, compare }: Source<T>) {
     /** All that has been read so far. */
     items(): readonly T[] {
       if (fresh.size === 0) return list;
-      const replaced = [...fresh.keys()].flatMap((group) => listed.get(group) ?? []);
-      change('remove', replaced);
-      change('add', [...fresh.values()].flat());
+      const previous = new Set([...fresh.keys()].flatMap((group) => listed.get(group) ?? []));
+      const next = new Set([...fresh.values()].flat());
+      // Most items of a changed group are the same objects as before, and need not move.
+      change(
+        'remove',
+        [...previous].filter((item) => !next.has(item)),
+      );
+      change(
+        'add',
+        [...next].filter((item) => !previous.has(item)),
+      );
       for (const [group, items] of fresh) listed.set(group, items);
       fresh.clear();
       return list;

@@ -4,6 +4,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import Info from 'lucide-react-native/icons/info';
 import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from './icon';
 import { Text } from './text';
@@ -24,7 +25,7 @@ export interface BadgeProps {
 }
 
 /** A status: a word, an icon and a colour. */
-export function Badge({ label, tone, icon = TONE_ICONS[tone] }: BadgeProps) {
+export const Badge = memo(function Badge({ label, tone, icon = TONE_ICONS[tone] }: BadgeProps) {
   const { ink, fill } = tones[tone];
   return (
     <View style={styles.hug}>
@@ -36,7 +37,7 @@ export function Badge({ label, tone, icon = TONE_ICONS[tone] }: BadgeProps) {
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   hug: { flexDirection: 'row', maxWidth: '100%' },

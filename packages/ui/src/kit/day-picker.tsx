@@ -13,16 +13,32 @@ import { Tap } from './tap';
 import { Text } from './text';
 import { colors, size, space, type } from './theme';
 
-const spell = (day: Day, parts: Intl.DateTimeFormatOptions) =>
-  new Date(day).toLocaleDateString('en-US', { ...parts, timeZone: 'UTC' });
+const DAY_FORMATS = {
+  short: { month: 'short', day: 'numeric' },
+  shortWithYear: { month: 'short', day: 'numeric', year: 'numeric' },
+  long: { month: 'long', day: 'numeric', year: 'numeric' },
+  month: { month: 'long', year: 'numeric' },
+  weekday: { weekday: 'narrow' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+type DayFormat = keyof typeof DAY_FORMATS;
+
+// Cached because constructing a formatter is slow, and a month formats about 40 dates.
+const formatters: Partial<Record<DayFormat, Intl.DateTimeFormat>> = {};
+
+function formatDay(day: Day, format: DayFormat): string {
+  formatters[format] ??= new Intl.DateTimeFormat('en-US', {
+    ...DAY_FORMATS[format],
+    timeZone: 'UTC',
+  });
+  return formatters[format].format(new Date(day));
+}
 
 const firstOfMonth = (day: Day): Day => `${day.slice(0, 8)}01`;
 
 export function nameOfDay(day: Day, today: Day): string {
   if (day === today) return 'Today';
   if (day === addDays(today, -1)) return 'Yesterday';
-  const year = day.slice(0, 4) === today.slice(0, 4) ? undefined : 'numeric';
-  return spell(day, { month: 'short', day: 'numeric', year });
+  return formatDay(day, day.slice(0, 4) === today.slice(0, 4) ? 'short' : 'shortWithYear');
 }
 
 export interface DayPickerProps extends Labels {
@@ -85,7 +101,7 @@ function Month({ value, today, onChange }: Pick<DayPickerProps, 'value' | 'today
           onPress={() => setFirst(firstOfMonth(addDays(first, -1)))}
         />
         <Text kind="strong" aria-live="polite">
-          {spell(first, { month: 'long', year: 'numeric' })}
+          {formatDay(first, 'month')}
         </Text>
         <IconButton
           label="Next month"
@@ -97,7 +113,7 @@ function Month({ value, today, onChange }: Pick<DayPickerProps, 'value' | 'today
       <View style={styles.days}>
         {days.slice(0, 7).map((day) => (
           <Text key={`weekday ${day}`} aria-hidden kind="label" align="center" style={styles.place}>
-            {spell(day, { weekday: 'narrow' })}
+            {formatDay(day, 'weekday')}
           </Text>
         ))}
         {days.map((day) =>
@@ -106,7 +122,7 @@ function Month({ value, today, onChange }: Pick<DayPickerProps, 'value' | 'today
           ) : (
             <Tap
               key={day}
-              aria-label={spell(day, { month: 'long', day: 'numeric', year: 'numeric' })}
+              aria-label={formatDay(day, 'long')}
               aria-current={day === value}
               disabled={day > today}
               onPress={() => onChange(day)}

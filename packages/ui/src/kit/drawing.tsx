@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 import { colors } from './theme';
@@ -71,7 +72,7 @@ interface Props {
   reversed?: boolean;
 }
 
-export function Drawing({ of, width = 200, reversed }: Props) {
+export const Drawing = memo(function Drawing({ of, width = 200, reversed }: Props) {
   const { tinted, outlined, marks } = DRAWINGS[of];
   const paper = reversed ? colors.blue : colors.sheet;
   return (
@@ -91,4 +92,4 @@ export function Drawing({ of, width = 200, reversed }: Props) {
       </Svg>
     </View>
   );
-}
+});

@@ -1,5 +1,6 @@
 import { StackActions } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSession } from '../app/use-session';
 import { IconButton } from '../kit/button';
@@ -12,7 +13,7 @@ import { homeOf } from './stage';
 import { SyncIndicator } from './sync-indicator';
 import { isTab } from './tabs';
 
-export function Header({ route, title }: { route: Route; title: string }) {
+export const Header = memo(function Header({ route, title }: { route: Route; title: string }) {
   const nav = useNav();
   const session = useSession();
   const wide = useWide();
@@ -39,7 +40,7 @@ export function Header({ route, title }: { route: Route; title: string }) {
       <Ruler />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: {

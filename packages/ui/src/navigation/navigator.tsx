@@ -27,16 +27,19 @@ const THEME: Theme = {
   colors: { ...DefaultTheme.colors, primary: colors.blue, background: colors.ground },
 };
 
-/** A route as React Navigation takes it. */
-function screenOf(route: Route) {
-  const { name, title, screen: Content } = route;
+interface NavigationProps {
+  route: { params?: object };
+}
+
+/** Converts `route` to the props of a React Navigation screen. */
+function createScreenProps(route: Route) {
+  const { name, title, getTitle, screen: Content } = route;
   // `route()` has checked that the screen takes the parameters declared under its name.
-  const RouteScreen = (props: { route: { params?: object } }) => (
-    <Content params={props.route.params as never} />
-  );
+  const getParams = (props: NavigationProps) => props.route.params as never;
+  const RouteScreen = (props: NavigationProps) => <Content params={getParams(props)} />;
   return {
     name,
-    options: { title },
+    options: (props: NavigationProps) => ({ title: getTitle?.(getParams(props)) ?? title }),
     component: RouteScreen,
     layout: ({ options, children }: { options: { title?: string }; children: ReactNode }) => (
       <Page route={route} title={options.title ?? title}>
@@ -45,7 +48,7 @@ function screenOf(route: Route) {
     ),
   };
 }
-const SCREENS = ALL_ROUTES.map((route) => ({ route, props: screenOf(route) }));
+const SCREENS = ALL_ROUTES.map((route) => ({ route, props: createScreenProps(route) }));
 
 function Home() {
   const { current } = useSession();

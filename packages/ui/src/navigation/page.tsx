@@ -20,20 +20,25 @@ interface Props {
   children: ReactNode;
 }
 
-/** What surrounds every screen: its header, its guards and a net for its faults. */
+/** A separate component, so that a change of focus does not render `children` again. */
+function FocusContainer({ children }: Pick<Props, 'children'>) {
+  // In a browser, an inactive tab would otherwise still receive keyboard focus.
+  const isHidden = !useIsFocused() && Platform.OS === 'web';
+  return <View style={[styles.fill, isHidden && styles.hidden]}>{children}</View>;
+}
+
+/** Wraps every screen in its header, its guards and an error boundary. */
 export function Page({ route, title, children }: Props) {
   const { reporter } = usePorts();
-  // In a browser, a tab that is behind another would still take the keyboard's focus.
-  const hidden = !useIsFocused() && Platform.OS === 'web';
   return (
-    <View style={[styles.fill, hidden && styles.hidden]}>
+    <FocusContainer>
       {route.header !== false && <Header route={route} title={title} />}
       <View role="main" style={styles.fill}>
         <ErrorBoundary reporter={reporter}>
           <Guard route={route}>{children}</Guard>
         </ErrorBoundary>
       </View>
-    </View>
+    </FocusContainer>
   );
 }
 

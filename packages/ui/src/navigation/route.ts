@@ -31,8 +31,10 @@ export interface ScreenProps<Name extends RouteName> {
 
 export type MenuName = 'signIn' | 'projects' | 'settings' | 'manage' | 'office';
 
-interface RouteRules {
+interface RouteRules<Params = never> {
   title: string;
+  /** Overrides `title`. Unlike `setOptions`, it does not render the whole navigator twice. */
+  getTitle?(params: Params): string | undefined;
   /** Its address, such as `trucks/:truckId`. Other parameters go in the query. */
   path: string;
   /** Unless it says otherwise, a screen needs an open project. */
@@ -52,7 +54,7 @@ export interface Route extends RouteRules {
 export function route<Name extends RouteName>(
   name: Name,
   screen: ComponentType<ScreenProps<Name>>,
-  rules: RouteRules,
+  rules: RouteRules<AllParams[Name]>,
 ): Route {
   return { name, screen: screen as Route['screen'], ...rules };
 }

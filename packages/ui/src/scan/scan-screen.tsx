@@ -19,7 +19,7 @@ import { HaltNotice } from './halt-notice';
 import { ManualEntry } from './manual-entry';
 import { PaperScanner } from './paper-scanner';
 import { TagPrompt } from './tag-prompt';
-import { useNfcState, useTagListener, type TagRead } from './use-nfc';
+import { TagListener, useNfcState, type TagRead } from './use-nfc';
 import { useScanRoute } from './use-scan-route';
 import { useTruckPhotoPrefetch } from './use-truck-photo-prefetch';
 
@@ -65,7 +65,6 @@ export function ScanScreen() {
     else if (!UNSAID.includes(read.fault)) setMisread(read);
   }
   const readOnce = () => tags.read().then(onRead);
-  useTagListener(nfc === 'ready' && !tags.showsSheet && !scanning, onRead);
 
   const active = project.status === 'active';
   const unitWork = active && can('openTicket') && project.work.some(isUnitWork);
@@ -73,6 +72,7 @@ export function ScanScreen() {
     halt && ['blocked', 'needPlacard', 'needTicket', 'needTruck'].includes(halt.to);
   return (
     <>
+      <TagListener listening={nfc === 'ready' && !tags.showsSheet && !scanning} onRead={onRead} />
       <SyncBanner />
       <Screen
         action={

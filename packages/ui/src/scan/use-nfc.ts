@@ -2,37 +2,45 @@ import type { NfcState } from '@debris/client/ports/tags';
 import type { TagResult } from '@debris/client/tags/create-tags';
 import type { TagCode } from '@debris/core/codes/code';
 import { SECOND } from '@debris/core/time';
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useFocusEffect, useIsFocused } from '@react-navigation/native';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { useClient } from '../app/client-context';
 
 /** Android's quick settings switch NFC without the app ever leaving the foreground. */
-const CHECK_EVERY = 2 * SECOND;
+const POLL_INTERVAL = 2 * SECOND;
 
 /** Null until the system has answered. */
 export function useNfcState(): NfcState | null {
   const { tags, ports } = useClient();
-  const focused = useIsFocused();
   const [state, setState] = useState<NfcState | null>(null);
 
-  useEffect(() => {
-    if (!focused) return;
-    let stop = () => {};
-    function check() {
-      tags.state().then(setState, () => setState('absent'));
-      stop = ports.clock.after(CHECK_EVERY, check);
-    }
-    check();
-    return () => stop();
-  }, [focused, tags, ports]);
+  useFocusEffect(
+    useCallback(() => {
+      let cancelTimer = () => {};
+      function pollState() {
+        tags.state().then(setState, () => setState('absent'));
+        cancelTimer = ports.clock.after(POLL_INTERVAL, pollState);
+      }
+      pollState();
+      return () => cancelTimer();
+    }, [tags, ports]),
+  );
 
   return state;
 }
 
 export type TagRead = TagResult<{ code: TagCode }>;
 
-/** Reads one tag after another while `listening` and the screen is in front. */
-export function useTagListener(listening: boolean, onRead: (read: TagRead) => void): void {
+interface TagListenerProps {
+  listening: boolean;
+  onRead(read: TagRead): void;
+}
+
+/**
+ * Reads tags in a loop while `listening` is true and the screen is focused. It is a component
+ * rather than a hook, so that a change of focus does not render the whole screen.
+ */
+export function TagListener({ listening, onRead }: TagListenerProps): null {
   const { tags, ports } = useClient();
   const active = useIsFocused() && listening;
   const report = useEffectEvent(onRead);
@@ -53,4 +61,6 @@ export function useTagListener(listening: boolean, onRead: (read: TagRead) => vo
       stop();
     };
   }, [active, tags, ports]);
+
+  return null;
 }

@@ -1,3 +1,4 @@
+import type { Incoming } from '@debris/core/scan/at-tower';
 import {
   loadCallSchema,
   PERCENT_STEP,
@@ -5,8 +6,9 @@ import {
   weighingSchema,
 } from '@debris/core/tickets/measure';
 import { HAULED_RULES } from '@debris/core/tickets/work';
-import { useSelector } from '@tanstack/react-form';
-import { useEffect, useState } from 'react';
+import { useSelector, type AnyFormApi } from '@tanstack/react-form';
+import { dequal } from 'dequal/lite';
+import { memo, useEffect, useState } from 'react';
 import { z } from 'zod';
 import { useClient } from '../app/client-context';
 import { useCameraDraft } from '../app/photos/camera-draft';
@@ -53,7 +55,16 @@ const byWeight = common.extend({
 });
 type Checked = z.infer<typeof byVolume | typeof byWeight>;
 
-export function CloseTicketScreen({ params }: ScreenProps<'CloseTicket'>) {
+function AlreadyEndedNotice({ ticketId, form }: { ticketId: string; form: AnyFormApi }) {
+  const status = useTicket(ticketId)?.status ?? 'open';
+  if (status === 'open' || form.state.isSubmitting) return null;
+  return <Notice tone="red" title={`This ticket is already ${status}`} />;
+}
+
+function CloseTicketForm({
+  params,
+  incoming,
+}: ScreenProps<'CloseTicket'> & { incoming: Incoming }) {
   const { scan } = useClient();
   const setup = useSetup();
   const gps = useGps();
@@ -61,8 +72,6 @@ export function CloseTicketScreen({ params }: ScreenProps<'CloseTicket'>) {
   const dialogs = useDialogs();
   const confirmPlace = usePlaceGate();
   const showSaved = useShowSaved();
-  const status = useTicket(params.ticketId)?.status ?? 'open';
-  const incoming = scan.incoming(params);
   const [chosenId, chooseSite] = useState<string | null>(null);
   const sites = useSiteChoice({
     label: 'Disposal site',
@@ -131,9 +140,7 @@ export function CloseTicketScreen({ params }: ScreenProps<'CloseTicket'>) {
         weighed={weighs}
         onLoadCopy={(to) => nav.setParams(to)}
       />
-      {status !== 'open' && !form.state.isSubmitting && (
-        <Notice tone="red" title={`This ticket is already ${status}`} />
-      )}
+      <AlreadyEndedNotice ticketId={params.ticketId} form={form} />
       <LocationNotice gps={gps} />
       {weighs ? (
         <>
@@ -176,4 +183,14 @@ export function CloseTicketScreen({ params }: ScreenProps<'CloseTicket'>) {
       {sites.site && <SiteTotal site={sites.site} />}
     </FormScreen>
   );
+}
+
+// Saving changes the ticket but not `incoming`, so the form does not render again before it unmounts.
+const MemoizedForm = memo(CloseTicketForm, dequal);
+
+export function CloseTicketScreen({ params }: ScreenProps<'CloseTicket'>) {
+  const { scan } = useClient();
+  // Subscribes to the ticket, because its load may be pulled while the form is open.
+  useTicket(params.ticketId);
+  return <MemoizedForm params={params} incoming={scan.incoming(params)} />;
 }

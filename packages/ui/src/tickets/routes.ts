@@ -18,7 +18,11 @@ declare module '../navigation/route' {
 
 export const ticketRoutes: Route[] = [
   route('Tickets', TicketsScreen, { title: 'Tickets', path: 'tickets' }),
-  route('TicketDetail', TicketDetailScreen, { title: 'Ticket', path: 'tickets/:ticketId' }),
+  route('TicketDetail', TicketDetailScreen, {
+    title: 'Ticket',
+    getTitle: ({ after }) => (after === 'save' ? 'Ticket saved' : undefined),
+    path: 'tickets/:ticketId',
+  }),
   route('NewTicket', NewTicketScreen, {
     title: 'New Ticket',
     path: 'trucks/:truckId/new-ticket',

@@ -3,7 +3,7 @@ import type { Site } from '@debris/core/setup/rows';
 import { quantityText } from '@debris/core/tickets/ticket';
 import { KINDS } from '@debris/core/tickets/work';
 import { dayRange } from '@debris/core/time';
-import { memo } from 'react';
+import { memo, useDeferredValue, useMemo } from 'react';
 import { useProject, useTickets } from '../app/use-data';
 import { useToday } from '../app/use-now';
 import { Section } from '../kit/layout';
@@ -12,8 +12,14 @@ import { Cell, TitleBlock } from '../kit/title-block';
 
 /** What the site has taken in today, as far as this phone knows. */
 export const SiteTotal = memo(function SiteTotal({ site }: { site: Site }) {
-  const today = dayRange(useToday(), useProject().timeZone);
-  const totals = siteTotals(useTickets(), site.id, today);
+  const { timeZone } = useProject();
+  const today = useToday();
+  // Deferred, so that a save navigates away without first summing every ticket again.
+  const tickets = useDeferredValue(useTickets());
+  const totals = useMemo(
+    () => siteTotals(tickets, site.id, dayRange(today, timeZone)),
+    [tickets, site.id, today, timeZone],
+  );
   return (
     <Section title="Today at this site">
       {totals.length === 0 ? (

@@ -1,6 +1,6 @@
 import type { Fact } from '@debris/core/facts/fact';
 import { findingsAt, type Ticket } from '@debris/core/tickets/ticket';
-import { useDeferredValue, useEffect } from 'react';
+import { useDeferredValue } from 'react';
 import { Findings } from '../app/findings';
 import { useNow } from '../app/use-now';
 import { Badge } from '../kit/badge';
@@ -8,7 +8,7 @@ import { Button } from '../kit/button';
 import { Row } from '../kit/layout';
 import { Notice } from '../kit/notice';
 import { Screen } from '../kit/screen';
-import { useNav, type ScreenProps } from '../navigation/route';
+import type { ScreenProps } from '../navigation/route';
 import { TagWriteStatus } from '../scan/tag-write-status';
 import { useTicketActions } from './ticket-actions';
 import { TicketFields, TicketHeadline } from './ticket-fields';
@@ -30,10 +30,6 @@ function Detail({ ticket, facts, justSaved }: Props) {
   const now = useNow();
   // After a save, the headline and main action render first; the details are deferred.
   const showsDetails = useDeferredValue(true, !justSaved);
-  const nav = useNav();
-  useEffect(() => {
-    if (justSaved) nav.setOptions({ title: 'Ticket saved' });
-  }, [nav, justSaved]);
 
   const dock = main && (
     <>

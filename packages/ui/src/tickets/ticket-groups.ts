@@ -10,9 +10,13 @@ export interface TicketFilter {
 
 export const NO_FILTER: TicketFilter = { siteId: null, debrisTypeId: null, kind: null };
 
-const TITLES: Record<TicketStatus, string> = { open: 'Open', closed: 'Closed', void: 'Void' };
+const GROUP_TITLES: [TicketStatus, string][] = [
+  ['open', 'Open'],
+  ['closed', 'Closed'],
+  ['void', 'Void'],
+];
 
-type Period = { from: number; to: number };
+export type Period = { from: number; to: number };
 export const isWithin = ({ from, to }: Period, at: number): boolean => from <= at && at < to;
 
 /** Each group's heading, then its tickets. An open ticket is listed whatever its date. */
@@ -21,17 +25,22 @@ export function groupTickets(
   period: Period | null,
   { siteId, debrisTypeId, kind }: TicketFilter,
 ): (string | Ticket)[] {
-  const shown = tickets.filter(
-    (ticket) =>
+  const groups: Record<TicketStatus, Ticket[]> = { open: [], closed: [], void: [] };
+  for (const ticket of tickets) {
+    const isMatch =
       (!period || ticket.status === 'open' || isWithin(period, ticket.at)) &&
       (!siteId || ticket.loadSiteId === siteId || ticket.disposalSiteId === siteId) &&
       (!debrisTypeId || ticket.debrisTypeId === debrisTypeId) &&
-      (!kind || ticket.kind === kind),
-  );
-  return Object.entries(TITLES).flatMap(([status, title]) => {
-    const group = shown.filter((ticket) => ticket.status === status);
-    return group.length > 0 ? [`${title} · ${formatDecimal(group.length, 0)}`, ...group] : [];
-  });
+      (!kind || ticket.kind === kind);
+    if (isMatch) groups[ticket.status].push(ticket);
+  }
+
+  let rows: (string | Ticket)[] = [];
+  for (const [status, title] of GROUP_TITLES) {
+    const group = groups[status];
+    if (group.length > 0) rows = rows.concat(`${title} · ${formatDecimal(group.length, 0)}`, group);
+  }
+  return rows;
 }
 
 /**

@@ -1,28 +1,21 @@
 import type { Ticket } from '@debris/core/tickets/ticket';
 import { dayRange, type Day } from '@debris/core/time';
 import { useCallback, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useDataStatus, useProject, useTickets } from '../app/use-data';
 import { useToday } from '../app/use-now';
 import { useCan } from '../app/use-session';
 import { Button } from '../kit/button';
 import { DayPicker } from '../kit/day-picker';
-import { SectionHeading } from '../kit/layout';
-import { List } from '../kit/list';
 import { ListDetail } from '../kit/list-detail';
 import { Notice } from '../kit/notice';
 import { Screen } from '../kit/screen';
 import { Empty, Loading } from '../kit/states';
-import { space } from '../kit/theme';
 import { useWide } from '../kit/use-wide';
 import { useNav, type ScreenProps } from '../navigation/route';
 import { TicketDetailScreen } from './ticket-detail';
 import { TicketFilters } from './ticket-filters';
-import { groupTickets, isWithin, mayBePartial, NO_FILTER } from './ticket-groups';
-import { TicketRow } from './ticket-row';
-
-const keyOf = (row: string | Ticket) => (typeof row === 'string' ? row : row.id);
-const typeOf = (row: string | Ticket) => typeof row;
+import { groupTickets, mayBePartial, NO_FILTER } from './ticket-groups';
+import { TicketList } from './ticket-list';
 
 function NoTickets({ narrowed, onWiden }: { narrowed: boolean; onWiden(): void }) {
   const nav = useNav();
@@ -58,7 +51,7 @@ export function TicketsScreen({ params }: ScreenProps<'Tickets'>) {
   const period = useMemo(() => (day ? dayRange(day, timeZone) : null), [day, timeZone]);
   const rows = useMemo(() => groupTickets(tickets, period, filter), [tickets, period, filter]);
   const ticketId = wide ? params?.ticketId : undefined;
-  const show = useCallback(
+  const showTicket = useCallback(
     ({ id }: Ticket) =>
       wide
         ? nav.navigate('Home', { screen: 'Tickets', params: { ticketId: id } })
@@ -70,19 +63,6 @@ export function TicketsScreen({ params }: ScreenProps<'Tickets'>) {
     setFilter(NO_FILTER);
   }
 
-  const renderRow = ({ item }: { item: string | Ticket }) =>
-    typeof item === 'string' ? (
-      <View style={styles.heading}>
-        <SectionHeading title={item} />
-      </View>
-    ) : (
-      <TicketRow
-        ticket={item}
-        timeOnly={period !== null && isWithin(period, item.at)}
-        selected={item.id === ticketId}
-        onPress={show}
-      />
-    );
   const dayPicker = (
     <DayPicker
       compact
@@ -107,7 +87,7 @@ export function TicketsScreen({ params }: ScreenProps<'Tickets'>) {
         />
       )}
       {rows.length > 0 ? (
-        <List data={rows} renderItem={renderRow} keyExtractor={keyOf} getItemType={typeOf} />
+        <TicketList rows={rows} period={period} selectedId={ticketId} onPress={showTicket} />
       ) : loading ? (
         <Loading label="Loading tickets…" />
       ) : (
@@ -124,7 +104,3 @@ export function TicketsScreen({ params }: ScreenProps<'Tickets'>) {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  heading: { paddingHorizontal: space.l, paddingTop: space.m, paddingBottom: space.s },
-});

@@ -48,7 +48,7 @@ export const readSnapshot = <Result>(
 export async function* streamPages<Row>(
   { db }: Snapshot,
   query: RawBuilder<Row>,
-  pageSize = 200,
+  pageSize = 50,
 ): AsyncGenerator<Row[]> {
   await sql`declare pages no scroll cursor for ${query}`.execute(db);
   for (;;) {

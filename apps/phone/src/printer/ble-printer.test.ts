@@ -191,6 +191,13 @@ test.each([
   expect(await start('android', radio).search()).toMatchObject({ fault });
 });
 
+test('Android scans in low-latency mode', async () => {
+  const { manager, search } = start('android');
+  const startDeviceScan = vi.spyOn(manager, 'startDeviceScan');
+  await search();
+  expect(startDeviceScan).toHaveBeenCalledWith(null, { scanMode: 2 }, expect.any(Function));
+});
+
 test('Android prints in pieces of 20 bytes when it cannot raise the MTU', async () => {
   const { print, zebra } = await paired('android', { mtuRequestFails: true });
   expect(await print()).toMatchObject({ ok: true });

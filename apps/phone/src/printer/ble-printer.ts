@@ -6,8 +6,10 @@ import type { BleLibraries, Bluetooth } from './ble-library';
 import { openLink } from './ble-link';
 
 const ZEBRA_ADVERTISEMENT = /^(0000)?fe79\b/i;
+/** `ScanMode.LowLatency`. Android's default mode scans for only a tenth of the time. */
+const SCAN_MODE_LOW_LATENCY = 2;
 
-function describe({ id, name, localName, serviceUUIDs }: Device): FoundPrinter | null {
+function describeDevice({ id, name, localName, serviceUUIDs }: Device): FoundPrinter | null {
   const likely = serviceUUIDs?.some((uuid) => ZEBRA_ADVERTISEMENT.test(uuid)) ?? false;
   // `name` is the system's memory of it, which outlives a renaming.
   const shown = localName || name;
@@ -42,8 +44,8 @@ export function createBlePrinter(libraries: BleLibraries): PrinterPort {
             signal.addEventListener('abort', resolve);
             // Unfiltered, because a Zebra does not advertise the service that it prints through.
             manager
-              .startDeviceScan(null, null, (error, device) => {
-                const printer = device && describe(device);
+              .startDeviceScan(null, { scanMode: SCAN_MODE_LOW_LATENCY }, (error, device) => {
+                const printer = device && describeDevice(device);
                 if (error) reject(error);
                 else if (printer) onFound(printer);
               })

@@ -8,32 +8,35 @@ export type SecureStoreLibrary = Pick<
 
 type Secrets = Record<string, string | undefined>;
 
+/** Android's keystore can fail transiently, and a lost token cannot be replaced offline. */
+const READ_RETRIES = 2;
+
 /** What secure storage holds for one installation of the app. */
 export function openKeychain(library: SecureStoreLibrary, installation: string) {
   // Readable while the phone is locked, for background sync, and never moved to another phone.
   const options = { keychainAccessible: library.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
-  const write = (item: string, value: string) => library.setItem(item, value, options);
+  const writeItem = (item: string, value: string) => library.setItem(item, value, options);
 
-  /** iOS throws until the first unlock; Android throws, or forgets an item it cannot decrypt. */
-  function read(item: string) {
+  /** Null if `item` is missing or unreadable, as every item is on iOS until the first unlock. */
+  function readItem(item: string, retriesLeft = READ_RETRIES): string | null {
     try {
       return library.getItem(item, options);
     } catch {
-      return null;
+      return retriesLeft > 0 ? readItem(item, retriesLeft - 1) : null;
     }
   }
 
   return {
-    storeKey: () => read(`key-${installation}`),
-    setStoreKey: (key: string) => write(`key-${installation}`, key),
+    storeKey: () => readItem(`key-${installation}`),
+    setStoreKey: (key: string) => writeItem(`key-${installation}`, key),
 
     /** An iPhone's keychain outlives the app, so an earlier installation's secrets are dropped. */
     openSecrets(): StoragePort['secrets'] {
-      const saved: Record<string, Secrets> = JSON.parse(read('secrets') ?? '{}');
+      const saved: Record<string, Secrets> = JSON.parse(readItem('secrets') ?? '{}');
       let secrets = saved[installation] ?? {};
       function set(key: string, value?: string) {
         const changed = { ...secrets, [key]: value };
-        write('secrets', JSON.stringify({ [installation]: changed }));
+        writeItem('secrets', JSON.stringify({ [installation]: changed }));
         secrets = changed;
       }
       return { get: (key) => secrets[key], set, delete: (key) => set(key) };

@@ -8,7 +8,7 @@ import { createFakeSecureStore } from '../../../../test/phone/fakes/secure-store
 import { beginInstallation, KeyUnavailableError, openPhoneStorage } from './phone-storage';
 
 describe.each(['ios', 'android'])('storage on %s', (os) => {
-  function newPhone() {
+  function createPhone() {
     const disk = createFakeFileSystem();
     onTestFinished(disk.remove);
     const keychain = createFakeSecureStore(os);
@@ -22,8 +22,8 @@ describe.each(['ios', 'android'])('storage on %s', (os) => {
     return { disk, keychain, parts, open: () => openPhoneStorage(parts) };
   }
 
-  function usedPhone() {
-    const phone = newPhone();
+  function createPhoneWithData() {
+    const phone = createPhone();
     const storage = phone.open();
     storage.stores.own.set('ticket', 'unsent');
     storage.secrets.set('session/token', 'the-token');
@@ -31,7 +31,7 @@ describe.each(['ios', 'android'])('storage on %s', (os) => {
   }
 
   it('keeps separate stores and the secrets across a restart', () => {
-    const { open, storage, parts } = usedPhone();
+    const { open, storage, parts } = createPhoneWithData();
     storage.stores.cache.set('gone', 'soon');
     storage.stores.cache.delete('gone');
     storage.secrets.set('gone', 'soon');
@@ -43,7 +43,7 @@ describe.each(['ios', 'android'])('storage on %s', (os) => {
   });
 
   it('opens every store with a full AES-256 key, in the folder that backups skip', () => {
-    const { parts, disk } = usedPhone();
+    const { parts, disk } = createPhoneWithData();
     expect(parts.mmkv.createMMKV.mock.calls.flat()).toEqual(
       STORE_NAMES.map((id) => ({
         id,
@@ -57,18 +57,26 @@ describe.each(['ios', 'android'])('storage on %s', (os) => {
   });
 
   it('never leaves a value as the only key of its store', () => {
-    const { parts } = usedPhone();
+    const { parts } = createPhoneWithData();
     expect(parts.mmkv.createMMKV.mock.results[1].value.getAllKeys()).toHaveLength(2);
   });
 
   it('opens while the phone is locked, for background sync', () => {
-    const { open, keychain } = usedPhone();
+    const { open, keychain } = createPhoneWithData();
     keychain.lock = 'locked';
     expect(open().secrets.get('session/token')).toBe('the-token');
   });
 
+  it('retries a secure storage read that fails once', () => {
+    const { open, keychain } = createPhoneWithData();
+    vi.spyOn(keychain.library, 'getItem').mockImplementationOnce(() => {
+      throw new Error('Keystore operation failed');
+    });
+    expect(open().secrets.get('session/token')).toBe('the-token');
+  });
+
   it('touches nothing while the key cannot be read, and opens once it can', () => {
-    const { open, keychain, disk } = usedPhone();
+    const { open, keychain, disk } = createPhoneWithData();
     const before = structuredClone([disk.files(), keychain.items]);
     keychain.lock = 'restarted';
     expect(open).toThrow(KeyUnavailableError);
@@ -78,7 +86,7 @@ describe.each(['ios', 'android'])('storage on %s', (os) => {
   });
 
   it('makes a phone that was given another’s files start as new, and keeps those files', () => {
-    const { open, keychain, disk, parts } = usedPhone();
+    const { open, keychain, disk, parts } = createPhoneWithData();
     const before = disk.files();
     keychain.restoreOntoAnotherPhone();
     expect(open).toThrow(KeyUnavailableError);
@@ -90,14 +98,14 @@ describe.each(['ios', 'android'])('storage on %s', (os) => {
   });
 
   it('forgets the old sign-in after a reinstall or a restore onto the same phone', () => {
-    const { open, keychain, disk } = usedPhone();
+    const { open, keychain, disk } = createPhoneWithData();
     disk.library.Paths.document.list().forEach((entry) => entry.delete());
     keychain.uninstall();
     expect(open().secrets.get('session/token')).toBeUndefined();
   });
 
   it('creates no store until its key is safe', () => {
-    const { open, keychain, disk } = newPhone();
+    const { open, keychain, disk } = createPhone();
     keychain.lock = 'restarted';
     expect(open).toThrow();
     expect(disk.files()).toEqual({});
@@ -106,7 +114,7 @@ describe.each(['ios', 'android'])('storage on %s', (os) => {
   });
 
   it('throws on a write that fails, and keeps the earlier value', () => {
-    const { storage, disk, keychain, open } = usedPhone();
+    const { storage, disk, keychain, open } = createPhoneWithData();
     disk.full = true;
     expect(() => storage.stores.own.set('ticket', 'changed')).toThrow();
     expect(open().stores.own.get('ticket')).toBe('unsent');
@@ -116,7 +124,7 @@ describe.each(['ios', 'android'])('storage on %s', (os) => {
   });
 
   it('reports a store that MMKV emptied, and still opens the others', () => {
-    const { open, disk, parts } = usedPhone();
+    const { open, disk, parts } = createPhoneWithData();
     const mirror = Object.keys(disk.files()).find((path) => path.endsWith('mirror'));
     writeFileSync(mirror, 'damaged');
     expect(open().stores.own.get('ticket')).toBe('unsent');
@@ -124,7 +132,7 @@ describe.each(['ios', 'android'])('storage on %s', (os) => {
   });
 
   it('opens the layout of the first release', () => {
-    const { open, disk, keychain } = newPhone();
+    const { open, disk, keychain } = createPhone();
     const key = 'k'.repeat(32);
     const stores = join(disk.library.Paths.document.path, 'data/stores');
     for (const name of ['9-earlier', '10-latest'])

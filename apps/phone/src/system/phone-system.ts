@@ -8,7 +8,7 @@ interface SystemParts extends Pick<SystemPort, 'onBackgroundTurn'> {
   device: Pick<typeof Device, 'modelName'>;
   random: Pick<typeof Crypto, 'randomUUID'>;
   haptics: Pick<typeof Haptics, 'notificationAsync' | 'NotificationFeedbackType'>;
-  appState: Pick<typeof AppState, 'addEventListener'>;
+  appState: Pick<typeof AppState, 'addEventListener' | 'currentState'>;
 }
 
 export function createPhoneSystem(parts: SystemParts): SystemPort {
@@ -22,7 +22,11 @@ export function createPhoneSystem(parts: SystemParts): SystemPort {
       haptics.notificationAsync({ success, failure }[outcome]).catch(() => {});
     },
     onForeground(listener) {
+      let previousState = appState.currentState;
       const subscription = appState.addEventListener('change', (state) => {
+        // iOS reports `inactive` for every NFC sheet, while the app and its socket keep running.
+        if (state === 'inactive' || state === previousState) return;
+        previousState = state;
         if (state === 'active') listener();
       });
       return () => subscription.remove();

@@ -22,6 +22,8 @@ import { describeSite } from './describe-site';
 import { siteCircle } from './site-circle';
 
 const SEARCH_ABOVE = 8;
+/** On Hermes, `localeCompare` with options constructs a collator for every comparison. */
+const nameCollator = new Intl.Collator('en-US', { numeric: true });
 
 function SitesMap({ sites, onOpen }: { sites: Site[]; onOpen(site: Site): void }) {
   const boundary = useBoundary();
@@ -54,15 +56,13 @@ export function SitesScreen() {
   const sites = useMemo(
     () =>
       [...setup.sites.values()].sort(
-        (a, b) =>
-          Number(b.active) - Number(a.active) ||
-          a.name.localeCompare(b.name, 'en-US', { numeric: true }),
+        (a, b) => Number(b.active) - Number(a.active) || nameCollator.compare(a.name, b.name),
       ),
     [setup.sites],
   );
-  const wanted = search.trim().toLowerCase();
+  const query = search.trim().toLowerCase();
   const found = sites.filter((site) =>
-    `${site.name} ${describeSite(site)}`.toLowerCase().includes(wanted),
+    `${site.name} ${describeSite(site)}`.toLowerCase().includes(query),
   );
   const open = ({ id }: Site) => nav.navigate('Site', { siteId: id });
 

@@ -44,7 +44,7 @@ export function PaperScanner({ title, onCode, onClose }: Props) {
     <Sheet title={title} onClose={onClose}>
       <View style={styles.camera}>{CodeScanner && <CodeScanner onCode={read} />}</View>
       <Text color="softInk" align="center">
-        Aim at the largest code on the paper.
+        Aim at the largest code. If there is a small one, cover it.
       </Text>
     </Sheet>
   );

@@ -3,7 +3,7 @@ import type { Project } from '@debris/core/setup/rows';
 import { formatDateTime } from '@debris/core/time';
 import { buffer } from 'node:stream/consumers';
 import { setImmediate } from 'node:timers/promises';
-import { createDocument, INKS, measureParagraph, writeLine, type Pdf } from './document';
+import { createDocument, measureParagraph, writeLine, type Pdf } from './document';
 import { drawRule, CONTENT_LEFT, CONTENT_WIDTH, type PageLayout } from './page-layout';
 import { drawCells } from './title-block';
 

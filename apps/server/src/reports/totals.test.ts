@@ -140,7 +140,7 @@ test.for(DAYS)('tower log rows and total match on %s', async (day) => {
 test.for([
   ['distinguishes the repeated hour', /1:30 AM EDT.*1:30 AM EST/],
   ['marks void and held loads', /VOID.*HELD/],
-] as const)('the tower log %s', async ([_description, expected]) => {
+] as const)('the tower log %s', async ([, expected]) => {
   const request = { is: 'towerLog', siteId: siteIds.dump, day: '2026-11-01' } as const;
   expect(await reports.downloadPdfText(request)).toMatch(expected);
 });

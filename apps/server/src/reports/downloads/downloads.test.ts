@@ -172,7 +172,7 @@ test.for([
     'failed',
     () => sql`select pg_terminate_backend(pid) ${FROM_EXPORT_BACKENDS}`.execute(server.db),
   ],
-] as const)('an export is aborted when %s', async ([_condition, state, interruptDownload]) => {
+] as const)('an export is aborted when %s', async ([, state, interruptDownload]) => {
   const secondServer = await startSecondServer();
   const file = await prepareDownload(LARGE_EXPORT);
   const response = await openResponse(secondServer.url + file.path);

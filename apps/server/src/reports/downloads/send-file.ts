@@ -3,7 +3,7 @@ import type { FastifyReply } from 'fastify';
 import { once } from 'node:events';
 import { Readable } from 'node:stream';
 import { finished } from 'node:stream/promises';
-import { setInterval } from 'node:timers/promises';
+import { setTimeout } from 'node:timers/promises';
 import { Refusal } from '../../errors';
 import type { ServerParts } from '../../services';
 import type { ReportFile } from '../report-file';
@@ -42,7 +42,8 @@ export async function sendFile(parts: ServerParts, { grant, file, reply, control
 
   /** Saves progress every second. Throws on lost access, cancellation or idle timeout. */
   async function monitorTransfer() {
-    for await (const _tick of setInterval(SECOND, null, { signal })) {
+    while (!signal.aborted) {
+      await setTimeout(SECOND, null, { signal });
       await requireAccess(parts, grant);
       const isActive = await saveProgress(parts, grant, progress);
       if (!isActive || parts.now() - lastReadAt > IDLE_TIMEOUT_MS) throw createInterruptedError();

@@ -27,14 +27,22 @@ const HEADINGS = {
 /** A number counts hundredths. */
 type Entry = { [Key in keyof typeof HEADINGS]?: string | number | null };
 
-const csvOf = (entries: Entry[]) =>
+/**
+ * A leading minus must not be escaped as a formula. Only negative values override that option,
+ * because csv-stringify revalidates all options for each cell that has an override.
+ */
+function formatHundredths(hundredths: number) {
+  const value = (hundredths / 100).toFixed(2);
+  return hundredths < 0 ? { value, escape_formulas: false } : value;
+}
+
+const serializeCsv = (entries: Entry[]) =>
   stringify(entries, {
     columns: Object.keys(HEADINGS),
     record_delimiter: 'windows',
     quoted_match: /[\n\r;\t]/,
     escape_formulas: true,
-    // The minus of a credit starts no formula.
-    cast: { number: (value) => ({ value: (value / 100).toFixed(2), escape_formulas: false }) },
+    cast: { number: formatHundredths },
   });
 
 const priced = (price: Omit<Priced, 'is'> | null): Entry =>
@@ -75,16 +83,18 @@ const ofUnbilled = ({ ticketNo, truckNumber, quantity, price }: UnbilledTicket):
 
 /** The answer to the hauler: each row, the total, then the tickets that are no part of it. */
 export async function* resultCsv(db: Db, invoice: Invoice): AsyncIterable<string> {
-  yield `\ufeff${csvOf([{ ...HEADINGS, ...(invoice.approval && { approvedCents: 'Approved amount' }) }])}`;
+  yield `\ufeff${serializeCsv([{ ...HEADINGS, ...(invoice.approval && { approvedCents: 'Approved amount' }) }])}`;
   const total = { result: 'Total', amountCents: 0, approvedCents: 0 };
   for await (const lines of linesOf(db, invoice)) {
     for (const line of lines) {
       total.amountCents += line.amountCents ?? 0;
       total.approvedCents += line.approvedCents;
     }
-    yield csvOf(lines.map(ofLine));
+    yield serializeCsv(lines.map(ofLine));
   }
-  yield csvOf([total]);
-  for await (const tickets of changedTickets(db, invoice)) yield csvOf(tickets.map(ofChanged));
-  for await (const tickets of unbilledTickets(db, invoice)) yield csvOf(tickets.map(ofUnbilled));
+  yield serializeCsv([total]);
+  for await (const tickets of changedTickets(db, invoice))
+    yield serializeCsv(tickets.map(ofChanged));
+  for await (const tickets of unbilledTickets(db, invoice))
+    yield serializeCsv(tickets.map(ofUnbilled));
 }

@@ -3,6 +3,7 @@
 import { CommonActions, useRoute } from '@react-navigation/native';
 import type { AnyFormApi } from '@tanstack/react-form';
 import { useEffect } from 'react';
+import { AppState, Platform } from 'react-native';
 import { shallow } from 'zustand/shallow';
 import { useNav } from '../../navigation/route';
 import { useClient } from '../client-context';
@@ -44,10 +45,10 @@ export function useCameraDraft(form: AnyFormApi): void {
   const { name, params } = useRoute();
   useEffect(() => {
     const draft = drafts.get<Draft>(KEY);
-    let kept: unknown = form.state.values;
-    const keeping = form.store.subscribe(() => {
-      if (!form.state.isDirty || form.state.values === kept) return;
-      kept = form.state.values;
+    let savedValues: unknown = form.state.values;
+    const subscription = form.store.subscribe(() => {
+      if (!form.state.isDirty || form.state.values === savedValues) return;
+      savedValues = form.state.values;
       drafts.set(KEY, draftOf({ name, params }, form));
     });
     if (draft?.v === 1 && draft.route.name === name && sameParams(draft.route.params, params)) {
@@ -59,8 +60,11 @@ export function useCameraDraft(form: AnyFormApi): void {
         .then((id) => addPhoto(form, field, id));
     }
     return () => {
-      keeping.unsubscribe();
-      drafts.clear(KEY);
+      subscription.unsubscribe();
+      // Android also unmounts the form when it destroys a background activity to free memory.
+      const isActivityDestroyed =
+        Platform.OS === 'android' && AppState.currentState === 'background';
+      if (!isActivityDestroyed) drafts.clear(KEY);
     };
   }, [drafts, photos, form, name, params]);
 }

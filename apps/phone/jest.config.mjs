@@ -11,7 +11,8 @@ const TRANSFORMED = [
 ];
 
 export default {
-  testTimeout: 120_000,
+  // With an empty cache, the first `beforeAll` transforms the whole app.
+  testTimeout: 300_000,
   maxWorkers: 2,
   projects: ['ios', 'android'].map((platform) => ({
     preset: `jest-expo/${platform}`,

@@ -22,33 +22,51 @@ const npx = (...command) =>
 
 for (const platform of ['ios', 'android']) {
   describe(`the ${platform} bundle`, () => {
-    const folder = `dist/_expo/static/js/${platform}`;
-    const bundle = readdirSync(join(PHONE, folder)).find((name) => name.endsWith('.hbc'));
-    const { sources } = JSON.parse(String(read(`${folder}/${bundle}.map`)));
-    const matching = (pattern) => sources.filter((source) => pattern.test(source));
+    const bundleDirectory = `dist/_expo/static/js/${platform}`;
+    const bundle = readdirSync(join(PHONE, bundleDirectory)).find((name) => name.endsWith('.hbc'));
+    const { sources } = JSON.parse(String(read(`${bundleDirectory}/${bundle}.map`)));
+    const findSources = (pattern) => sources.filter((source) => pattern.test(source));
 
     it('is Hermes bytecode', () => {
-      assert.equal(read(`${folder}/${bundle}`).toString('hex', 0, 8), HERMES_MAGIC);
+      assert.equal(read(`${bundleDirectory}/${bundle}`).toString('hex', 0, 8), HERMES_MAGIC);
     });
 
-    it('holds the real adapters', () => {
+    it('contains the real adapters', () => {
       assert.equal(
-        matching(/^\/apps\/phone\/src\/.*(ble-printer|nfc-tags|phone-storage)\.ts$/).length,
+        findSources(/^\/apps\/phone\/src\/.*(ble-printer|nfc-tags|phone-storage)\.ts$/).length,
         3,
       );
     });
 
-    it('holds no stand-in, test, server or browser code', () => {
-      assert.deepEqual(matching(/^\/(dev|test|bench|apps\/(web|server))\/|\.test\./), []);
+    it('contains no stand-in, test, server or browser code', () => {
+      assert.deepEqual(findSources(/^\/(dev|test|bench|apps\/(web|server))\/|\.test\./), []);
     });
 
-    it('holds none of the heavy readers and writers', () => {
+    // npm nests a copy under every Sentry package if the server's SDK needs another version.
+    it('contains one copy of @sentry/core', () => {
+      assert.equal(findSources(/@sentry\/core\/build\/esm\/client\.js$/).length, 1);
+    });
+
+    it('contains none of the heavy readers and writers', () => {
       const heavy =
         /node_modules\/(zpl-renderer-js|maplibre-gl|proj4|shpjs|@tmcw|pdfkit|csv-parse)\//;
-      assert.deepEqual(matching(heavy), []);
+      assert.deepEqual(findSources(heavy), []);
     });
   });
 }
+
+it('uses the major and minor version that the Expo SDK expects of each native module', () => {
+  const { dependencies } = JSON.parse(read('package.json'));
+  const expectedVersions = JSON.parse(read('../../node_modules/expo/bundledNativeModules.json'));
+  const getMinorVersion = (range) => /\d+\.\d+/.exec(range)[0];
+  for (const name of Object.keys(dependencies).filter((name) => name in expectedVersions)) {
+    assert.equal(
+      getMinorVersion(dependencies[name]),
+      getMinorVersion(expectedVersions[name]),
+      name,
+    );
+  }
+});
 
 describe('the native projects', () => {
   let manifest, info;

@@ -1,6 +1,6 @@
 import { encodeTag } from '@debris/core/codes/tag-code';
 import { act, screen, waitFor } from '@testing-library/react-native/pure';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { createChip } from '../../dev/stand-ins/nfc/ndef-chip';
 import { CURB } from '../support/county';
 import { fillField, launchApp, pressText, waitForText } from './launch-app';
@@ -52,7 +52,8 @@ async function readTagAndFillForm() {
 }
 
 beforeAll(async () => {
-  [server, app] = await Promise.all([forkServer('marked-project.ts', [MARKER]), launchApp()]);
+  app = await launchApp();
+  server = await forkServer('marked-project.ts', [MARKER]);
   phone.network.loopbackUrl = server.url;
   await fillField('E-mail', server.email);
   await fillField('Password', server.password);
@@ -106,6 +107,16 @@ describe('a ticket opened from a tag read while offline', () => {
     await waitForSentryMessage('storage: saveFailed');
   });
 
+  if (Platform.OS === 'android') {
+    it('is restored after the activity is destroyed in the background', async () => {
+      AppState.currentState = 'background';
+      await app.remountRoot();
+      AppState.currentState = 'active';
+
+      expect(await screen.findAllByDisplayValue(NOTES)).toHaveLength(1);
+    });
+  }
+
   it('shows and reports a failed print and tag write', async () => {
     phone.zebra.setFault('paperOut');
     chip.nextWrite = 'isIgnored';
@@ -141,6 +152,12 @@ describe('a ticket opened from a tag read while offline', () => {
     );
     expect(phone.network.answered).toContainEqual(expect.stringMatching(/^PUT .*photos.* 20\d$/));
   });
+});
+
+it('disables Sentry sessions, which would fill the offline cache', () => {
+  expect(phone.sentry.received).toContainEqual(
+    expect.stringContaining('"enableAutoSessionTracking":false'),
+  );
 });
 
 describe('an uncaught exception', () => {

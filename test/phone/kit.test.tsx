@@ -6,6 +6,8 @@ import { Sheet } from '@debris/ui/kit/sheet';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Platform } from 'react-native';
 
+// A dialog's form starts a TanStack devtools interval that would outlive the test.
+jest.useFakeTimers();
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,

@@ -61,7 +61,8 @@ const countSpinners = () =>
   screen.container.queryAll(({ type }) => type === 'ActivityIndicator').length;
 
 beforeAll(async () => {
-  [server, app] = await Promise.all([forkServer('demo-project.ts'), launchApp()]);
+  app = await launchApp();
+  server = await forkServer('demo-project.ts');
   phone.network.loopbackUrl = server.url;
   await fillField('E-mail', server.email);
   await fillField('Password', server.password);

@@ -30,14 +30,16 @@ export function createSentryReporter({ sentry, dsn, clock }: ReporterParts): Rep
     attachViewHierarchy: false,
     sendDefaultPii: false,
     maxCacheItems: 100,
+    // Each unlock would queue a session envelope, and a day offline would evict every crash.
+    enableAutoSessionTracking: false,
   });
   const lastReported = new Map<string, number>();
 
   return {
     identify: ({ deviceId, projectId }) =>
       sentry.setTags({ deviceId: deviceId ?? 'none', projectId: projectId ?? 'none' }),
-    report(area, given) {
-      const code = FIXED_CODE.test(given) ? given : 'other';
+    report(area, rawCode) {
+      const code = FIXED_CODE.test(rawCode) ? rawCode : 'other';
       // A failure that repeats every minute would push crashes out of the offline buffer.
       const previous = lastReported.get(area + code) ?? -Infinity;
       if (Math.abs(clock.now() - previous) < HOUR) return;

@@ -7,6 +7,11 @@ function toSnakeCase(name: string): string {
   return name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
 }
 
+/** Faster than the driver's encoder, but only for UUIDs, numbers and booleans: it escapes nothing. */
+function encodeUnquotedArray(values: unknown[]): string {
+  return `{${values.map((value) => value ?? 'null').join()}}`;
+}
+
 function bindColumn<Input>(
   bind: Bind<Input>,
   type: ColumnType,
@@ -27,12 +32,19 @@ function bindColumn<Input>(
       const lists = bind((input) => getValues(input).map((value) => (value as string[]).join()));
       return `string_to_array(${unnestArray(lists, 'text')}, ',')`;
     }
-    case 'timestamptz':
-      return unnestTimestamps(
-        bind((input) => getValues(input).map((value) => (value as Date).getTime())),
-      );
-    default:
+    case 'timestamptz': {
+      const getTimes = (input: Input) => getValues(input).map((value) => (value as Date).getTime());
+      return unnestTimestamps(bind((input) => encodeUnquotedArray(getTimes(input))));
+    }
+    case 'text':
       return unnestArray(bind(getValues), type);
+    case 'uuid':
+    case 'integer':
+    case 'bigint':
+    case 'boolean': {
+      const array = bind((input) => encodeUnquotedArray(getValues(input)));
+      return unnestArray(array, type);
+    }
   }
 }
 

@@ -15,6 +15,8 @@ export interface Ledger {
     items: readonly unknown[],
     expectedVersion?: number,
   ): Promise<PushResult>;
+  /** Resolves when this server has finished the project's submissions received so far. */
+  waitForSubmissions(projectId: string): Promise<void>;
 }
 
 export function createLedger(parts: ServerParts): Ledger {
@@ -30,6 +32,9 @@ export function createLedger(parts: ServerParts): Ledger {
       }
       const entries = items.map((item) => readEntry(projectId, item));
       return queues.memo(projectId).enqueueSubmission({ sender, entries, expectedVersion });
+    },
+    async waitForSubmissions(projectId) {
+      await queues.get(projectId)?.waitForSubmissions();
     },
   };
 }

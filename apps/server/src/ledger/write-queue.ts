@@ -16,6 +16,8 @@ interface PendingRequest {
 export interface WriteQueue {
   /** Resolves after the submission is committed. */
   enqueueSubmission(submission: Submission): Promise<PushResult>;
+  /** Resolves when every submission enqueued so far has been committed or has failed. */
+  waitForSubmissions(): Promise<unknown>;
 }
 
 function dequeueBatch(queue: PendingRequest[]): PendingRequest[] {
@@ -47,6 +49,7 @@ function hasConflict(first: OptimisticCommit, second: OptimisticCommit): boolean
 export function createWriteQueue(parts: ServerParts, projectId: string): WriteQueue {
   const queue: PendingRequest[] = [];
   let isDraining = false;
+  let lastResult: Promise<PushResult> | undefined;
   /** Every locked commit replaces this object, which invalidates batches computed from it. */
   let cache: ProjectCache | undefined;
   let inFlight: { commit: OptimisticCommit; completion: Promise<void> } | undefined;
@@ -93,9 +96,10 @@ export function createWriteQueue(parts: ServerParts, projectId: string): WriteQu
       assumedCache &&
       (await prepareOptimisticCommit(parts, assumedCache, getSubmissions(batch)).catch(() => null));
     await previous?.completion;
-    if (!commit || cache !== assumedCache || (previous && hasConflict(commit, previous.commit))) {
-      return runLockedCommit(batch);
-    }
+    if (!commit) return runLockedCommit(batch);
+    const isStale = cache !== assumedCache || (previous && hasConflict(commit, previous.commit));
+    // No commit is in flight now, so the second attempt cannot be stale.
+    if (isStale) return startCommit(batch);
     assumedCache.counter = commit.counter;
     inFlight = { commit, completion: runOptimisticCommit(batch, commit) };
   }
@@ -107,10 +111,11 @@ export function createWriteQueue(parts: ServerParts, projectId: string): WriteQu
   }
 
   return {
-    enqueueSubmission: (submission) =>
-      new Promise((resolve, reject) => {
-        queue.push({ submission, resolve, reject });
-        if (!isDraining) void drainQueue();
-      }),
+    enqueueSubmission(submission) {
+      lastResult = new Promise((resolve, reject) => queue.push({ submission, resolve, reject }));
+      if (!isDraining) void drainQueue();
+      return lastResult;
+    },
+    waitForSubmissions: () => Promise.allSettled([lastResult]),
   };
 }

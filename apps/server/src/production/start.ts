@@ -21,6 +21,9 @@ import { webApp } from './web-app';
 
 const WEB_BUILD = fileURLToPath(new URL('../../../web/dist', import.meta.url));
 
+/** Node's default of 511 drops connections when thousands of phones reconnect at once. */
+const LISTEN_BACKLOG = 4096;
+
 /** Written at start, so that a read-only store fails then and not at the first photo. */
 const WRITE_CHECK_KEY = 'write-check';
 
@@ -93,7 +96,7 @@ export async function start(settings: Settings, webBuildDirectory = WEB_BUILD) {
   const listenTextResolver = () =>
     `listening on ${scheme}://${host}:${(app.server.address() as AddressInfo).port}`;
   await app
-    .listen({ host, port: settings.PORT, listenTextResolver })
+    .listen({ host, port: settings.PORT, backlog: LISTEN_BACKLOG, listenTextResolver })
     .catch(rejectSettings('HOST and PORT'));
 
   return {

@@ -76,9 +76,11 @@ builder.queryField('pull', (t) =>
       limit: t.arg.int({ defaultValue: 400, description: 'Trucks or tickets in one page.' }),
       unsent: t.arg.int({ required: false, description: 'How many items wait on the phone.' }),
     },
-    resolve(_root, args, { services: { db, now }, caller }) {
+    async resolve(_root, args, { services: { db, ledger, now }, caller }) {
       const { projectId, updatedAfter, unsent } = args;
       const member = requireMember(caller, projectId, 'readProject');
+      // Pushes take priority, because a phone holds the only copy of its unsent facts.
+      await ledger.waitForSubmissions(projectId);
       return limitPullConcurrency(async () => {
         const counter = await checkIn(db, {
           projectId,

@@ -22,6 +22,7 @@ function selectPhotoIds(trucks: readonly Truck[], now: number): string[] {
  */
 export function startTruckPhotoPrefetch({ data, photos, sync, now }: Client): () => void {
   const attemptTimes = new Map<string, number>();
+  let selection: { trucks: readonly Truck[]; photoIds: string[] } | undefined;
   let isRunning = false;
   let isStopped = false;
 
@@ -30,12 +31,23 @@ export function startTruckPhotoPrefetch({ data, photos, sync, now }: Client): ()
     return !isStopped && online && !running && !problem && lastSuccessAt !== null;
   }
 
+  function listDuePhotoIds(): string[] {
+    const trucks = data.trucks();
+    const currentTime = now();
+    // This runs after every sync, and sorting 2,000 trucks takes a frame.
+    if (selection?.trucks !== trucks) {
+      selection = { trucks, photoIds: selectPhotoIds(trucks, currentTime) };
+    }
+    return selection.photoIds.filter(
+      (photoId) => currentTime - (attemptTimes.get(photoId) ?? -Infinity) >= RETRY_INTERVAL_MS,
+    );
+  }
+
   async function downloadPhotos(): Promise<void> {
     if (isRunning || !canDownload()) return;
     isRunning = true;
-    for (const photoId of selectPhotoIds(data.trucks(), now())) {
+    for (const photoId of listDuePhotoIds()) {
       if (!canDownload()) break;
-      if (now() - (attemptTimes.get(photoId) ?? -Infinity) < RETRY_INTERVAL_MS) continue;
       attemptTimes.set(photoId, now());
       await photos.prefetch(photoId);
     }

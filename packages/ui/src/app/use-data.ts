@@ -1,5 +1,8 @@
 import type { Client } from '@debris/client/client';
 import type { Setup } from '@debris/core/setup/rows';
+import type { Ticket } from '@debris/core/tickets/ticket';
+import { useIsFocused } from '@react-navigation/native';
+import { useRef } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useClient } from './client-context';
@@ -24,10 +27,19 @@ export const useBoundary = () => useData((data) => data.boundary());
 export const useTruck = (id: Id) => useData((data) => (id ? data.truck(id) : null));
 export const useTrucks = () => useData((data) => data.trucks());
 export const useTicket = (id: Id) => useData((data) => (id ? data.ticket(id) : null));
-export const useTickets = () => useData((data) => data.tickets());
 export const useTrips = (truckId: string) => useData((data) => data.trips(truckId));
 export const useFacts = (id: string) => useData((data) => data.facts(id));
 export const useSyncState = (id: string) => useData((data) => data.syncState(id));
+
+/** Updates only while the screen is focused, so that a covered list or map costs a save nothing. */
+export function useTickets(): readonly Ticket[] {
+  const isFocused = useIsFocused();
+  const lastRead = useRef<readonly Ticket[]>(null);
+  return useData((data) => {
+    if (isFocused || !lastRead.current) lastRead.current = data.tickets();
+    return lastRead.current;
+  });
+}
 
 export const useDataStatus = () =>
   useStore(

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Labelled, type Labels } from './labelled';
 import { Tap } from './tap';
@@ -21,36 +22,39 @@ export function optionsOf<Value extends string>(labels: Record<Value, string>): 
   return (Object.keys(labels) as Value[]).map((value) => ({ value, label: labels[value] }));
 }
 
-interface ChoiceProps<Value> extends Omit<Choosing<Value>, 'options'> {
+interface ChoiceProps<Value> extends Pick<Choosing<Value>, 'onChange'> {
   option: Option<Value>;
+  selected: boolean;
   look: 'plain' | 'large' | 'chip';
 }
 
-function Choice<Value>({ option, value, onChange, look }: ChoiceProps<Value>) {
-  const chosen = option.value === value;
+function Choice<Value>({ option, selected, onChange, look }: ChoiceProps<Value>) {
   return (
     <Tap
       role="radio"
-      aria-checked={chosen}
+      aria-checked={selected}
       onPress={() => onChange(option.value)}
-      pressedFill={chosen ? 'deepBlue' : 'blueTint'}
-      style={[styles.choice, look === 'chip' && styles.chip, chosen && styles.chosen]}
+      pressedFill={selected ? 'deepBlue' : 'blueTint'}
+      style={[styles.choice, look === 'chip' && styles.chip, selected && styles.chosen]}
     >
       <Text
         kind={look === 'large' ? 'title' : 'strong'}
-        color={chosen ? 'sheet' : 'ink'}
+        color={selected ? 'sheet' : 'ink'}
         align="center"
       >
         {option.label}
       </Text>
       {option.hint ? (
-        <Text kind="hint" color={chosen ? 'sheet' : 'softInk'} align="center">
+        <Text kind="hint" color={selected ? 'sheet' : 'softInk'} align="center">
           {option.hint}
         </Text>
       ) : null}
     </Tap>
   );
 }
+
+// A selection or a submit then renders at most two choices. The cast keeps the type parameter.
+const MemoizedChoice = memo(Choice) as typeof Choice;
 
 export interface ChoiceGridProps<Value> extends Labels, Choosing<Value> {
   /** Fewer are used when the phone's text is large. `fit` sizes each choice by its words. */
@@ -60,7 +64,7 @@ export interface ChoiceGridProps<Value> extends Labels, Choosing<Value> {
 
 /** One of a few, each a single tap away. */
 export function ChoiceGrid<Value>(props: ChoiceGridProps<Value>) {
-  const { label, hint, error, options, columns = 2, large, ...choosing } = props;
+  const { label, hint, error, options, columns = 2, large, value, onChange } = props;
   const { fontScale } = useWindowDimensions();
   const share = (across: number) =>
     99.99 / Math.max(1, Math.round(across / Math.max(1, fontScale)));
@@ -70,7 +74,12 @@ export function ChoiceGrid<Value>(props: ChoiceGridProps<Value>) {
       <View role="radiogroup" aria-label={label} style={styles.grid}>
         {options.map((option) => (
           <View key={String(option.value)} style={[styles.place, width]}>
-            <Choice option={option} look={large ? 'large' : 'plain'} {...choosing} />
+            <MemoizedChoice
+              option={option}
+              look={large ? 'large' : 'plain'}
+              selected={option.value === value}
+              onChange={onChange}
+            />
           </View>
         ))}
       </View>
@@ -82,12 +91,19 @@ export function ChoiceGrid<Value>(props: ChoiceGridProps<Value>) {
 export function FilterChips<Value>({
   label,
   options,
-  ...choosing
+  value,
+  onChange,
 }: Choosing<Value> & { label: string }) {
   return (
     <View role="radiogroup" aria-label={label} style={styles.chips}>
       {options.map((option) => (
-        <Choice key={String(option.value)} option={option} look="chip" {...choosing} />
+        <Choice
+          key={String(option.value)}
+          option={option}
+          look="chip"
+          selected={option.value === value}
+          onChange={onChange}
+        />
       ))}
     </View>
   );

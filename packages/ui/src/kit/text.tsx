@@ -17,7 +17,7 @@ export function Text({ kind = 'body', color, align, style, ...rest }: Props) {
       style={[
         styles.base,
         styles[kind],
-        color && { color: colors[color] },
+        color && colorStyles[color],
         align && { textAlign: align },
         style,
       ]}
@@ -30,6 +30,10 @@ export function Text({ kind = 'body', color, align, style, ...rest }: Props) {
 export function Heading({ level = 2, ...rest }: Props & { level?: 1 | 2 }) {
   return <Text kind="title" role="heading" aria-level={level} {...rest} />;
 }
+
+const colorStyles = StyleSheet.create(
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);
 
 const styles = StyleSheet.create({
   base: { color: colors.ink, fontVariant: ['tabular-nums'], flexShrink: 1, minWidth: 0 },

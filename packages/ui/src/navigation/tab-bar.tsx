@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { useSyncExternalStore } from 'react';
+import { memo, useSyncExternalStore } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Icon } from '../kit/icon';
 import { Tap } from '../kit/tap';
@@ -14,38 +14,47 @@ function watchKeyboard(onChange: () => void) {
   return () => [shown, hidden].forEach((listener) => listener.remove());
 }
 
+interface TabProps extends Pick<BottomTabBarProps, 'navigation'> {
+  name: (typeof TABS)[number];
+  selected: boolean;
+}
+
+// Memoized because the tab bar renders again whenever a screen opens or closes above it.
+const Tab = memo(function Tab({ name, selected, navigation }: TabProps) {
+  const color = selected ? 'blue' : 'softInk';
+  return (
+    <Tap
+      role="tab"
+      aria-selected={selected}
+      onPress={() => navigation.navigate(name)}
+      style={[styles.tab, selected && styles.selected]}
+    >
+      <Icon of={TAB_ICONS[name]} color={color} />
+      <Text
+        kind="hint"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.1}
+        style={selected && styles.selectedName}
+      >
+        {name}
+      </Text>
+    </Tap>
+  );
+});
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
-  const typing = useSyncExternalStore(watchKeyboard, () => Keyboard.isVisible());
+  const isKeyboardVisible = useSyncExternalStore(watchKeyboard, () => Keyboard.isVisible());
   const wide = useWide();
-  if (typing) return null;
+  if (isKeyboardVisible) return null;
   if (wide) return <View style={[styles.homeBar, { height: insets.bottom }]} />;
+  const selectedName = state.routes[state.index]?.name;
   return (
     <View role="navigation" aria-label="Main">
       <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-        {TABS.map((name) => {
-          const selected = state.routes[state.index]?.name === name;
-          const ink = selected ? 'blue' : 'softInk';
-          return (
-            <Tap
-              key={name}
-              role="tab"
-              aria-selected={selected}
-              onPress={() => navigation.navigate(name)}
-              style={[styles.tab, selected && styles.selected]}
-            >
-              <Icon of={TAB_ICONS[name]} color={ink} />
-              <Text
-                kind="hint"
-                color={ink}
-                numberOfLines={1}
-                maxFontSizeMultiplier={1.1}
-                style={selected && styles.selectedName}
-              >
-                {name}
-              </Text>
-            </Tap>
-          );
-        })}
+        {TABS.map((name) => (
+          <Tab key={name} name={name} selected={name === selectedName} navigation={navigation} />
+        ))}
       </View>
     </View>
   );

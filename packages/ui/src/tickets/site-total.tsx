@@ -1,25 +1,18 @@
 import { siteTotals } from '@debris/core/scan/sites';
 import type { Site } from '@debris/core/setup/rows';
-import { quantityText } from '@debris/core/tickets/ticket';
+import { quantityText, type Ticket } from '@debris/core/tickets/ticket';
 import { KINDS } from '@debris/core/tickets/work';
 import { dayRange } from '@debris/core/time';
-import { memo, useDeferredValue, useMemo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { useProject, useTickets } from '../app/use-data';
 import { useToday } from '../app/use-now';
 import { Section } from '../kit/layout';
 import { Text } from '../kit/text';
 import { Cell, TitleBlock } from '../kit/title-block';
 
-/** What the site has taken in today, as far as this phone knows. */
-export const SiteTotal = memo(function SiteTotal({ site }: { site: Site }) {
+const Totals = memo(function Totals({ site, tickets }: { site: Site; tickets: readonly Ticket[] }) {
   const { timeZone } = useProject();
-  const today = useToday();
-  // Deferred, so that a save navigates away without first summing every ticket again.
-  const tickets = useDeferredValue(useTickets());
-  const totals = useMemo(
-    () => siteTotals(tickets, site.id, dayRange(today, timeZone)),
-    [tickets, site.id, today, timeZone],
-  );
+  const totals = siteTotals(tickets, site.id, dayRange(useToday(), timeZone));
   return (
     <Section title="Today at this site">
       {totals.length === 0 ? (
@@ -39,3 +32,9 @@ export const SiteTotal = memo(function SiteTotal({ site }: { site: Site }) {
     </Section>
   );
 });
+
+/** What the site has received today, from the tickets on this phone. */
+export function SiteTotal({ site }: { site: Site }) {
+  // Deferred, so that a save navigates away without first summing every ticket again.
+  return <Totals site={site} tickets={useDeferredValue(useTickets())} />;
+}

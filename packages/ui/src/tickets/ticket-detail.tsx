@@ -49,14 +49,14 @@ function Detail({ ticket, facts, justSaved }: Props) {
   return (
     <Screen action={dock}>
       <TicketHeadline ticket={ticket} />
-      {others.length > 0 && (
+      {showsDetails && others.length > 0 && (
         <Row>
           {others.map((action) => (
             <Button key={action.label} grow {...action} />
           ))}
         </Row>
       )}
-      <Findings findings={findingsAt(ticket, now)} />
+      {showsDetails && <Findings findings={findingsAt(ticket, now)} />}
       {showsDetails && <TicketFields ticket={ticket} />}
       {showsDetails && <TicketPhotos ticket={ticket} />}
       {showsDetails && <Timeline id={ticket.id} facts={facts} />}

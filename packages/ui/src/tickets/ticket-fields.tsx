@@ -11,6 +11,7 @@ import type { Ticket } from '@debris/core/tickets/ticket';
 import { deviceCodeOf } from '@debris/core/tickets/ticket-id';
 import { KINDS } from '@debris/core/tickets/work';
 import { formatDate, formatTime } from '@debris/core/time';
+import { memo } from 'react';
 import { SyncBadge } from '../app/sync-status';
 import { useSetup } from '../app/use-data';
 import { Columns, Row, Section } from '../kit/layout';
@@ -24,7 +25,7 @@ interface Props {
 }
 
 /** What a driver or an auditor asks first: which ticket, which truck, how much. */
-export function TicketHeadline({ ticket }: Props) {
+export const TicketHeadline = memo(function TicketHeadline({ ticket }: Props) {
   const setup = useSetup();
   const { label, work } = KINDS[ticket.kind];
   const { truck, measure, debrisTypeId, quantity } = ticket;
@@ -65,7 +66,7 @@ export function TicketHeadline({ ticket }: Props) {
       )}
     </TitleBlock>
   );
-}
+});
 
 interface EndProps {
   end: 'load' | 'close';
@@ -99,7 +100,7 @@ function EndCells({ ticket, end, siteLabel, timeLabel }: Props & EndProps) {
 }
 
 /** Every field that the headline leaves out. */
-export function TicketFields({ ticket }: Props) {
+export const TicketFields = memo(function TicketFields({ ticket }: Props) {
   const { project } = useSetup();
   const { truck, distance } = ticket;
   const hauled = ticket.truckId !== null;
@@ -150,4 +151,4 @@ export function TicketFields({ ticket }: Props) {
       </Section>
     </>
   );
-}
+});

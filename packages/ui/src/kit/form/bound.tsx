@@ -1,5 +1,5 @@
 import { useSelector } from '@tanstack/react-form';
-import { use, useEffect, useRef, type ReactNode } from 'react';
+import { use, useCallback, useEffect, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { RevealContext, type ViewRef } from '../reveal';
 import { useFieldContext } from './context';
@@ -28,18 +28,21 @@ export function Bound<Value>({ children }: { children(binding: Binding<Value>): 
     if (!field.state.meta.isValid && view.current) reveal(view.current);
   }, [attempts, submitting, field, reveal]);
 
+  // These keep their identity, whereas `field` is a new object after each validation.
+  const { handleChange, handleBlur } = field;
+  const onChange = useCallback(
+    (next: Value) => {
+      handleChange(() => next);
+      handleBlur();
+    },
+    [handleChange, handleBlur],
+  );
+
   const [message]: unknown[] = meta.errors;
   const shown = typeof message === 'string' && (meta.isBlurred || attempts > 0);
   return (
     <View ref={view} collapsable={false}>
-      {children({
-        value,
-        error: shown ? message : undefined,
-        onChange(next) {
-          field.handleChange(() => next);
-          field.handleBlur();
-        },
-      })}
+      {children({ value, error: shown ? message : undefined, onChange })}
     </View>
   );
 }

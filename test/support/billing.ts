@@ -123,7 +123,11 @@ export function createBillingClient(
     },
     removeRate: (id: string, baseVersion: number) =>
       executeOperation('mutation', 'removeRate', { id, baseVersion }),
-    async importInvoice(body: string | Uint8Array, header: object = {}, id = randomUUID()) {
+    async importInvoice(
+      body: string | Uint8Array<ArrayBuffer>,
+      header: object = {},
+      id = randomUUID(),
+    ) {
       const query = new URLSearchParams({
         number: id.slice(0, 8),
         contractor: 'Gulf Hauling',

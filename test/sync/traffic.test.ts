@@ -78,7 +78,7 @@ test('a save syncs at once, and its print and tag write share one push', async (
 });
 
 test('on a quiet project, another phone’s work arrives without waiting', async () => {
-  const { crew, loader, tower, truckId, load } = await newCrew();
+  const { loader, tower, truckId, load } = await newCrew();
   await listen(tower);
   const id = await load(loader, truckId);
   await sync(loader);
@@ -104,8 +104,8 @@ test('on a busy project, pulls fall back to about one a minute', async () => {
     static CLOSED = 3;
     readyState = ChattySocket.OPEN;
     onopen = () => {};
-    onclose = (_event: object) => {};
-    onmessage = (_event: { data: string }) => {};
+    onclose: (event: object) => void = () => {};
+    onmessage: (event: { data: string }) => void = () => {};
     constructor() {
       open.add(this);
       queueMicrotask(() => this.onopen());

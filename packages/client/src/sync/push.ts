@@ -17,7 +17,7 @@ type Batch = Map<Entry, PushItem | undefined>;
 type PushResponse = ResultOf<typeof Push>['push'];
 
 export function createPush(parts: SyncParts, cloneDetection: CloneDetection) {
-  const { ports, api, time, outbox, account } = parts;
+  const { api, time, outbox, account } = parts;
   const { queue } = outbox;
   const size = adaptiveSize(1, LIMITS.pushItems);
 

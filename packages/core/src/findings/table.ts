@@ -22,11 +22,11 @@ const flag = rule('flag');
 export const FINDINGS = {
   missingLoad: hold(
     'Waiting for the load record',
-    'The loading monitor’s phone has not sent its half yet. This clears when it does.',
+    'The loading monitor’s half has not arrived yet. This clears by itself once the phones have had signal.',
   ),
   missingCertification: hold(
     'Waiting for the certification',
-    'The certifier’s phone has not sent this truck’s certification yet. This clears when it does.',
+    'This truck’s certification has not arrived yet. This clears by itself once the phones have had signal.',
   ),
   capacityMismatch: hold(
     'Capacity differs from the certification',
@@ -87,7 +87,7 @@ export const FINDINGS = {
   ),
   reusedId: hold(
     'Recorded under an id already in use',
-    'A different record arrived earlier under the same id, as from a copied phone. Both are kept.',
+    'A different record arrived earlier under the same id or number, as from a copied phone or a ticket entered from paper. Both are kept.',
   ),
   sharedId: flag(
     'Shares its number or id',

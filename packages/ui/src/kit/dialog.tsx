@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import { z } from 'zod';
 import { Button } from './button';
 import type { Dialogs, Question } from './dialogs';
+import { DoubleTapGuard } from './double-tap-guard';
 import { useSchemaForm } from './form/use-schema-form';
 import { Row } from './layout';
 import { Sheet } from './sheet';
@@ -35,15 +36,21 @@ export function Dialog({ asked }: { asked: Asked }) {
       // Back or Escape is too easily pressed to throw away a typed reason.
       onClose={() => form.state.values.reason === '' && answer(null)}
       action={
-        <Row>
-          {kind !== 'tell' && <Button grow label={cancel} onPress={() => answer(null)} />}
-          <Button
-            grow
-            kind={danger && kind !== 'tell' ? 'danger' : 'main'}
-            label={confirm}
-            onPress={() => (requiresReason ? form.handleSubmit() : answer(''))}
-          />
-        </Row>
+        kind === 'tell' ? (
+          <Button kind="main" label={confirm} onPress={() => answer('')} />
+        ) : (
+          <DoubleTapGuard>
+            <Row>
+              <Button grow label={cancel} onPress={() => answer(null)} />
+              <Button
+                grow
+                kind={danger ? 'danger' : 'main'}
+                label={confirm}
+                onPress={() => (requiresReason ? form.handleSubmit() : answer(''))}
+              />
+            </Row>
+          </DoubleTapGuard>
+        )
       }
     >
       {message || requiresReason ? (

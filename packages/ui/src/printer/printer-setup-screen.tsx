@@ -8,6 +8,7 @@ import { useStore } from 'zustand';
 import { useClient } from '../app/client-context';
 import { Button } from '../kit/button';
 import { useDialogs } from '../kit/dialogs';
+import { DoubleTapGuard } from '../kit/double-tap-guard';
 import { Row, Stack } from '../kit/layout';
 import { Notice } from '../kit/notice';
 import { Screen } from '../kit/screen';
@@ -73,7 +74,13 @@ export function PrinterSetupScreen() {
   }
   if (step.is === 'searching') {
     return (
-      <Screen action={<Button label="Stop searching" onPress={() => setStep({ is: 'settled' })} />}>
+      <Screen
+        action={
+          <DoubleTapGuard>
+            <Button label="Stop searching" onPress={() => setStep({ is: 'settled' })} />
+          </DoubleTapGuard>
+        }
+      >
         <PrinterSearch onChoose={pair} onFailure={explain} />
       </Screen>
     );

@@ -1,5 +1,6 @@
 import Nfc from 'lucide-react-native/icons/nfc';
 import { Button } from '../kit/button';
+import { DoubleTapGuard } from '../kit/double-tap-guard';
 import { Notice } from '../kit/notice';
 import type { TagWrite } from './use-tag-write';
 
@@ -8,7 +9,9 @@ export function TagWriteStatus({ write: { waiting, failure, cancel } }: { write:
   if (!waiting) return null;
   return (
     <Notice icon={Nfc} title="Hold phone to tag" message="Keep it there until it vibrates.">
-      <Button label="Skip the tag" onPress={cancel} />
+      <DoubleTapGuard>
+        <Button label="Skip the tag" onPress={cancel} />
+      </DoubleTapGuard>
     </Notice>
   );
 }

@@ -2,6 +2,7 @@ import type { Ticket } from '@debris/core/tickets/ticket';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Ban from 'lucide-react-native/icons/ban';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import Nfc from 'lucide-react-native/icons/nfc';
 import Printer from 'lucide-react-native/icons/printer';
 import Truck from 'lucide-react-native/icons/truck';
@@ -35,6 +36,17 @@ export function useTicketActions(ticket: Ticket, handOver: HandOver, justSaved: 
     if (reason) await client.recorder.record(client.newId(), { type: 'voided', ticketId, reason });
   }
 
+  function explainCorrection() {
+    const advice =
+      status === 'open'
+        ? 'If it is for the wrong truck, do not hand over its copy: scan the right truck now.'
+        : 'Write down what it should have said, and keep working.';
+    return dialogs.tell({
+      title: 'An admin can correct or void it',
+      message: `Give an admin this number:\n${ticket.ticketNo}\n\n${advice}`,
+    });
+  }
+
   const { printed, tagAgrees, printing: busy } = handOver;
   const writable = active && handOver.hasTag && (justSaved || !handOver.superseded);
   const print = when(can('printTicket'), {
@@ -65,12 +77,19 @@ export function useTicketActions(ticket: Ticket, handOver: HandOver, justSaved: 
     onPress: () => nav.popTo('Home', { screen: 'Scan' }),
   });
 
-  const [main] = justSaved ? [...afterSave, ...next] : [...close, ...print];
+  const [main] = justSaved
+    ? [...(handOver.isRequired ? afterSave : []), ...next]
+    : [...close, ...print];
   const all = [
     ...print,
     ...write,
     ...close,
     ...next,
+    ...when(justSaved && status !== 'void' && !can('voidTicket'), {
+      label: 'Mistake?',
+      icon: CircleQuestionMark,
+      onPress: explainCorrection,
+    }),
     ...when(truck && !justSaved, {
       label: 'View truck',
       icon: Truck,

@@ -6,7 +6,7 @@ import type { Ticket } from '@debris/core/tickets/ticket';
 import { useState } from 'react';
 import { useClient } from '../app/client-context';
 import { useTrips } from '../app/use-data';
-import { useCan } from '../app/use-session';
+import { useCan, useSession } from '../app/use-session';
 import { useNav } from '../navigation/route';
 import { useNfcState } from '../scan/use-nfc';
 import { useTagWrite } from '../scan/use-tag-write';
@@ -15,6 +15,7 @@ import { useTagWrite } from '../scan/use-tag-write';
 export function useHandOver(ticket: Ticket, facts: readonly Fact[]) {
   const { printing, tags } = useClient();
   const can = useCan();
+  const { deviceId } = useSession();
   const nav = useNav();
   const nfc = useNfcState();
   const tag = useTagWrite();
@@ -22,6 +23,8 @@ export function useHandOver(ticket: Ticket, facts: readonly Fact[]) {
   const [printer, setPrinter] = useState<'idle' | 'busy' | Wording>('idle');
 
   const open = ticket.status === 'open';
+  const closes = ofType(facts, 'closed');
+  const isClosedElsewhere = closes.length > 0 && closes.every((fact) => fact.deviceId !== deviceId);
   const hasPrinter = () => printing.store.getState().printer !== null;
   const writeTag = () => tag.start((signal) => tags.update(ticket.id, signal));
 
@@ -33,6 +36,8 @@ export function useHandOver(ticket: Ticket, facts: readonly Fact[]) {
   }
 
   return {
+    /** False once the ticket is void or another device closed it, which prints the final copy. */
+    isRequired: ticket.status !== 'void' && !isClosedElsewhere,
     printed: ofType(facts, 'printed').some(({ copy }) => copy === copyOf(ticket)),
     printing: printer === 'busy',
     printFailure: typeof printer === 'string' ? null : printer,

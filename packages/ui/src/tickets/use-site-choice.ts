@@ -25,6 +25,9 @@ export function useSiteChoice({ label, fits, chosenId, position }: Question) {
   const lastUsedId = settings.store.getState().lastUsed[label];
   const sites = sitesFor(setup, fits, position);
   const site = pickSite(sites, { chosenId, lastUsedId, position });
+  const siteKind = label.toLowerCase();
+  const error =
+    sites.length === 0 ? `No ${siteKind} for this yet. An admin adds it under Manage.` : undefined;
 
   return {
     site,
@@ -32,7 +35,7 @@ export function useSiteChoice({ label, fits, chosenId, position }: Question) {
     field: {
       label,
       value: site?.id ?? null,
-      error: sites.length === 0 ? 'No such site yet. An admin adds it under Manage.' : undefined,
+      error,
       options: sites.map((each) => ({
         value: each.id,
         label: each.name,
@@ -42,7 +45,7 @@ export function useSiteChoice({ label, fits, chosenId, position }: Question) {
     /** The first fix may come only after Save is tapped, so the nearest is found again. */
     settle(at: Position | null): Site {
       const settled = pickSite(sitesFor(setup, fits, at), { chosenId, lastUsedId, position: at });
-      if (!settled) throw new Error(`Choose the ${label.toLowerCase()}.`);
+      if (!settled) throw new Error(error ?? `Choose the ${siteKind}.`);
       settings.remember(label, settled.id);
       return settled;
     },

@@ -26,12 +26,11 @@ function failureOf(form: AnyFormApi, state: FormState): string | undefined {
 export function SubmitButton({ form, label = 'Save', disabled, busy, ...button }: Props) {
   const submitting = useSelector(form.store, (state) => state.isSubmitting);
   const blocked = useSelector(form.store, showsError);
-  const attempted = useSelector(form.store, (state) => state.submissionAttempts > 0);
   const failure = useSelector(form.store, (state) => failureOf(form, state));
   return (
     <Stack gap="s">
       {failure ? <Notice tone="red" message={failure} /> : null}
-      {blocked && attempted && !failure && (
+      {blocked && !failure && (
         <Text kind="hint" color="red">
           Some fields still need fixing.
         </Text>

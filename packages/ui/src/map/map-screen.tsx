@@ -5,13 +5,14 @@ import Maximize from 'lucide-react-native/icons/maximize';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useClient } from '../app/client-context';
-import { useSetup, useTickets } from '../app/use-data';
+import { useBoundary, useSetup, useTickets } from '../app/use-data';
 import { useGps } from '../app/use-gps';
 import { useToday } from '../app/use-now';
 import { IconButton } from '../kit/button';
+import { Row, Stack } from '../kit/layout';
 import { Notice } from '../kit/notice';
 import { Screen } from '../kit/screen';
-import { control, space } from '../kit/theme';
+import { control } from '../kit/theme';
 import { useWide } from '../kit/use-wide';
 import { useNav } from '../navigation/route';
 import { Legend } from './legend';
@@ -60,11 +61,13 @@ function useTodaysWork() {
 export function MapScreen() {
   const nav = useNav();
   const client = useClient();
+  const isWide = useWide();
+  const boundary = useBoundary();
   const { sites, tickets, places } = useTodaysWork();
   const [spot, setSpot] = useState<Spot | null>(null);
   const [locating, setLocating] = useState(false);
   // An office is not asked for its position until someone there wants it.
-  const gps = useGps(!useWide() || locating);
+  const gps = useGps(!isWide || locating);
   const { lat, lng } = gps.position ?? {};
   const here = useMemo(
     () => (lat === undefined || lng === undefined ? null : { lat, lng }),
@@ -96,8 +99,27 @@ export function MapScreen() {
     else if (first || found.sites.length > 0) setSpot(found);
   }
 
+  function showPosition() {
+    if (locating && !here) client.gps.retry();
+    setLocating(true);
+    show('here');
+  }
+
+  // The buttons are outside the map view, so that they cannot cover a marker.
+  const footer = (
+    <Row wrap={false}>
+      <Stack grow>
+        <Legend looks={LEGEND} counts={counts} />
+      </Stack>
+      <View style={[control, isWide && styles.horizontal]}>
+        <IconButton label="Show the whole project" icon={Maximize} onPress={() => show('all')} />
+        <IconButton label="Show my position" icon={LocateFixed} onPress={showPosition} />
+      </View>
+    </Row>
+  );
+
   return (
-    <Screen scroll={false} width="full" action={<Legend looks={LEGEND} counts={counts} />}>
+    <Screen scroll={false} width="full" action={footer}>
       {locating && !here && (
         <Notice
           banner
@@ -108,25 +130,18 @@ export function MapScreen() {
           }
         />
       )}
-      <ProjectMap label="Today’s map" markers={markers} bounds={bounds} onPress={inspect}>
-        <View style={styles.tools}>
-          <IconButton label="Show the whole project" icon={Maximize} onPress={() => show('all')} />
-          <IconButton
-            label="Show my position"
-            icon={LocateFixed}
-            onPress={() => {
-              if (locating && !here) client.gps.retry();
-              setLocating(true);
-              show('here');
-            }}
-          />
-        </View>
-      </ProjectMap>
+      {!boundary && places.length === 0 && (
+        <Notice
+          banner
+          message="Nothing to draw yet. An admin adds the boundary and sites under Manage."
+        />
+      )}
+      <ProjectMap label="Today’s map" markers={markers} bounds={bounds} onPress={inspect} />
       {spot && <SpotSheet spot={spot} onOpen={openTicket} onClose={() => setSpot(null)} />}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  tools: { ...control, position: 'absolute', top: space.s, left: space.s, flexDirection: 'row' },
+  horizontal: { flexDirection: 'row' },
 });

@@ -80,6 +80,12 @@ export function createScan({ ports, now, session, data, recorder, kept }: Parts)
 
     atLoading,
 
+    /** Returns the route for `truckId` like `resolve`, but has no side effects. */
+    getTruckRoute(truckId: string): Route {
+      const { role, known } = here();
+      return routeScan(role, { is: 'truck', truckId }, known);
+    },
+
     incoming({ truckId, ticketId }: Omit<CloseTarget, 'via'>): Incoming {
       const { known } = here();
       return incomingOf(known.truck(truckId), ticketId, known.now);

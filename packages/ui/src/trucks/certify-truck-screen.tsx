@@ -1,5 +1,6 @@
 import { certificationFormSchema } from '@debris/core/facts/truck-facts';
 import { id } from '@debris/core/input/fields';
+import { resolveContractorName } from '@debris/core/trucks/contractor';
 import { BODY_TYPES } from '@debris/core/trucks/summary';
 import type { Truck } from '@debris/core/trucks/truck';
 import { repeatWarnings, sizeWarnings } from '@debris/core/trucks/warnings';
@@ -71,10 +72,13 @@ function CertifyForm({ truck }: { truck: Truck | null }) {
         confirm: 'Save anyway',
       };
       if (warnings.length > 0 && !(await dialogs.warn(question))) return false;
+      const otherTrucks = data.trucks().filter((other) => other.id !== truckId);
+      const contractorNames = otherTrucks.map(({ current }) => current.contractor);
       await recorder.record(id, {
         type: 'certified',
         truckId,
         ...certified,
+        contractor: resolveContractorName(certified.contractor, contractorNames),
         validityDays: certValidityDays,
         lifts: truck?.revocations.map(({ id }) => id) ?? [],
       });

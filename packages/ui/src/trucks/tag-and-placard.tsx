@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useClient } from '../app/client-context';
+import { useTruck } from '../app/use-data';
 import { Button } from '../kit/button';
 import { useDialogs } from '../kit/dialogs';
 import { Row } from '../kit/layout';
@@ -15,6 +16,7 @@ export function TagAndPlacard({ truckId }: { truckId: string }) {
   const nav = useNav();
   const dialogs = useDialogs();
   const write = useTagWrite();
+  const hasTag = Boolean(useTruck(truckId)?.tagUid);
   const [outcome, setOutcome] = useState<{ tone: Tone; title: string; message?: string }>();
   const strangerUid = !outcome && write.failure?.uid;
 
@@ -52,11 +54,16 @@ export function TagAndPlacard({ truckId }: { truckId: string }) {
         <Row>
           <Button
             grow
-            kind="main"
+            kind={hasTag ? 'outline' : 'main'}
             label="Write NFC tag"
             onPress={() => writeTag((signal) => tags.bind(truckId, signal))}
           />
-          <Button grow label="Print placard" onPress={printPlacard} />
+          <Button
+            grow
+            kind={hasTag ? 'main' : 'outline'}
+            label="Print placard"
+            onPress={printPlacard}
+          />
         </Row>
       )}
     </>

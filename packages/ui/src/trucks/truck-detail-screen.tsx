@@ -19,6 +19,7 @@ import { StatusNotice } from './status-notice';
 import { TagAndPlacard } from './tag-and-placard';
 import { TruckBadges } from './truck-badges';
 import { TruckNotHere } from './truck-not-here';
+import { useTicketAction } from './use-ticket-action';
 
 export function TruckDetailScreen({ params }: ScreenProps<'TruckDetail'>) {
   const truck = useTruck(params.truckId);
@@ -33,6 +34,7 @@ function TruckDetail({ truck }: { truck: Truck }) {
   const can = useCan();
   const now = useNow();
   const lastTrip = useTrips(truckId).at(-1);
+  const ticketAction = useTicketAction(truckId);
   const certifies = useProject().status === 'active' && can('certify');
   const status = truckStatus(truck, now);
   const hauls = status === 'certified';
@@ -58,13 +60,16 @@ function TruckDetail({ truck }: { truck: Truck }) {
     />
   );
   const equip = <TagAndPlacard key={current.certificationId} truckId={truckId} />;
+  const certifierAction = hauls ? equip : recertify;
+  const monitorAction = ticketAction && <Button kind="main" {...ticketAction} />;
 
   return (
-    <Screen action={certifies && (hauls ? equip : recertify)}>
+    <Screen action={certifies ? certifierAction : monitorAction}>
       <StatusNotice truck={truck} />
       <CertificationRecord certification={current} status={<TruckBadges truck={truck} now={now} />}>
         {((certifies && hauls) || revokes || can('readOffice')) && (
           <Row>
+            {certifies && ticketAction && <Button grow {...ticketAction} />}
             {certifies && hauls && recertify}
             <PdfButton label="Certificate PDF" report={{ is: 'certificate', truckId }} />
             {revokes && <Button grow kind="danger" label="Revoke" icon={Ban} onPress={revoke} />}

@@ -1,7 +1,7 @@
 import type { SystemPort } from '@debris/client/ports/system';
 import { Button } from '@debris/ui/kit/button';
 import { Empty, Failed, Loading } from '@debris/ui/kit/states';
-import { space } from '@debris/ui/kit/theme';
+import { colors, space } from '@debris/ui/kit/theme';
 import type { CodeScannerProps } from '@debris/ui/ports';
 import type * as Camera from 'expo-camera';
 import { useEffect, useState } from 'react';
@@ -18,18 +18,26 @@ export function createCodeScanner({ camera, linking, onForeground }: ScannerPart
   const { CameraView, useCameraPermissions } = camera;
 
   return function CodeScanner({ onCode }: CodeScannerProps) {
-    const [permission, ask, recheck] = useCameraPermissions({ request: true });
+    const [permission, requestPermission, refreshPermission] = useCameraPermissions({
+      request: true,
+    });
     const [failed, setFailed] = useState(false);
-    const [lit, setLit] = useState(false);
-    useEffect(() => onForeground(() => void recheck()), [recheck]);
+    const [isTorchOn, setTorchOn] = useState(false);
+    useEffect(() => onForeground(() => void refreshPermission()), [refreshPermission]);
 
-    if (!permission) return <Loading label="Opening the camera…" />;
+    if (!permission) {
+      return (
+        <View style={styles.message}>
+          <Loading label="Opening the camera…" />
+        </View>
+      );
+    }
     if (!permission.granted) {
       return (
-        <ScrollView>
+        <ScrollView style={styles.message}>
           <Empty drawing="ticket" title="The camera is not allowed" message="Scanning needs it.">
             {permission.canAskAgain ? (
-              <Button label="Allow camera" onPress={ask} />
+              <Button label="Allow camera" onPress={requestPermission} />
             ) : (
               <Button label="Open settings" onPress={() => linking.openSettings()} />
             )}
@@ -39,7 +47,7 @@ export function createCodeScanner({ camera, linking, onForeground }: ScannerPart
     }
     if (failed) {
       return (
-        <ScrollView>
+        <ScrollView style={styles.message}>
           <Failed
             drawing="ticket"
             title="The camera did not open"
@@ -53,17 +61,22 @@ export function createCodeScanner({ camera, linking, onForeground }: ScannerPart
       <View style={styles.frame}>
         <CameraView
           style={StyleSheet.absoluteFill}
-          enableTorch={lit}
+          enableTorch={isTorchOn}
           barcodeScannerSettings={QR_ONLY}
           onBarcodeScanned={({ data }) => onCode(data)}
           onMountError={() => setFailed(true)}
         />
-        <Button label={lit ? 'Light off' : 'Light on'} onPress={() => setLit(!lit)} />
+        <Button
+          label={isTorchOn ? 'Light off' : 'Light on'}
+          onPress={() => setTorchOn(!isTorchOn)}
+        />
       </View>
     );
   };
 }
 
 const styles = StyleSheet.create({
+  // The parent's background is dark, for the camera preview.
+  message: { flex: 1, backgroundColor: colors.ground },
   frame: { flex: 1, alignItems: 'flex-end', justifyContent: 'flex-end', padding: space.m },
 });

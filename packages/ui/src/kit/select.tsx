@@ -59,7 +59,7 @@ export function PickerSheet<Value>({
                   onChange(option.value);
                 }}
               >
-                <View style={styles.words}>
+                <View style={styles.text}>
                   <Text kind="strong">{option.label}</Text>
                   {option.hint ? <Text kind="hint">{option.hint}</Text> : null}
                 </View>
@@ -102,7 +102,7 @@ export function Opener({ text, detail, icon, compact, active, onPress, ...labels
         Boolean(labels.error) && styles.invalid,
       ]}
     >
-      <View style={styles.words}>
+      <View style={styles.text}>
         <Text kind="strong" numberOfLines={compact ? 1 : undefined}>
           {text}
         </Text>
@@ -151,12 +151,14 @@ const styles = StyleSheet.create({
   line: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'space-between',
     gap: space.xs,
     paddingHorizontal: space.m,
     paddingVertical: space.s,
   },
   compact: { flexGrow: 1, flexShrink: 1, paddingRight: space.s },
-  words: { flexGrow: 1, flexShrink: 1 },
+  // No `flexGrow`: on a phone it would stretch a compact opener to its row's full width.
+  text: { flexShrink: 1 },
   active: { backgroundColor: colors.blueTint, borderColor: colors.blue },
   invalid: { borderColor: colors.red },
 });

@@ -1,4 +1,5 @@
 import { describeRowError } from '@debris/core/imports/preview';
+import { strFromU8, unzipSync } from 'fflate';
 import { describe, expect, test } from 'vitest';
 import { bytesOf, workbookOf, zipOf } from '../../../../test/support/import-files';
 import { readMembers } from './members';
@@ -56,6 +57,16 @@ describe('a table', () => {
     expect((await read(readSites, content)).errors).toContain('No column is headed “Name”.');
     const columns = { name: 0, kind: 1, lat: 2, lng: 3, radius: 4 };
     expect(await read(readSites, content, { columns })).toEqual({ values: [SITE], errors: [] });
+  });
+
+  test('in a workbook with a chart sheet is read', async () => {
+    const entries = unzipSync(workbookOf({ Chart: [], List: SHEET }));
+    const path = 'xl/_rels/workbook.xml.rels';
+    const relationships = strFromU8(entries[path]).replace('/worksheet"', '/chartsheet"');
+
+    const result = await read(readSites, zipOf({ ...entries, [path]: relationships }));
+
+    expect(result).toEqual({ values: [SITE], errors: [] });
   });
 
   test('with no headings keeps its first row', async () => {

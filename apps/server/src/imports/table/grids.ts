@@ -38,7 +38,8 @@ async function sheetsOf(bytes: Uint8Array): Promise<Grid[]> {
   }).catch(() => {
     throw new UnreadableFile(`This workbook is damaged. ${SAVE_AS}`);
   });
-  return sheets.map(({ sheet, data }) => ({
+  // A chart sheet has no `data`, contrary to the library's types.
+  return sheets.map(({ sheet, data = [] }) => ({
     sheet,
     top: data.slice(0, TOP_ROWS).map((row) => row.map(tidy)),
     eachRow: (visit) => data.forEach((row, index) => visit(row.map(tidy), index)),

@@ -1,9 +1,11 @@
+import { createClient } from 'graphql-ws';
 import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { readdir } from 'node:fs/promises';
 import https from 'node:https';
-import { afterAll, describe, expect, test, vi } from 'vitest';
+import { afterAll, describe, expect, onTestFinished, test, vi } from 'vitest';
+import WebSocket from 'ws';
 import { PUSH } from '../support/api';
 import { createCrew, PASSWORD } from '../support/crew';
 import { administer } from '../support/database';
@@ -141,6 +143,30 @@ test('a socket runs no query', async () => {
   expect(await subscribe(socket, '{ me { email } }').ended).toMatchObject([
     { message: 'Send queries and mutations by POST.' },
   ]);
+});
+
+test('a socket rejects its eleventh subscription', async () => {
+  const client = createClient({
+    url: `${server.url.replace('https', 'wss')}/graphql`,
+    connectionParams: loader.headers,
+    webSocketImpl: class extends WebSocket {
+      constructor(url, protocol) {
+        super(url, protocol, { ca: deployment.cert });
+      }
+    },
+  });
+  onTestFinished(() => client.dispose());
+
+  const errors = await new Promise((resolve) => {
+    for (let index = 0; index < 11; index++) {
+      client.subscribe(
+        { query: ON_TICKET_CHANGED, variables: { projectId } },
+        { next() {}, complete() {}, error: resolve },
+      );
+    }
+  });
+
+  expect(errors).toMatchObject([{ message: 'At most 10 subscriptions.' }]);
 });
 
 test('metrics need their token', async () => {

@@ -28,10 +28,13 @@ export async function transportOptions(settings: Settings): Promise<FastifyServe
   };
 }
 
+/** Traefik sends `X-Forwarded-Proto: wss` with a WebSocket upgrade. */
+const TLS_PROTOCOLS = ['https', 'wss'];
+
 /** Refuses whatever did not come over TLS, to this server or to a declared proxy. */
 export function requireTls(app: FastifyInstance): void {
   app.addHook('onRequest', (request, reply, done) => {
-    if (request.protocol !== 'https' && !PROBES.includes(request.url)) {
+    if (!TLS_PROTOCOLS.includes(request.protocol) && !PROBES.includes(request.url)) {
       return done(new Refusal('BAD_INPUT', 'This server answers over HTTPS only.'));
     }
     void reply.headers({

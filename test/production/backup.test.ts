@@ -1,4 +1,5 @@
 import { execFile } from 'node:child_process';
+import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { afterAll, expect, test } from 'vitest';
@@ -69,4 +70,16 @@ test('the manual’s backup and restore work, and a phone puts back what the bac
     const photo = await fetch(`${server.url}/projects/${crew.projectId}/photos/${id}`, office);
     expect(photo.status).toBe(200);
   }
+});
+
+test('the manual’s backup skips uploads in progress', async () => {
+  const [backupScript] = await examplesIn('backup.md', 'sh');
+  const photoDirectory = join(deployment.folder, 'uploading');
+  await mkdir(photoDirectory);
+  await writeFile(join(photoDirectory, 'a.jpg'), 'stored');
+  await writeFile(join(photoDirectory, 'b.jpg.1.part'), 'partial');
+
+  await run(backupScript, { PHOTO_DIR: photoDirectory });
+
+  expect((await run('tar -tf "$BACKUP/photos.tar"')).stdout).toBe('./a.jpg\n');
 });

@@ -3,7 +3,7 @@ import type { Fact } from '@debris/core/facts/fact';
 import {
   compareCalls,
   DAYS_COMPARED,
-  highDays,
+  findHighDays,
   type CallTally,
   type MonitorDay,
 } from '@debris/core/office/high-calls';
@@ -90,7 +90,7 @@ export async function checkCalls(parts: Parts, projectId: string): Promise<void>
     group by date_trunc('week', day::timestamp)`.execute(db);
   for (const { first, last } of weeks) {
     const tallies = await readTallies(db, project, addDays(first, 1 - DAYS_COMPARED), last);
-    for (const high of highDays(tallies)) await noteCalls(parts, project, high);
+    for (const high of findHighDays(tallies)) await noteCalls(parts, project, high);
   }
   await saveProgress(db, projectId, 'calls', latest, now());
 }

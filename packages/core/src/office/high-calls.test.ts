@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { addDays } from '../time';
-import { compareCalls, highDays, type CallTally } from './high-calls';
+import { compareCalls, findHighDays, type CallTally } from './high-calls';
 
 const dayNo = (n: number) => addDays('2026-10-01', n);
 
@@ -43,12 +43,28 @@ test('at a quiet tower the week shows it, and the days before it began stay clea
     tally('quiet', 6, n < 7 ? 76 : 92, { day: dayNo(n) }),
     tally('busy', 80, 75, { day: dayNo(n) }),
   ]).flat();
-  expect(highDays(tallies)).toEqual(
+  expect(findHighDays(tallies)).toEqual(
     [7, 8, 9, 10, 11, 12, 13].map((n) => ({ monitorId: 'quiet', day: dayNo(n) })),
   );
 });
 
 test('monitors who take turns at the only tower are compared across days', () => {
   const tallies = [tally('a', 60, 75), tally('b', 60, 93, { day: dayNo(1) })];
-  expect(highDays(tallies)).toEqual([{ monitorId: 'b', day: dayNo(1) }]);
+  expect(findHighDays(tallies)).toEqual([{ monitorId: 'b', day: dayNo(1) }]);
+});
+
+function findHighDayIndexes(gaps: number[]) {
+  const tallies = gaps.flatMap((gap, index) => [
+    tally('a', 24, 75 + gap, { day: dayNo(index) }),
+    tally('b', 96, 75, { day: dayNo(index) }),
+  ]);
+  return findHighDays(tallies).map(({ day }) => gaps.findIndex((_, index) => dayNo(index) === day));
+}
+
+test('a slightly elevated day before or after a padded run is not flagged', () => {
+  expect(findHighDayIndexes([0, 6, 15, 15, 15, 15, 6, 0])).toEqual([2, 3, 4, 5]);
+});
+
+test('a slightly elevated day inside a padded run is flagged', () => {
+  expect(findHighDayIndexes([0, 15, 15, 6, 15, 15, 0])).toEqual([1, 2, 3, 4, 5]);
 });

@@ -8,6 +8,8 @@ const FEWEST_CALLS = 20;
 /** Another monitor's average counts from this many calls. */
 const FEWEST_FOR_AVERAGE = 5;
 export const DAYS_COMPARED = 7;
+/** The first and last flagged days of a high week need this fraction of its elevated days' mean gap. */
+const MIN_EDGE_GAP_RATIO = 0.6;
 
 interface Sums {
   calls: number;
@@ -116,28 +118,63 @@ export function compareCalls(tallies: readonly CallTally[]): CallComparison[] {
 
 export type MonitorDay = Pick<CallTally, 'monitorId' | 'day'>;
 
-/**
- * The days on which a monitor's calls ran high. A busy day is proof enough by itself. A quiet one
- * must lean the same way as a week that is, so that the days before a habit began stay clear.
- */
-export function highDays(tallies: readonly CallTally[]): MonitorDay[] {
-  const days = [...grouped(tallies, ({ day }) => day)];
-  const highWeeks = days.flatMap(([last]) => {
-    const first = addDays(last, 1 - DAYS_COMPARED);
-    return compareCalls(tallies.filter(({ day }) => day >= first && day <= last))
-      .filter(({ high }) => high)
-      .map(({ monitorId }) => ({ monitorId, first, last }));
-  });
-  const inHighWeek = (monitorId: string, day: Day) =>
-    highWeeks.some((week) => week.monitorId === monitorId && day >= week.first && day <= week.last);
+interface DailyComparison extends MonitorDay {
+  /** Undefined if no other monitor called like loads that day. */
+  comparison: CallComparison | undefined;
+}
 
-  return days.flatMap(([day, ofDay]) => {
-    const compared = new Map(compareCalls(ofDay).map((monitor) => [monitor.monitorId, monitor]));
-    return [...new Set(ofDay.map(({ monitorId }) => monitorId))].flatMap((monitorId) => {
-      const alone = compared.get(monitorId);
-      // With nobody to compare with that day, as when monitors take turns, the week decides.
-      const leans = !alone || alone.average - alone.others > HONEST_GAP;
-      return alone?.high || (leans && inHighWeek(monitorId, day)) ? { monitorId, day } : [];
-    });
+const getGap = ({ average, others }: CallComparison) => average - others;
+
+function compareByDay(tallies: readonly CallTally[]): DailyComparison[] {
+  const talliesByDay = grouped(tallies, ({ day }) => day);
+  return [...talliesByDay.keys()].sort().flatMap((day) => {
+    const dayTallies = talliesByDay.get(day) ?? [];
+    const comparisons = compareCalls(dayTallies);
+    return [...new Set(dayTallies.map(({ monitorId }) => monitorId))].map((monitorId) => ({
+      monitorId,
+      day,
+      comparison: comparisons.find((comparison) => comparison.monitorId === monitorId),
+    }));
   });
+}
+
+/**
+ * Selects the days that account for one monitor's high `week`, which is in date order. A day exceeds
+ * `HONEST_GAP` by chance too often, so slightly elevated days are trimmed from both ends.
+ */
+function selectElevatedDays(week: DailyComparison[]): MonitorDay[] {
+  const elevatedDays = week.flatMap(({ comparison, ...monitorDay }) =>
+    comparison && getGap(comparison) > HONEST_GAP
+      ? { ...monitorDay, calls: comparison.calls, gap: getGap(comparison) }
+      : [],
+  );
+  const callCount = total(elevatedDays.map(({ calls }) => calls));
+  const meanGap = total(elevatedDays.map(({ calls, gap }) => calls * gap)) / callCount;
+  const meetsEdgeGap = elevatedDays.map(({ gap }) => gap > MIN_EDGE_GAP_RATIO * meanGap);
+  return [
+    ...elevatedDays.slice(meetsEdgeGap.indexOf(true), meetsEdgeGap.lastIndexOf(true) + 1),
+    // A day without a comparison, as when monitors take turns, follows its week.
+    ...week.filter(({ comparison }) => !comparison),
+  ];
+}
+
+/** Returns the days on which a monitor's calls were high, either alone or as part of a high week. */
+export function findHighDays(tallies: readonly CallTally[]): MonitorDay[] {
+  const dailyComparisons = compareByDay(tallies);
+  const getKey = ({ monitorId, day }: MonitorDay) => `${monitorId}/${day}`;
+  const elevatedKeys = new Set<string>();
+  for (const lastDay of new Set(tallies.map(({ day }) => day))) {
+    const firstDay = addDays(lastDay, 1 - DAYS_COMPARED);
+    const isInWeek = ({ day }: MonitorDay) => day >= firstDay && day <= lastDay;
+    for (const { monitorId, high } of compareCalls(tallies.filter(isInWeek))) {
+      if (!high) continue;
+      const week = dailyComparisons.filter(
+        (daily) => daily.monitorId === monitorId && isInWeek(daily),
+      );
+      for (const monitorDay of selectElevatedDays(week)) elevatedKeys.add(getKey(monitorDay));
+    }
+  }
+  return dailyComparisons
+    .filter((daily) => daily.comparison?.high || elevatedKeys.has(getKey(daily)))
+    .map(({ monitorId, day }) => ({ monitorId, day }));
 }

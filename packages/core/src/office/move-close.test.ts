@@ -29,3 +29,41 @@ test('the target must be another ticket, and not void', () => {
   expect(getMoveError(source, source)).toBe('The close is on that ticket already');
   expect(getMoveError(source, { ...target, status: 'void' })).toBe('That ticket is void');
 });
+
+const correction = office.any(
+  {
+    type: 'corrected',
+    ticketId: source.id,
+    changes: { measure: { by: 'volume', percentFull: 40 } },
+    reason: 'Tower photo',
+  },
+  minute(150),
+);
+const secondClose = tower.closed(loads[0], 100, minute(110));
+
+function moveCorrectedClose() {
+  const [correctedSource] = ticketsFrom([...facts, correction]);
+  const bodies = Object.values(moveClose(close, correctedSource, target.id, 'Old tag'));
+  return [...facts, correction, ...bodies.map((body) => office.any(body, minute(200)))];
+}
+
+test('a corrected load call moves with its close', () => {
+  expect(ticketsFrom(moveCorrectedClose())[1].quantity).toBe(1000);
+});
+
+test('the correction of a moved close does not apply to the source’s own close', () => {
+  expect(ticketsFrom([...moveCorrectedClose(), secondClose])[0].quantity).toBe(2500);
+});
+
+test.each([
+  ['the corrected close keeps the correction', close, 1000],
+  ['another close drops the correction', secondClose, 2500],
+])('choosing %s', (_, chosenClose, expectedQuantity) => {
+  const choice = office.any(
+    { type: 'closeChosen', ticketId: source.id, closeId: chosenClose.id },
+    minute(200),
+  );
+  expect(ticketsFrom([...facts, secondClose, correction, choice])[0].quantity).toBe(
+    expectedQuantity,
+  );
+});

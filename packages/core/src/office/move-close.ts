@@ -29,17 +29,25 @@ export function getMoveWarnings(close: Closed, target: Ticket): string[] {
   return warnings;
 }
 
+/** Returns the measure and site of `close`, as corrected if it is the close that counts on `source`. */
+function getCorrectedValues(close: Closed, source: Ticket): Pick<Closed, 'measure' | 'siteId'> {
+  const { measure, disposalSiteId } = source;
+  return source.closeId === close.id && measure && measure.by !== 'unit' && disposalSiteId
+    ? { measure, siteId: disposalSiteId }
+    : close;
+}
+
 /**
- * Two facts, to be saved together: one enters the close on the right ticket, and one takes it off
- * the wrong one. What the tower read from paper stays behind, since it describes the wrong ticket.
+ * Returns two facts that must be saved together: `onto` closes the target, and `off` removes `close`
+ * from `source`. `close.paper` is not copied, because it describes `source`.
  */
-export function moveClose(close: Closed, from: Ticket, toTicketId: string, reason: string) {
-  const { siteId, truckId, via, measure, position, outOfBoundary } = close;
-  const { photoId, receiptPhotoId, debrisTypeId } = close;
-  const seen = { siteId, truckId, via, measure, position, outOfBoundary, debrisTypeId };
+export function moveClose(close: Closed, source: Ticket, toTicketId: string, reason: string) {
+  const { measure, siteId } = getCorrectedValues(close, source);
+  const { truckId, via, position, outOfBoundary, photoId, receiptPhotoId, debrisTypeId } = close;
+  const values = { siteId, truckId, via, measure, position, outOfBoundary, debrisTypeId };
   const entered = { at: happenedAt(close), monitorId: monitorOf(close), reason };
   return {
-    onto: { type: 'closed', ticketId: toTicketId, ...seen, photoId, receiptPhotoId, entered },
-    off: { type: 'closeMoved', ticketId: from.id, closeId: close.id, toTicketId, reason },
+    onto: { type: 'closed', ticketId: toTicketId, ...values, photoId, receiptPhotoId, entered },
+    off: { type: 'closeMoved', ticketId: source.id, closeId: close.id, toTicketId, reason },
   } satisfies Record<string, FactBody>;
 }

@@ -1,14 +1,14 @@
 import type { Fact } from '../facts/fact';
 import { happenedAt, ofType } from '../facts/history';
 import { photosOf } from '../facts/photos';
-import type { Correction } from '../facts/ticket-facts';
 import { standingOf, type Finding } from '../findings/finding';
 import { METRES_PER_MILE, metresBetween } from '../places/point';
 import type { Setup } from '../setup/rows';
 import type { Truck } from '../trucks/truck';
 import { checkCertification } from './certification-check';
+import { mergeCorrections } from './corrections';
 import { halvesOf, monitorOf, type Opened } from './halves';
-import { kindOf, measureFits, quantityOf } from './measure';
+import { kindOf, quantityOf } from './measure';
 import type { Ticket } from './ticket';
 import { checkTicket } from './ticket-checks';
 import { recordIdOfTicket, ticketNoOf } from './ticket-id';
@@ -52,10 +52,7 @@ function deriveTicket(
   const ending = unit ? opened : closed;
   const closeAt = ending ? happenedAt(ending) : null;
   const reviews = ofType(history, 'reviewed');
-  const corrected: Correction = {};
-  for (const { changes } of ofType(history, 'corrected')) {
-    if (!changes.measure || measureFits(work, changes.measure)) Object.assign(corrected, changes);
-  }
+  const corrected = mergeCorrections(history, work);
 
   const truckId = haul?.truck.truckId ?? closed?.truckId ?? null;
   const certification = truckId

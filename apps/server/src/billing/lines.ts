@@ -5,7 +5,7 @@ import { pricing } from '@debris/core/billing/price';
 import { sql } from 'kysely';
 import type { Db } from '../database/database';
 import { BILLED_TICKET, TICKET_DETAILS } from './billed-tickets';
-import type { Invoice } from './invoices';
+import { readInvoices, type Invoice } from './invoices';
 import { inSlices, SLICE } from './pace';
 import { readRates } from './rates';
 
@@ -28,14 +28,28 @@ async function readCandidates(db: Db, projectId: string, ticketNos: string[]) {
   return byNumber;
 }
 
-async function* checkNow(db: Db, invoice: Invoice) {
-  const { rows: credited } = await sql<{ ticketNo: string; net: number }>`
-    select ticket_no, sum(amount_cents)::bigint as net from invoice_rows
+/** Sums the rows of each ticket number that has a credit on `invoice`. */
+async function readCreditedTotals(db: Db, invoice: Invoice) {
+  const invoices = await readInvoices(db, invoice.projectId);
+  const approvedIds = invoices.filter(({ approval }) => approval).map(({ id }) => id);
+  const { rows } = await sql<{ ticketNo: string; netCents: number; previousCents: number }>`
+    select ticket_no, sum(amount_cents)::bigint as net_cents, (
+      select coalesce(sum(amount_cents), 0)::bigint from invoice_rows
+      where ticket_no = credited.ticket_no and invoice_id = any(${approvedIds}::uuid[])
+    ) as previous_cents
+    from invoice_rows credited
     where invoice_id = ${invoice.id} group by ticket_no having min(amount_cents) < 0`.execute(db);
+  return {
+    netOfCredits: new Map(rows.map((row) => [row.ticketNo, row.netCents])),
+    previouslyBilled: new Map(rows.map((row) => [row.ticketNo, row.previousCents])),
+  };
+}
+
+async function* checkNow(db: Db, invoice: Invoice) {
   const check = rowChecker({
     invoice,
     priceOf: pricing(await readRates(db, invoice.projectId)),
-    netOfCredits: new Map(credited.map(({ ticketNo, net }) => [ticketNo, net])),
+    ...(await readCreditedTotals(db, invoice)),
   });
   const slices = inSlices<NumberedRow>((last) =>
     db

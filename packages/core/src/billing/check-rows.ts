@@ -17,6 +17,8 @@ interface Terms {
   priceOf: PriceOf;
   /** For each number that has a credit on this invoice, the sum of all its rows. */
   netOfCredits: ReadonlyMap<string, number>;
+  /** For the same numbers, the sum of their rows on approved invoices, whether paid or not. */
+  previouslyBilled: ReadonlyMap<string, number>;
 }
 
 function createUnpaidLine(
@@ -80,6 +82,18 @@ function checkCharge(row: NumberedRow, ticket: Candidate, terms: Terms, netCents
   };
 }
 
+/**
+ * Returns the part of `creditCents` (negative) to deduct from `paidCents`. A credit first cancels
+ * what was billed but never approved, provided that the ticket still supports its payment.
+ */
+function getDeduction(ticket: Candidate, paidCents: number, creditCents: number, terms: Terms) {
+  const price = terms.priceOf(ticket);
+  const supportedCents = price.is === 'priced' ? price.amountCents : 0;
+  const stillBilledCents = (terms.previouslyBilled.get(ticket.ticketNo) ?? 0) + creditCents;
+  const owedCents = Math.max(0, Math.min(paidCents, supportedCents, stillBilledCents));
+  return Math.max(creditCents, owedCents - paidCents);
+}
+
 /** Gives the function that checks an invoice's rows, each once and in the file's order. */
 export function rowChecker(terms: Terms) {
   const billedOnRow = new Map<string, number>();
@@ -88,18 +102,31 @@ export function rowChecker(terms: Terms) {
 
   function checkCredit(row: NumberedRow, cents: number, tickets: readonly Candidate[]): Line {
     const ticket = tickets.find(({ paid }) => paid) ?? tickets[0];
-    const credit = (approvedCents: number, note: string) => ({
+    const createCreditLine = (approvedCents: number, note: string) => ({
       ...createUnpaidLine(row, ticket, 'credit', note),
       approvedCents,
     });
-    if (!ticket) return credit(cents, 'Taken off in full.');
-    const net = terms.netOfCredits.get(row.ticketNo) ?? cents;
-    if (net >= 0 || credited.has(row.ticketNo))
-      return credit(0, 'Counted on the ticket’s other row.');
+    if (!row.ticketNo) return createCreditLine(cents, 'Taken off in full.');
+    const netCents = terms.netOfCredits.get(row.ticketNo) ?? cents;
+    if (netCents >= 0 || credited.has(row.ticketNo)) {
+      return createCreditLine(0, 'Counted on the ticket’s other row.');
+    }
     credited.add(row.ticketNo);
-    if (!ticket.paid?.cents) return credit(0, 'Nothing stands approved for this ticket.');
-    const { cents: paid, invoiceNo } = ticket.paid;
-    return credit(Math.max(net, -paid), `Against ${formatMoney(paid)} on invoice ${invoiceNo}.`);
+    const reversesEarlierCharge = (terms.previouslyBilled.get(row.ticketNo) ?? 0) + netCents >= 0;
+    if (!ticket && !reversesEarlierCharge) return createCreditLine(netCents, 'Taken off in full.');
+    if (!ticket?.paid?.cents)
+      return createCreditLine(0, 'Nothing stands approved for this ticket.');
+
+    const { cents: paidCents, invoiceNo } = ticket.paid;
+    const deduction = getDeduction(ticket, paidCents, netCents, terms);
+    const line = createCreditLine(
+      deduction,
+      `Against ${formatMoney(paidCents)} on invoice ${invoiceNo}.`,
+    );
+    if (deduction > netCents) {
+      line.notes.push(`${formatMoney(deduction - netCents)} of it was never approved.`);
+    }
+    return line;
   }
 
   return (row: NumberedRow, tickets: readonly Candidate[]): Line => {

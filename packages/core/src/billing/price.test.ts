@@ -146,7 +146,12 @@ function checkAmounts(amounts) {
   }));
   const netCents = amounts.reduce((sum, cents) => sum + cents, 0);
   const netOfCredits = new Map(amounts.some((cents) => cents < 0) ? [['A', netCents]] : []);
-  const checkRow = rowChecker({ invoice: { contractor: '' }, priceOf: getPrice, netOfCredits });
+  const checkRow = rowChecker({
+    invoice: { contractor: '' },
+    priceOf: getPrice,
+    netOfCredits,
+    previouslyBilled: new Map(),
+  });
   const row = { ticketNo: 'A', truck: '', quantity: null, distance: null, rateCents: null };
   const lines = amounts.map((amountCents, index) =>
     checkRow({ ...row, row: index, amountCents }, tickets),

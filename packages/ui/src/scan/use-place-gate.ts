@@ -1,5 +1,7 @@
 import type { Client } from '@debris/client/client';
 import type { Gps, Position } from '@debris/core/places/gps';
+import { dequal } from 'dequal/lite';
+import { useLayoutEffect, useRef } from 'react';
 import { useClient } from '../app/client-context';
 import { useDialogs, type Question } from '../kit/dialogs';
 import { useNav } from '../navigation/route';
@@ -57,16 +59,26 @@ interface Place {
   outOfBoundary: boolean;
 }
 
-/** The GPS and boundary checks before any ticket is saved. Null if the save must not go ahead. */
-export function usePlaceGate(): () => Promise<Place | null> {
+/**
+ * Returns a function that runs the GPS and boundary checks before a save. It resolves to null if the
+ * save is cancelled, and throws if `formInputs` changed while it waited for a GPS fix.
+ */
+export function usePlaceGate(formInputs: unknown): () => Promise<Place | null> {
   const client = useClient();
   const dialogs = useDialogs();
   const nav = useNav();
+  const latestInputs = useRef(formInputs);
+  useLayoutEffect(() => {
+    latestInputs.current = formInputs;
+  });
 
   return async () => {
     const gps = await afterSearch(client);
     const { state } = gps;
     if (!nav.isFocused() || state === 'searching') return null;
+    if (!dequal(formInputs, latestInputs.current)) {
+      throw new Error('Not saved yet, because you changed the form. Check it, then save.');
+    }
     if (state === 'denied' || state === 'servicesOff') {
       const { openSettings } = client.ports.location;
       const confirm = openSettings ? 'Open settings' : 'Check again';

@@ -70,7 +70,6 @@ function CloseTicketForm({
   const gps = useGps();
   const nav = useNav();
   const dialogs = useDialogs();
-  const confirmPlace = usePlaceGate();
   const showSaved = useShowSaved();
   const [chosenId, chooseSite] = useState<string | null>(null);
   const sites = useSiteChoice({
@@ -96,7 +95,7 @@ function CloseTicketForm({
       photoId: undefined as string | undefined,
       debrisTypeId: null as string | null,
     },
-    async onSubmit({ id, photoId, debrisTypeId, ...taken }) {
+    async onSubmit({ id, photoId, debrisTypeId, ...taken }): Promise<false | void> {
       const measured =
         'call' in taken
           ? { measure: taken.call }
@@ -113,6 +112,7 @@ function CloseTicketForm({
   });
   useCameraDraft(form);
   const values = useSelector(form.store, (state) => state.values);
+  const confirmPlace = usePlaceGate({ values, chosenId, params });
   useEffect(() => void form.validate('change'), [form, weighs]);
 
   const measure = weighs

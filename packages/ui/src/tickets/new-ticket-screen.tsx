@@ -43,7 +43,6 @@ function NewTicketForm({ params, truck }: ScreenProps<'NewTicket'> & { truck: Tr
   const { scan } = useClient();
   const setup = useSetup();
   const gps = useGps();
-  const confirmPlace = usePlaceGate();
   const showSaved = useShowSaved();
 
   const form = useSchemaForm({
@@ -72,6 +71,7 @@ function NewTicketForm({ params, truck }: ScreenProps<'NewTicket'> & { truck: Tr
   });
   useCameraDraft(form);
   const values = useSelector(form.store, (state) => state.values);
+  const confirmPlace = usePlaceGate(values);
   const work: HauledWork = values.work ?? likelyWork(setup, gps.position);
   const sites = useSiteChoice({
     label: 'Loading site',

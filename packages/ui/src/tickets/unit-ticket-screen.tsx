@@ -51,7 +51,6 @@ export function UnitTicketScreen() {
   const { scan, settings } = useClient();
   const setup = useSetup();
   const gps = useGps();
-  const confirmPlace = usePlaceGate();
   const showSaved = useShowSaved();
   // A monitor follows one crew all day.
   const [last] = useState(settings.store.getState().lastUsed);
@@ -84,6 +83,7 @@ export function UnitTicketScreen() {
   });
   useCameraDraft(form);
   const values = useSelector(form.store, (state) => state.values);
+  const confirmPlace = usePlaceGate(values);
   const { work } = values;
   const { size, count, debrisCode } = UNIT_RULES[work];
   const types = activeDebrisTypes(setup);

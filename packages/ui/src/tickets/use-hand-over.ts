@@ -8,6 +8,7 @@ import { useClient } from '../app/client-context';
 import { useTrips } from '../app/use-data';
 import { useCan, useSession } from '../app/use-session';
 import { useNav } from '../navigation/route';
+import { useMissedPrintFailure } from '../printer/use-missed-print-failure';
 import { useNfcState } from '../scan/use-nfc';
 import { useTagWrite } from '../scan/use-tag-write';
 
@@ -17,6 +18,7 @@ export function useHandOver(ticket: Ticket, facts: readonly Fact[]) {
   const can = useCan();
   const { deviceId } = useSession();
   const nav = useNav();
+  const reportMissedFailure = useMissedPrintFailure();
   const nfc = useNfcState();
   const tag = useTagWrite();
   const latest = useTrips(ticket.truckId ?? '').at(-1)?.id === ticket.id;
@@ -28,11 +30,12 @@ export function useHandOver(ticket: Ticket, facts: readonly Fact[]) {
   const hasPrinter = () => printing.store.getState().printer !== null;
   const writeTag = () => tag.start((signal) => tags.update(ticket.id, signal));
 
-  async function print() {
+  async function printTicket() {
     if (!hasPrinter()) return nav.navigate('PrinterSetup');
     setPrinter('busy');
     const result = await printing.printTicket(ticket.id);
     setPrinter(result.ok ? 'idle' : result);
+    if (!result.ok) reportMissedFailure(result, `Ticket ${ticket.ticketNo}`);
   }
 
   return {
@@ -47,9 +50,9 @@ export function useHandOver(ticket: Ticket, facts: readonly Fact[]) {
     /** A later trip has the tag now. */
     superseded: !latest,
     tag,
-    print,
+    print: printTicket,
     writeTag,
-    printAndWriteTag: () => Promise.all([print(), hasPrinter() && writeTag()]),
+    printAndWriteTag: () => Promise.all([printTicket(), hasPrinter() && writeTag()]),
   };
 }
 

@@ -7,6 +7,7 @@ import { Row } from '../kit/layout';
 import { Notice } from '../kit/notice';
 import type { Tone } from '../kit/theme';
 import { useNav } from '../navigation/route';
+import { useMissedPrintFailure } from '../printer/use-missed-print-failure';
 import { TagWriteStatus } from '../scan/tag-write-status';
 import { useTagWrite } from '../scan/use-tag-write';
 
@@ -15,6 +16,7 @@ export function TagAndPlacard({ truckId }: { truckId: string }) {
   const { tags, printing } = useClient();
   const nav = useNav();
   const dialogs = useDialogs();
+  const reportMissedFailure = useMissedPrintFailure();
   const write = useTagWrite();
   const hasTag = Boolean(useTruck(truckId)?.tagUid);
   const [outcome, setOutcome] = useState<{ tone: Tone; title: string; message?: string }>();
@@ -40,6 +42,7 @@ export function TagAndPlacard({ truckId }: { truckId: string }) {
     const result = await printing.printPlacard(truckId);
     if (result.ok) return setOutcome({ tone: 'green', title: 'Placard printed' });
     if (result.fault !== 'noPrinter') {
+      reportMissedFailure(result, 'The placard');
       return setOutcome({ tone: 'red', title: result.message, message: result.advice });
     }
     setOutcome(undefined);

@@ -159,3 +159,9 @@ describe('the certification', () => {
     expect(second.scan.resolve(renewed).to).toBe('newTicket');
   });
 });
+
+test('the refusal of an expired truck includes its truck number', () => {
+  const { yard, loader, truck } = createCrewedYard();
+  yard.wait(91 * 24 * 60);
+  expect(loader.tap(truck).advice).toContain('Truck T-12 cannot haul');
+});

@@ -1,6 +1,6 @@
 import { can, type Role } from '../permissions';
 import { ticketNoOf } from '../tickets/ticket-id';
-import { needPlacard, refusal } from './halts';
+import { formatRecertifyAdvice, needPlacard, refusal } from './halts';
 import { certificationOf, statusUnder, type Known } from './known';
 import type { RouteTo, Via } from './route';
 import { backEmptyFrom, tripsUnderWay } from './under-way';
@@ -24,7 +24,6 @@ export function routeAtLoading(role: Role, arrival: Arrival, known: Known): Load
   const truck = known.truck(truckId);
   const certification = certificationOf(truck, now);
   const status = certification && statusUnder(truck, certification, now);
-  const unfit = status === 'expired' || status === 'revoked' ? refusal(status, truckId) : null;
 
   const trip = tripsUnderWay(truck, now).at(-1);
   const passed = trip && trip.ticketId === passing && backEmptyFrom(trip, now) <= now;
@@ -42,5 +41,9 @@ export function routeAtLoading(role: Role, arrival: Arrival, known: Known): Load
     };
   }
   if (!certification) return needPlacard(role, truckId);
-  return unfit ?? { to: 'newTicket', truck: certification, oldPlacard: false };
+  if (status === 'expired' || status === 'revoked') {
+    const advice = formatRecertifyAdvice(`Truck ${certification.truckNumber}`);
+    return { ...refusal(status, truckId), advice };
+  }
+  return { to: 'newTicket', truck: certification, oldPlacard: false };
 }

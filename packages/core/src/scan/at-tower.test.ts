@@ -84,3 +84,10 @@ test('a ticket closed while the form was open is not closed again', async () => 
   expect(await tower.close(route)).toMatchObject({ because: 'alreadyClosed' });
   expect(tower.scan.resolve(copy)).toEqual({ to: 'ticket', ticketId });
 });
+
+test('scanning a truck again after its close reports the close time', async () => {
+  const { loader, tower, truck } = createCrewedYard();
+  const { ticketId } = await loader.load(truck);
+  await tower.close(tower.tap(truck, ticketId));
+  expect(tower.tap(truck).advice).toMatch(/closed 01\/07\/2027 10:01\sAM/);
+});

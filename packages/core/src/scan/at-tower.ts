@@ -3,7 +3,7 @@ import { can, type Role } from '../permissions';
 import { checkCertification } from '../tickets/certification-check';
 import { ticketNoOf } from '../tickets/ticket-id';
 import { isUnitWork, KINDS, type HauledWork } from '../tickets/work';
-import { MINUTE } from '../time';
+import { formatDateTime, MINUTE } from '../time';
 import type { TruckSummary } from '../trucks/summary';
 import { ticketChoice } from './choices';
 import { refusal } from './halts';
@@ -49,6 +49,13 @@ function loadAboard(truck: KnownTruck, { via, onTag }: Arrival, now: number) {
   return byRank.flatMap(([ticketId, via]) => (ticketId ? { ticketId, via } : []))[0];
 }
 
+/** Lets the tower distinguish a repeated scan of a closed load from a new load with no ticket. */
+function describeLastClose(truck: KnownTruck, { timeZone }: Known['project']): string | null {
+  const lastTrip = truck.trips.at(-1);
+  if (lastTrip?.status !== 'closed' || lastTrip.closeAt === null) return null;
+  return `This truck’s last known load was closed ${formatDateTime(lastTrip.closeAt, timeZone)}.`;
+}
+
 /** Finds the ticket of the truck at the tower, and asks rather than guess. */
 export function routeAtTower(
   role: Role,
@@ -63,12 +70,15 @@ export function routeAtTower(
 
   const stale = onTag && ticketNoOf(known.project.shortCode, onTag);
   const open = truck.trips.filter(({ status }) => status === 'open').reverse();
+  const lastClose = describeLastClose(truck, known.project);
   return {
     to: 'needTicket',
     truckId,
     choices: open.map(({ id }) => ticketChoice(id, truckId, known)),
     message: stale ? `The tag still names finished ticket #${stale}` : 'No open ticket found',
-    advice: 'Scan the driver’s load copy, or type its ticket number.',
+    advice: lastClose
+      ? `${lastClose} For a new load, scan the driver’s copy or type its ticket number.`
+      : 'Scan the driver’s load copy, or type its ticket number.',
   };
 }
 

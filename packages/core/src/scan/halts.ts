@@ -2,11 +2,12 @@ import { FINDINGS } from '../findings/table';
 import { can, type Role } from '../permissions';
 import type { RefusalReason, RouteTo, Wording } from './route';
 
-const RECERTIFY = 'It cannot haul until it is recertified. If it has a newer placard, scan that.';
+export const formatRecertifyAdvice = (subject = 'It'): string =>
+  `${subject} cannot haul until it is recertified. If it has a newer placard, scan that.`;
 
 const REFUSALS: Record<RefusalReason, Wording> = {
-  expired: { message: FINDINGS.truckExpired.title, advice: RECERTIFY },
-  revoked: { message: FINDINGS.truckRevoked.title, advice: RECERTIFY },
+  expired: { message: FINDINGS.truckExpired.title, advice: formatRecertifyAdvice() },
+  revoked: { message: FINDINGS.truckRevoked.title, advice: formatRecertifyAdvice() },
   projectClosed: {
     message: 'This project is closed',
     advice: 'No ticket can be opened or closed until an admin reopens it.',

@@ -1,4 +1,5 @@
 import type { TagFailure } from '@debris/client/tags/tag-faults';
+import { refusal } from '@debris/core/scan/halts';
 import { isUnitWork } from '@debris/core/tickets/work';
 import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
 import TreeDeciduous from 'lucide-react-native/icons/tree-deciduous';
@@ -44,6 +45,8 @@ function Whereabouts({ projectName, brief }: { projectName: string; brief: boole
 /** The prompt itself shows these. */
 const UNSAID: TagFailure['fault'][] = ['cancelled', 'off', 'absent'];
 
+const PROJECT_CLOSED = refusal('projectClosed');
+
 export function ScanScreen() {
   useTruckPhotoPrefetch();
   const { tags } = useClient();
@@ -64,6 +67,11 @@ export function ScanScreen() {
     if (read.ok) onScan(read.code);
     else if (!UNSAID.includes(read.fault)) setMisread(read);
   }
+  /** Returns false if `text` matches nothing, so that it stays in the field for correction. */
+  function findTypedText(text: string): boolean {
+    const route = onScan({ is: 'text', text });
+    return route.to !== 'refused' || route.truckId !== undefined;
+  }
   const readOnce = () => tags.read().then(onRead);
 
   const active = project.status === 'active';
@@ -77,7 +85,7 @@ export function ScanScreen() {
       <Screen
         action={
           <>
-            <ManualEntry onFind={(text) => onScan({ is: 'text', text }).to !== 'refused'} />
+            <ManualEntry onFind={findTypedText} />
             <Row>
               {CodeScanner && (
                 <Button
@@ -103,6 +111,9 @@ export function ScanScreen() {
       >
         {active && (can('openTicket') || can('closeTicket')) && (
           <Whereabouts projectName={project.name} brief={halt !== null} />
+        )}
+        {!active && !halt && (
+          <Notice title={PROJECT_CLOSED.message} message={PROJECT_CLOSED.advice} />
         )}
         {misread && <Notice tone="red" title={misread.message} message={misread.advice} />}
         {halt ? (

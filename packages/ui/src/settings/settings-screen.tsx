@@ -25,7 +25,9 @@ export function SettingsScreen() {
   return (
     <Screen action={<SyncNow explains />}>
       <TitleBlock>
-        <Cell half label="Project" value={current.project.name} />
+        <Cell half label="Project" value={current.project.name}>
+          {current.project.status === 'closed' && <Text kind="hint">Closed</Text>}
+        </Cell>
         <Cell half label="Role" value={ROLE_LABELS[current.role]} />
         <Cell full label="User" value={members?.get(current.memberId)?.displayName}>
           <Text kind="hint">{user.email}</Text>

@@ -3,6 +3,9 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import { useClient } from '../app/client-context';
+import { useSync } from '../app/sync-status';
+import { unsentText } from '../app/sync-words';
+import { useNow } from '../app/use-now';
 import { useSession } from '../app/use-session';
 import { Button } from '../kit/button';
 import { messageOf } from '../kit/failure';
@@ -16,6 +19,7 @@ import { Menu } from '../navigation/menu';
 import { Masthead } from './masthead';
 
 const FAILED = 'Sign-in failed, try again';
+const CREDENTIALS_ADVICE = 'Check the e-mail and password. An admin can give you a reset code.';
 
 const schema = z.object({ email, password: z.string().min(1, 'Required'), server: z.string() });
 
@@ -23,6 +27,7 @@ export function SignInScreen() {
   const { session, ports } = useClient();
   const { lastEmail, serverUrl, signInEnded } = useSession();
   const wide = useWide();
+  const unsentSummary = unsentText(useSync(), useNow());
   const { canChangeServer } = ports.network;
   const [asksServer, setAsksServer] = useState(canChangeServer && !serverUrl);
   const [failure, setFailure] = useState<string | null>(null);
@@ -44,7 +49,11 @@ export function SignInScreen() {
   const action = (
     <>
       {failure && (
-        <Notice tone="red" title={FAILED} message={failure === FAILED ? null : failure} />
+        <Notice
+          tone="red"
+          title={FAILED}
+          message={failure === FAILED ? CREDENTIALS_ADVICE : failure}
+        />
       )}
       <SubmitButton form={form} label="Sign in" />
     </>
@@ -61,6 +70,9 @@ export function SignInScreen() {
               title="Your sign-in has ended"
               message="Sign in again. Everything saved on this phone is safe, and will be sent."
             />
+          )}
+          {!signInEnded && unsentSummary && (
+            <Notice title="Sign in to send saved work" message={unsentSummary} />
           )}
           {asksServer && (
             <form.AppField name="server">

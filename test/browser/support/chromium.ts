@@ -1,20 +1,37 @@
-import { existsSync } from 'node:fs';
-import { delimiter, join } from 'node:path';
+import { findChromium } from '../../support/find-chromium';
 
-const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
-
-function findChromium(): string {
-  const folders = (process.env.PATH ?? '').split(delimiter);
-  const found = NAMES.flatMap((name) => folders.map((folder) => join(folder, name))).find(
-    existsSync,
-  );
-  if (!found)
-    throw new Error('No chromium on PATH. Install it, or set CHROMIUM_PATH to its program.');
-  return found;
-}
+const DISABLED_FEATURES = [
+  // These start extra renderer processes, which cost about one CPU second per browser context.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  'InitialWebUI',
+  'PreloadTopChromeWebUI',
+  'SpareRendererForSitePerProcess',
+  // Chromium reads only the last --disable-features, so Playwright's defaults are repeated here.
+  'AimEnabled',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsFirstBalancedModeAutoEnable',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+  'ThirdPartyStoragePartitioning',
+];
 
 export const launchOptions = {
-  executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
-  // The last lets MapLibre draw without a graphics card.
-  args: ['--disable-gpu', '--disable-quic', '--disable-sync', '--enable-unsafe-swiftshader'],
+  executablePath: findChromium(),
+  args: [
+    '--disable-gpu',
+    '--disable-quic',
+    '--disable-sync',
+    // MapLibre needs WebGL, which SwiftShader provides without a GPU.
+    '--enable-unsafe-swiftshader',
+    `--disable-features=${DISABLED_FEATURES.join(',')}`,
+  ],
 };

@@ -27,7 +27,7 @@ export const billingRoutes: Route[] = [
       in: ['office'],
       icon: ReceiptText,
       order: 40,
-      hint: 'Haulers’ bills against the tickets',
+      hint: 'Bills against the tickets',
     },
   }),
   route('ImportInvoice', ImportInvoiceScreen, {

@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { isFontScaleLarge } from './font-scale';
 import { Icon } from './icon';
 import { Tap } from './tap';
 import { Text } from './text';
@@ -53,7 +54,7 @@ export function Button({ label, kind = 'outline', icon, disabled, grow, ...props
       {busy ? (
         <ActivityIndicator aria-hidden color={colors[look.ink]} />
       ) : (
-        icon && <Icon of={icon} color={look.ink} size={22} />
+        icon && !isFontScaleLarge() && <Icon of={icon} color={look.ink} size={22} />
       )}
       <Text kind="strong" color={look.ink} align="center" style={kind === 'main' && styles.main}>
         {label}

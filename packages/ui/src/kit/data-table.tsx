@@ -1,5 +1,7 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Fragment, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Icon } from './icon';
 import { Rule } from './layout';
 import { List } from './list';
 import { Tap } from './tap';
@@ -42,7 +44,7 @@ export function DataTable<Item>(props: Props<Item>) {
   const tabular = width >= shares * SHARE * window.fontScale;
   if (rows.length === 0 && empty) return empty;
 
-  const draw = (item: Item) => {
+  const renderRow = (item: Item) => {
     const Line = onPress ? Tap : View;
     const Cells = tabular ? TabularCells : StackedCells;
     return (
@@ -52,6 +54,11 @@ export function DataTable<Item>(props: Props<Item>) {
         style={[tabular ? styles.row : styles.stacked, keyOf(item) === selectedKey && styles.on]}
       >
         <Cells columns={columns} item={item} />
+        {onPress && !tabular && (
+          <View style={styles.chevron}>
+            <Icon of={ChevronRight} color="softInk" size={20} />
+          </View>
+        )}
       </Line>
     );
   };
@@ -80,14 +87,14 @@ export function DataTable<Item>(props: Props<Item>) {
           role={tabular ? 'rowgroup' : undefined}
           data={rows}
           keyExtractor={keyOf}
-          renderItem={({ item }) => draw(item)}
+          renderItem={({ item }) => renderRow(item)}
           onEndReached={onEndReached}
         />
       ) : (
         rows.map((item, index) => (
           <Fragment key={keyOf(item)}>
             {index > 0 && <Rule />}
-            {draw(item)}
+            {renderRow(item)}
           </Fragment>
         ))
       )}
@@ -126,19 +133,31 @@ function StackedCells<Item>({ columns, item }: CellsProps<Item>) {
   const heads = columns.filter(({ narrow }, index) => index === 0 || narrow === 'aside');
   const others = columns.filter((column) => !heads.includes(column) && column.narrow !== 'hide');
   return (
-    <>
+    <View style={styles.stackedCells}>
       <View style={styles.pair}>
-        {heads.map((column) => (
-          <Fragment key={column.title}>{contentOf(column, item, true)}</Fragment>
-        ))}
+        {heads.map((column) =>
+          column.narrow === 'aside' ? (
+            <View key={column.title} style={styles.value}>
+              {contentOf(column, item, true)}
+            </View>
+          ) : (
+            <Fragment key={column.title}>{contentOf(column, item, true)}</Fragment>
+          ),
+        )}
       </View>
       {others.map((column) => (
         <View key={column.title} style={styles.pair}>
-          {column.narrow !== 'plain' && <Text kind="label">{column.title}</Text>}
-          {contentOf(column, item)}
+          {column.narrow === 'plain' ? (
+            contentOf(column, item)
+          ) : (
+            <>
+              <Text kind="label">{column.title}</Text>
+              <View style={styles.value}>{contentOf(column, item)}</View>
+            </>
+          )}
         </View>
       ))}
-    </>
+    </View>
   );
 }
 
@@ -155,11 +174,17 @@ const styles = StyleSheet.create({
   cell: { paddingHorizontal: space.s, paddingVertical: space.m },
   right: { alignItems: 'flex-end' },
   stacked: {
-    gap: space.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.s,
     paddingHorizontal: space.l,
     paddingVertical: space.m,
     backgroundColor: colors.sheet,
   },
+  stackedCells: { flex: 1, gap: space.xs },
+  chevron: { marginRight: -space.s },
+  // Stays right-aligned when it wraps onto a line of its own.
+  value: { flexGrow: 1, alignItems: 'flex-end', maxWidth: '100%' },
   pair: {
     flexDirection: 'row',
     flexWrap: 'wrap',

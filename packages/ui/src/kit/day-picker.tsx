@@ -66,6 +66,7 @@ export function DayPicker(props: DayPickerProps) {
         {...rest}
         icon={Calendar}
         text={value ? nameOfDay(value, today) : placeholder}
+        isPlaceholder={!value}
         active={value !== (onClear ? null : today)}
         onPress={() => setOpen(true)}
       />

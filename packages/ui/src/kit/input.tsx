@@ -5,6 +5,7 @@ import X from 'lucide-react-native/icons/x';
 import { use, useEffect, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { IconButton } from './button';
+import { MaxFontScaleContext } from './font-scale';
 import { Icon } from './icon';
 import { Labelled, type Labels } from './labelled';
 import { RevealContext, type ViewRef } from './reveal';
@@ -22,6 +23,7 @@ interface BoxProps extends TextInputProps {
 export function InputBox({ invalid, before, unit, button, style, ...input }: BoxProps) {
   const [focused, setFocused] = useState(false);
   const reveal = use(RevealContext);
+  const maxFontScale = use(MaxFontScaleContext);
   const box = useRef<ViewRef>(null);
 
   // The keyboard and the docked action together can cover the field that was tapped.
@@ -36,6 +38,7 @@ export function InputBox({ invalid, before, unit, button, style, ...input }: Box
       {before}
       <TextInput
         aria-invalid={invalid}
+        maxFontSizeMultiplier={maxFontScale}
         placeholderTextColor={colors.softInk}
         autoCorrect={input.multiline ?? false}
         {...input}

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { isFontScaleLarge } from './font-scale';
 import { Icon } from './icon';
 import { Tap } from './tap';
 import { Text } from './text';
@@ -25,7 +26,7 @@ export function ListRow({ title, large, detail, icon, aside, children, selected,
   const style = [styles.row, selected && styles.selected];
   const content = (
     <>
-      {icon && <Icon of={icon} />}
+      {icon && !isFontScaleLarge() && <Icon of={icon} />}
       <View style={styles.words}>
         <View style={styles.first}>
           <Text kind={large ? 'title' : 'strong'}>{title}</Text>

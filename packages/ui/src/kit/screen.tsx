@@ -2,8 +2,10 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BarFontScale } from './font-scale';
 import { RevealContext, useRevealer } from './reveal';
 import { colors, size, space } from './theme';
+import { useWide } from './use-wide';
 
 export interface ScreenProps {
   children?: ReactNode;
@@ -15,6 +17,11 @@ export interface ScreenProps {
   scroll?: boolean;
   /** How far it spreads in a wide window. */
   width?: 'column' | 'page' | 'full';
+}
+
+/** In a wide window, aligns `children` to the right instead of stretching them across the page. */
+function PageAction({ children }: { children: ReactNode }) {
+  return <View style={[styles.pageAction, useWide() && styles.widePageAction]}>{children}</View>;
 }
 
 /** The app's root makes room for the keyboard, so the docked action rises with it. */
@@ -31,7 +38,9 @@ export function Screen({ children, action, top, scroll = true, width = 'column' 
     <View style={styles.screen}>
       {top ? (
         <View style={styles.top}>
-          <View style={bar}>{top}</View>
+          <View style={bar}>
+            <BarFontScale>{top}</BarFontScale>
+          </View>
         </View>
       ) : null}
       {scroll ? (
@@ -51,7 +60,11 @@ export function Screen({ children, action, top, scroll = true, width = 'column' 
       )}
       {action ? (
         <View style={[styles.dock, { paddingBottom: bottom }]}>
-          <View style={bar}>{action}</View>
+          <View style={bar}>
+            <BarFontScale>
+              {width === 'page' ? <PageAction>{action}</PageAction> : action}
+            </BarFontScale>
+          </View>
         </View>
       ) : null}
     </View>
@@ -66,6 +79,8 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   body: { flexGrow: 1, gap: space.l, padding: space.l },
   bar: { paddingHorizontal: space.l, paddingVertical: space.s, gap: space.s },
+  pageAction: { gap: space.s },
+  widePageAction: { alignSelf: 'flex-end', minWidth: 360, maxWidth: '100%' },
   top: { backgroundColor: colors.sheet, borderBottomWidth: size.rule, borderColor: colors.rule },
   dock: { backgroundColor: colors.sheet, borderTopWidth: size.rule, borderColor: colors.rule },
 });

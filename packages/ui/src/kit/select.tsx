@@ -78,6 +78,8 @@ export function PickerSheet<Value>({
 
 interface OpenerProps extends Labels {
   text: string;
+  /** `text` is a prompt, not a value. */
+  isPlaceholder?: boolean;
   detail?: string;
   icon?: LucideIcon;
   /** A filter above a list: one line, with no label over it. */
@@ -88,7 +90,9 @@ interface OpenerProps extends Labels {
 }
 
 /** Shows what is chosen, and opens the sheet that changes it. */
-export function Opener({ text, detail, icon, compact, active, onPress, ...labels }: OpenerProps) {
+export function Opener(props: OpenerProps) {
+  const { text, isPlaceholder, detail, icon, compact, active, onPress, ...labels } = props;
+  const isMuted = isPlaceholder && !compact;
   const opener = (
     <Tap
       aria-label={`${labels.label}: ${text}`}
@@ -103,7 +107,11 @@ export function Opener({ text, detail, icon, compact, active, onPress, ...labels
       ]}
     >
       <View style={styles.text}>
-        <Text kind="strong" numberOfLines={compact ? 1 : undefined}>
+        <Text
+          kind={isMuted ? 'body' : 'strong'}
+          color={isMuted ? 'softInk' : 'ink'}
+          numberOfLines={compact ? 1 : undefined}
+        >
           {text}
         </Text>
         {detail && !compact ? <Text kind="hint">{detail}</Text> : null}
@@ -129,6 +137,7 @@ export function Select<Value>(props: SelectProps<Value>) {
       <Opener
         {...rest}
         text={chosen?.label ?? placeholder}
+        isPlaceholder={!chosen}
         detail={chosen?.hint}
         active={value !== null}
         onPress={() => setOpen(true)}

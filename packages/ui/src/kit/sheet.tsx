@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TONE_ICONS } from './badge';
 import { IconButton } from './button';
 import { DialogOutletContext } from './dialogs';
+import { BAR_MAX_FONT_SCALE, BarFontScale, MaxFontScaleContext } from './font-scale';
 import { Icon } from './icon';
 import { InlineOverlay, ModalOverlay } from './overlay';
 import { RevealContext, useRevealer } from './reveal';
@@ -48,12 +49,16 @@ export function Sheet(props: Props) {
           <View style={[styles.sheet, { maxWidth: size[width], paddingBottom: insets.bottom }]}>
             <View style={[styles.head, { backgroundColor: colors[fill] }]}>
               {tone && <Icon of={TONE_ICONS[tone]} color={ink} size={28} />}
-              <Heading color={ink} style={styles.title}>
+              <Heading color={ink} maxFontSizeMultiplier={BAR_MAX_FONT_SCALE} style={styles.title}>
                 {title}
               </Heading>
               {closeButton && <IconButton label="Close" icon={X} color={ink} onPress={onClose} />}
             </View>
-            {top ? <View style={styles.top}>{top}</View> : null}
+            {top ? (
+              <View style={styles.top}>
+                <BarFontScale>{top}</BarFontScale>
+              </View>
+            ) : null}
             <ScrollView
               ref={scroller}
               tabIndex={closeButton ? 0 : undefined}
@@ -65,10 +70,17 @@ export function Sheet(props: Props) {
                 collapsable={false}
                 style={props.children ? styles.body : styles.gap}
               >
-                <RevealContext value={reveal}>{props.children}</RevealContext>
+                {/* A sheet that is opened from a bar must not inherit the bar's limit. */}
+                <MaxFontScaleContext value={undefined}>
+                  <RevealContext value={reveal}>{props.children}</RevealContext>
+                </MaxFontScaleContext>
               </View>
             </ScrollView>
-            {action ? <View style={styles.action}>{action}</View> : null}
+            {action ? (
+              <View style={styles.action}>
+                <BarFontScale>{action}</BarFontScale>
+              </View>
+            ) : null}
           </View>
         </View>
       </KeyboardAvoidingView>

@@ -1,4 +1,6 @@
+import { use } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { MaxFontScaleContext } from './font-scale';
 import { colors, type, type Color, type TextKind } from './theme';
 
 interface Props extends TextProps {
@@ -7,13 +9,14 @@ interface Props extends TextProps {
   align?: 'left' | 'center' | 'right';
 }
 
-/** Type that is very large already grows less, so that a ticket number stays whole. */
-const LARGEST_SCALE: Partial<Record<TextKind, number>> = { title: 1.7, id: 1.3, figure: 1.2 };
+/** Large text kinds scale less, so that quantities fit on one line. */
+const MAX_FONT_SCALES: Partial<Record<TextKind, number>> = { title: 1.7, id: 1.3, figure: 1.2 };
 
 export function Text({ kind = 'body', color, align, style, ...rest }: Props) {
+  const maxFontScale = use(MaxFontScaleContext) ?? MAX_FONT_SCALES[kind];
   return (
     <NativeText
-      maxFontSizeMultiplier={LARGEST_SCALE[kind]}
+      maxFontSizeMultiplier={maxFontScale}
       style={[
         styles.base,
         styles[kind],

@@ -27,10 +27,13 @@ interface CellProps {
 
 const CELL_WIDTH = 140;
 
+/** Prevents a line break between a number and its unit, as in `5:57 PM` or `±5 m`. */
+const joinUnits = (text: string) => text.replace(/(\d) (AM|PM|m)\b/g, '$1\u00a0$2');
+
 export function Cell({ label, value, kind = 'strong', full, half, tone, children }: CellProps) {
   const { fontScale } = useWindowDimensions();
   const ink = tone && tones[tone].ink;
-  const shown = value === 0 || value ? value : children ? null : '—';
+  const displayValue = value === 0 || value ? value : children ? null : '—';
   return (
     <View
       role="group"
@@ -45,9 +48,9 @@ export function Cell({ label, value, kind = 'strong', full, half, tone, children
       <Text kind="label" color={ink}>
         {label}
       </Text>
-      {shown !== null && (
+      {displayValue !== null && (
         <Text kind={kind} color={ink} selectable>
-          {shown}
+          {joinUnits(String(displayValue))}
         </Text>
       )}
       {children}

@@ -56,7 +56,7 @@ export const manageRoutes: Route[] = [
       in: ['manage'],
       icon: ClipboardList,
       order: 10,
-      hint: 'Names, numbers and kinds of work',
+      hint: 'Names and kinds of work',
     },
   }),
   route('Boundary', BoundaryScreen, {

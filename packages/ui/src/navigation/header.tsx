@@ -4,6 +4,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSession } from '../app/use-session';
 import { IconButton } from '../kit/button';
+import { BAR_MAX_FONT_SCALE } from '../kit/font-scale';
 import { Ruler } from '../kit/ruler';
 import { Heading } from '../kit/text';
 import { colors, size, space } from '../kit/theme';
@@ -32,6 +33,7 @@ export const Header = memo(function Header({ route, title }: { route: Route; tit
         level={1}
         color={ink}
         numberOfLines={2}
+        maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
         style={[styles.title, !leadsBack && styles.first]}
       >
         {title}

@@ -61,9 +61,18 @@ function Log({ first }: { first: Page }) {
     setRead({ entries: [...entries, ...changeLog.entries], older: changeLog.older });
   }
   const columns: Column<Entry>[] = [
-    { title: 'Change', cell: (entry) => <Change {...entry} />, flex: 4 },
-    { title: 'By', cell: ({ author }) => author, flex: 1.5 },
-    { title: 'When', cell: ({ at }) => formatDateTime(at, timeZone), flex: 1.5 },
+    {
+      title: 'When',
+      cell: ({ at }) => <Text kind="hint">{formatDateTime(at, timeZone)}</Text>,
+      flex: 1.5,
+    },
+    {
+      title: 'By',
+      cell: ({ author }) => <Text kind="hint">{author}</Text>,
+      flex: 1.2,
+      narrow: 'aside',
+    },
+    { title: 'Change', cell: (entry) => <Change {...entry} />, flex: 4.8, narrow: 'plain' },
   ];
   return (
     <>

@@ -2,10 +2,9 @@ import type { TicketFilter } from '@debris/core/office/ticket-filter';
 import type { ExportFormat } from '@debris/core/reports/report';
 import Download from 'lucide-react-native/icons/download';
 import { useState } from 'react';
-import { Button, IconButton } from '../kit/button';
+import { Button } from '../kit/button';
 import { Sheet } from '../kit/sheet';
 import { Text } from '../kit/text';
-import { useWide } from '../kit/use-wide';
 import { DownloadButton } from './download-button';
 import { FormatChoice, EXPORT_DESCRIPTION } from './format-choice';
 
@@ -13,10 +12,9 @@ import { FormatChoice, EXPORT_DESCRIPTION } from './format-choice';
 export function ExportButton({ filter }: { filter: TicketFilter | undefined }) {
   const [open, setOpen] = useState(false);
   const [format, setFormat] = useState<ExportFormat>('xlsx');
-  const OpenButton = useWide() ? Button : IconButton;
   return (
     <>
-      <OpenButton label="Export" icon={Download} disabled={!filter} onPress={() => setOpen(true)} />
+      <Button label="Export" icon={Download} disabled={!filter} onPress={() => setOpen(true)} />
       {open && filter && (
         <Sheet
           title="Export this search"

@@ -2,10 +2,12 @@ import { graphql } from '@debris/client/api/graphql';
 import { formatDecimal } from '@debris/core/input/decimal';
 import { UNFINISHED, type UnfinishedKind } from '@debris/core/reports/unfinished';
 import type { ResultOf } from 'gql.tada';
+import { StyleSheet, View } from 'react-native';
 import { Badge } from '../kit/badge';
 import { Ruled } from '../kit/layout';
 import { ListRow } from '../kit/list-row';
 import { Text } from '../kit/text';
+import { space } from '../kit/theme';
 import { useNav } from '../navigation/route';
 
 export const ListUnfinished = graphql(`
@@ -18,6 +20,20 @@ export const ListUnfinished = graphql(`
   }
 `);
 type Item = NonNullable<ResultOf<typeof ListUnfinished>['unfinished']>[number];
+
+/** Uses one `Text` per example, so that a line never breaks at a ticket number's hyphen. */
+function Examples({ count, examples }: Pick<Item, 'count' | 'examples'>) {
+  return (
+    <View style={styles.examples}>
+      {count > examples.length && <Text kind="hint">Such as</Text>}
+      {examples.map((example, index) => (
+        <Text key={index} kind="hint">
+          {index < examples.length - 1 ? `${example},` : example}
+        </Text>
+      ))}
+    </View>
+  );
+}
 
 /** Lists pending items first. Each links to the screen that resolves it. */
 export function UnfinishedList({ items }: { items: Item[] }) {
@@ -45,12 +61,7 @@ export function UnfinishedList({ items }: { items: Item[] }) {
           aside={<Badge tone="amber" label={formatDecimal(count, 0)} />}
           onPress={navigateByKind[kind]}
         >
-          {examples.length > 0 && (
-            <Text kind="hint">
-              {count > examples.length ? 'Such as ' : ''}
-              {examples.join(', ')}
-            </Text>
-          )}
+          {examples.length > 0 && <Examples count={count} examples={examples} />}
         </ListRow>
       ))}
       {completedItems.map(({ kind }) => (
@@ -63,3 +74,7 @@ export function UnfinishedList({ items }: { items: Item[] }) {
     </Ruled>
   );
 }
+
+const styles = StyleSheet.create({
+  examples: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs },
+});

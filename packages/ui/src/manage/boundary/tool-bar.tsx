@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { BarFontScale } from '../../kit/font-scale';
 import { Icon } from '../../kit/icon';
 import { Tap } from '../../kit/tap';
 import { Text } from '../../kit/text';
@@ -8,7 +9,11 @@ import { colors, size, space } from '../../kit/theme';
 import { useAction } from '../../kit/use-action';
 
 export function ToolBar({ children }: { children: ReactNode }) {
-  return <View style={styles.bar}>{children}</View>;
+  return (
+    <View style={styles.bar}>
+      <BarFontScale>{children}</BarFontScale>
+    </View>
+  );
 }
 
 interface ToolProps {
@@ -27,7 +32,12 @@ export function Tool({ label, icon, disabled, onPress }: ToolProps) {
       ) : (
         <Icon of={icon} color={disabled ? 'rule' : 'blue'} />
       )}
-      <Text kind="hint" color={disabled ? 'softInk' : 'blue'} style={!disabled && styles.offered}>
+      <Text
+        kind="hint"
+        align="center"
+        color={disabled ? 'softInk' : 'blue'}
+        style={!disabled && styles.offered}
+      >
         {label}
       </Text>
     </Tap>
@@ -35,10 +45,11 @@ export function Tool({ label, icon, disabled, onPress }: ToolProps) {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', flexWrap: 'wrap', backgroundColor: colors.sheet },
+  bar: { flexDirection: 'row', backgroundColor: colors.sheet },
   tool: {
     flexGrow: 1,
-    minWidth: '25%',
+    flexShrink: 1,
+    minWidth: '22%',
     alignItems: 'center',
     justifyContent: 'center',
     padding: space.s,

@@ -75,7 +75,7 @@ export function MembersScreen({ params }: ScreenProps<'Members'>) {
       top={
         <SearchField
           label="Search members"
-          placeholder="Name, e-mail, role or status"
+          placeholder="Name, e-mail or role"
           value={search}
           onChange={setSearch}
         />

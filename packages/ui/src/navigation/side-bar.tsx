@@ -7,6 +7,7 @@ import {
   type NavigationState,
 } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
+import { use } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSession } from '../app/use-session';
@@ -15,12 +16,21 @@ import { Icon } from '../kit/icon';
 import { Tap } from '../kit/tap';
 import { Text } from '../kit/text';
 import { colors, size, space } from '../kit/theme';
+import type { Route } from './route';
 import { FIRST_TAB, TAB_ICONS, TABS } from './tabs';
-import { useMenu } from './use-routes';
+import { RoutesContext, useMenu } from './use-routes';
 
 interface Props {
   state: NavigationState;
   dispatch(action: NavigationAction): void;
+}
+
+/** Returns the entry whose path contains the topmost matching route of `state`, if there is one. */
+function findActiveEntry(state: NavigationState, entryNames: string[], routes: readonly Route[]) {
+  const getPath = (name: string) => `${routes.find((route) => route.name === name)?.path ?? ''}/`;
+  return state.routes
+    .flatMap(({ name }) => entryNames.filter((entry) => getPath(name).startsWith(getPath(entry))))
+    .at(-1);
 }
 
 export function SideBar({ state, dispatch }: Props) {
@@ -31,10 +41,11 @@ export function SideBar({ state, dispatch }: Props) {
     { title: 'Manage', entries: useMenu('manage') },
   ].filter(({ entries }) => entries.length > 0);
 
-  const listed: string[] = groups.flatMap(({ entries }) => entries.map(({ name }) => name));
+  const routes = use(RoutesContext);
+  const entryNames = groups.flatMap(({ entries }) => entries.map(({ name }) => name));
   const [home] = state.routes;
   const active =
-    state.routes.filter(({ name }) => listed.includes(name)).at(-1)?.name ??
+    findActiveEntry(state, [...entryNames, 'Settings'], routes) ??
     (home && getFocusedRouteNameFromRoute(home)) ??
     (current && FIRST_TAB[current.role]);
 

@@ -16,3 +16,10 @@ body {
   width: 56px;
   height: 56px;
 }
+
+/* Two colours, so that the ring shows on both white and blue controls. */
+[tabindex='0']:focus-visible {
+  outline: 4px solid #2f7de1;
+  outline-offset: -4px;
+  box-shadow: inset 0 0 0 5px #fff;
+}

@@ -60,7 +60,7 @@ type TicketPages = ReturnType<typeof useTicketPages>;
 
 function Pager({ pages: { tickets, showNewer, showOlder } }: { pages: TicketPages }) {
   const { timeZone } = useProject();
-  const endDates = [tickets[0], tickets.at(-1)].flatMap((ticket) =>
+  const endDates = [tickets.at(-1), tickets[0]].flatMap((ticket) =>
     ticket ? formatDate(ticket.at, timeZone) : [],
   );
   return (

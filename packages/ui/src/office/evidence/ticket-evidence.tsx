@@ -1,7 +1,8 @@
 import type { Finding } from '@debris/core/findings/finding';
-import { Fragment, useEffect } from 'react';
+import { useEffect } from 'react';
 import { useClient } from '../../app/client-context';
 import { useDataStatus } from '../../app/use-data';
+import { Columns, Stack } from '../../kit/layout';
 import { Screen } from '../../kit/screen';
 import type { ScreenProps } from '../../navigation/route';
 import { TicketFields, TicketHeadline } from '../../tickets/ticket-fields';
@@ -17,6 +18,7 @@ import { TicketLinks } from './ticket-links';
 import { TripMap } from './trip-map';
 
 const PHOTO_SIZE = 156;
+const MIN_COLUMN_WIDTH = 460;
 
 /** Shows a ticket with its findings, map, photos and timeline. */
 export function TicketEvidence({ ticketId, docked }: { ticketId: string; docked?: Finding }) {
@@ -31,19 +33,23 @@ export function TicketEvidence({ ticketId, docked }: { ticketId: string; docked?
   return (
     <TicketLoader ticketId={ticketId}>
       {(ticket, facts) => (
-        <Fragment key={ticket.id}>
-          <TicketHeadline ticket={ticket} />
-          <TicketFindings ticket={ticket} facts={facts} docked={docked} />
-          <RivalCloses ticket={ticket} facts={facts} />
-          <FromPaperButton ticket={ticket} facts={facts} />
-          {/* Photos are the main evidence for unit work, and the map is for a trip. */}
-          {ticket.truckId !== null && <TripMap ticket={ticket} />}
-          <TicketPhotos ticket={ticket} size={PHOTO_SIZE} />
-          {ticket.truckId === null && <TripMap ticket={ticket} />}
-          <TicketLinks ticket={ticket} />
-          <TicketFields ticket={ticket} />
-          <Timeline id={ticket.id} facts={facts} />
-        </Fragment>
+        <Columns key={ticket.id} min={MIN_COLUMN_WIDTH}>
+          <Stack gap="l">
+            <TicketHeadline ticket={ticket} />
+            <TicketFindings ticket={ticket} facts={facts} docked={docked} />
+            <RivalCloses ticket={ticket} facts={facts} />
+            <FromPaperButton ticket={ticket} facts={facts} />
+            {/* Photos are the main evidence for unit work, and the map is for a trip. */}
+            {ticket.truckId !== null && <TripMap ticket={ticket} />}
+            <TicketPhotos ticket={ticket} size={PHOTO_SIZE} />
+            {ticket.truckId === null && <TripMap ticket={ticket} />}
+            <TicketLinks ticket={ticket} />
+          </Stack>
+          <Stack gap="l">
+            <TicketFields ticket={ticket} />
+            <Timeline id={ticket.id} facts={facts} />
+          </Stack>
+        </Columns>
       )}
     </TicketLoader>
   );
@@ -52,7 +58,7 @@ export function TicketEvidence({ ticketId, docked }: { ticketId: string; docked?
 export function OfficeTicketScreen({ params }: ScreenProps<'OfficeTicket'>) {
   const editableTicket = useEditableTicket(params.ticketId);
   return (
-    <Screen action={editableTicket && <ChangeTicketButton ticket={editableTicket} />}>
+    <Screen width="page" action={editableTicket && <ChangeTicketButton ticket={editableTicket} />}>
       <TicketEvidence ticketId={params.ticketId} />
     </Screen>
   );

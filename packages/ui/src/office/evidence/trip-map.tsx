@@ -33,7 +33,7 @@ function describeTrip(ticket: Ticket, disposalSite: Site | undefined): string {
   }
   if (close && disposalSite) {
     const offsetM = formatInteger(metresBetween(close, disposalSite));
-    sentences.push(`Closed ${offsetM} m from ${disposalSite.name}.`);
+    sentences.push(`Closed ${offsetM}\u00a0m from ${disposalSite.name}.`);
   }
   return sentences.join(' ');
 }

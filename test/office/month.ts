@@ -10,7 +10,7 @@ import { bedOf } from '../support/facts';
 
 /** Seven in the morning in New York. */
 export const FIRST_MORNING = Date.parse('2026-10-15T11:00Z');
-export const DAYS = 30;
+const DAYS = 30;
 const TRUCKS = 20;
 const TRIPS_A_DAY = 6;
 const METRES_PER_DEGREE = 111_200;

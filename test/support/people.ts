@@ -14,7 +14,7 @@ export const ADD_MEMBERS = `mutation ($projectId: UUID!, $members: [MemberInput!
   addMembers(projectId: $projectId, members: $members) { memberId outcome invitation { code } }
 }`;
 
-export const ISSUE_CODE = `mutation ($projectId: UUID!, $memberId: UUID!, $purpose: CodePurpose!) {
+const ISSUE_CODE = `mutation ($projectId: UUID!, $memberId: UUID!, $purpose: CodePurpose!) {
   issueCode(projectId: $projectId, memberId: $memberId, purpose: $purpose) { code }
 }`;
 

@@ -71,14 +71,14 @@ export const extractPdfText = async (pdf: Uint8Array) => (await extractPdfPages(
 export const parseCsvRows = (csv: Uint8Array | string) =>
   parse<Record<string, string>>(Buffer.from(csv), { bom: true, columns: true });
 
-export async function parseXlsxRows(xlsx: Uint8Array) {
+async function parseXlsxRows(xlsx: Uint8Array) {
   const sheets = await readWorkbook(Buffer.from(xlsx));
   return sheets.flatMap(({ data: [titles, ...rows] }) =>
     rows.map((row) => Object.fromEntries(row.map((value, index) => [titles![index], value]))),
   );
 }
 
-export const parseGeoJsonRows = (geoJson: Uint8Array) =>
+const parseGeoJsonRows = (geoJson: Uint8Array) =>
   JSON.parse(Buffer.from(geoJson).toString()).features.map(
     (feature: { properties: object }) => feature.properties,
   );

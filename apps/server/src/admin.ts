@@ -1,11 +1,10 @@
 import { Command } from 'commander';
 import { accountCommands } from './accounts/commands';
-import { billingCommands } from './billing/commands';
 import { importCommands } from './imports/commands';
 import { reportCommands } from './reports/commands';
 import { syncCommands } from './sync/commands';
 
-const COMMANDS = [accountCommands, syncCommands, importCommands, billingCommands, reportCommands];
+const COMMANDS = [accountCommands, syncCommands, importCommands, reportCommands];
 
 const INVOCATION = 'npm run --silent admin --';
 const DATA_COMMANDS = ['preview', 'export'];

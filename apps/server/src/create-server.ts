@@ -1,9 +1,10 @@
+import { HTTP_STATUS } from '@debris/core/sync/error-codes';
 import compress from '@fastify/compress';
 import rateLimit from '@fastify/rate-limit';
 import Fastify, { errorCodes, type FastifyInstance, type FastifyServerOptions } from 'fastify';
 import { createAuthenticator, type Caller } from './accounts/caller';
 import { billingRoutes } from './billing/routes';
-import { HTTP_STATUS, Refusal, tooLarge } from './errors';
+import { Refusal, tooLarge } from './errors';
 import { explainError } from './explain-error';
 import { graphqlRoutes } from './graphql/routes';
 import { importRoutes } from './imports/routes';

@@ -1,22 +1,10 @@
+import type { ServerErrorCode } from '@debris/core/sync/error-codes';
 import type { z } from 'zod';
-
-export const HTTP_STATUS = {
-  BAD_INPUT: 400,
-  SIGN_IN_FAILED: 400,
-  UNAUTHENTICATED: 401,
-  FORBIDDEN: 403,
-  NOT_FOUND: 404,
-  CONFLICT: 409,
-  TOO_LARGE: 413,
-  TOO_MANY: 429,
-  INTERNAL: 500,
-  UNAVAILABLE: 503,
-} as const;
 
 /** The only kind of error whose message a caller sees. */
 export class Refusal extends Error {
   constructor(
-    readonly code: keyof typeof HTTP_STATUS,
+    readonly code: ServerErrorCode,
     message: string,
   ) {
     super(message);

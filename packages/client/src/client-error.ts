@@ -1,22 +1,9 @@
+import { SERVER_ERROR_CODES, type ServerErrorCode } from '@debris/core/sync/error-codes';
 import { CombinedError } from '@urql/core';
 import { FileTooLargeError } from './ports/files';
 import { PhotoError } from './ports/photos';
 
-const SERVER_CODES = [
-  'UNAUTHENTICATED',
-  'SIGN_IN_FAILED',
-  'FORBIDDEN',
-  'NOT_FOUND',
-  'BAD_INPUT',
-  'CONFLICT',
-  'TOO_MANY',
-  'TOO_LARGE',
-  'UNAVAILABLE',
-  'INTERNAL',
-] as const;
-
-export type ErrorCode =
-  (typeof SERVER_CODES)[number] | 'OFFLINE' | 'BAD_REPLY' | 'REFUSED' | 'SAVE_FAILED';
+export type ErrorCode = ServerErrorCode | 'OFFLINE' | 'BAD_REPLY' | 'REFUSED' | 'SAVE_FAILED';
 
 /** Its message is fit to show. */
 export class ClientError extends Error {
@@ -42,9 +29,9 @@ export const badReply = () =>
 export const saveFailed = () =>
   new ClientError('SAVE_FAILED', 'Not saved. Free some storage on this device and try again.');
 
-/** An entry of a reply's `errors`. One without a code of ours came from something in between. */
-export function fromServer(error: { message: string; extensions?: Record<string, unknown> }) {
-  const code = SERVER_CODES.find((known) => known === error.extensions?.code);
+/** Converts an entry of a response's `errors`. An unknown code, as from a proxy, gives BAD_REPLY. */
+export function parseServerError(error: { message: string; extensions?: Record<string, unknown> }) {
+  const code = SERVER_ERROR_CODES.find((known) => known === error.extensions?.code);
   return code ? new ClientError(code, error.message) : badReply();
 }
 
@@ -54,9 +41,7 @@ export function toClientError(error: unknown): ClientError {
     return refused(error.message);
   if (error instanceof CombinedError) {
     if (error.networkError instanceof ClientError) return error.networkError;
-    return error.graphQLErrors[0] ? fromServer(error.graphQLErrors[0]) : badReply();
+    return error.graphQLErrors[0] ? parseServerError(error.graphQLErrors[0]) : badReply();
   }
   return new ClientError('INTERNAL', 'Something went wrong. Try again.');
 }
-
-export const messageOf = (error: unknown): string => toClientError(error).message;

@@ -84,4 +84,3 @@ export function createGpsWatcher({ location, clock }: Pick<ClientPorts, 'locatio
     },
   };
 }
-export type GpsWatcher = ReturnType<typeof createGpsWatcher>;

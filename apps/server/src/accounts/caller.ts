@@ -9,7 +9,7 @@ export type Membership = Pick<
   'id' | 'projectId' | 'role' | 'rolesHeld' | 'active'
 >;
 
-export interface Session {
+interface Session {
   sessionId: string;
   userId: string;
   deviceId: string;

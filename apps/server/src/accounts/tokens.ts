@@ -8,7 +8,7 @@ export const RENEW_AFTER = DAY;
 const MAX_CACHED_TOKENS = 10_000;
 
 /** A token names a sign-in and carries no roles. */
-export interface Claims {
+interface Claims {
   sub: string;
   email: string;
   sessionId: string;

@@ -1,7 +1,8 @@
+import { HTTP_STATUS } from '@debris/core/sync/error-codes';
 import websocket from '@fastify/websocket';
 import type { GraphQLError } from 'graphql';
 import mercurius from 'mercurius';
-import { HTTP_STATUS, Refusal } from '../errors';
+import { Refusal } from '../errors';
 import type { Routes } from '../services';
 import { createRowLoader } from '../tickets/row-loader';
 import type { Context } from './builder';

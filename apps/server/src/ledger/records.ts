@@ -20,11 +20,3 @@ export async function readRecords(
   for (const { id, facts } of rows) if (facts) records.set(id, facts);
   return records;
 }
-
-export async function readFactsById(db: Db, projectId: string, ids: string[]): Promise<Fact[]> {
-  if (ids.length === 0) return [];
-  const { rows } = await sql<{ body: Fact }>`-- prepare: read facts by id
-    select f.body from unnest(${ids}::uuid[]) wanted(id),
-      lateral (select body from facts where id = wanted.id offset 0) f`.execute(db);
-  return rows.map(({ body }) => body).filter((fact) => fact.projectId === projectId);
-}

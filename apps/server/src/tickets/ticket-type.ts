@@ -3,7 +3,7 @@ import { isPayable, type Ticket } from '@debris/core/tickets/ticket';
 import { KINDS } from '@debris/core/tickets/work';
 import { builder, KindType } from '../graphql/builder';
 
-export const TicketStatus = builder.enumType('TicketStatus', {
+const TicketStatus = builder.enumType('TicketStatus', {
   values: ['open', 'closed', 'void'] as const,
 });
 

@@ -1,6 +1,6 @@
 import { MINUTE } from '@debris/core/time';
 import { z } from 'zod';
-import { badReply, ClientError, fromServer, unreachable } from '../client-error';
+import { badReply, ClientError, parseServerError, unreachable } from '../client-error';
 import type { ClientPorts } from '../ports';
 import type { Account } from '../session/account';
 import { parseStored } from '../storage/section';
@@ -31,7 +31,7 @@ function sizeOf(body: RequestInit['body']): number {
 export function createTransport(ports: Pick<ClientPorts, 'network' | 'clock'>, account: Account) {
   async function refusalOf(response: Response, token: string | null): Promise<ClientError> {
     const first = refusalSchema.safeParse(parseStored(await response.text())).data?.errors[0];
-    const error = first ? fromServer(first) : badReply();
+    const error = first ? parseServerError(first) : badReply();
     if (error.code === 'BAD_REPLY' && response.status >= 500) {
       return new ClientError('UNAVAILABLE', 'The server is not available. Try again shortly.');
     }

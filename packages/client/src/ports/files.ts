@@ -3,7 +3,7 @@ export interface NamedFile {
   bytes: Uint8Array<ArrayBuffer>;
 }
 
-export interface Download {
+interface Download {
   /** Needs no header: the address carries its own short-lived permission. */
   url: string;
   name: string;

@@ -69,5 +69,3 @@ export function createPrinting({ ports, now, session, data, recorder }: Parts) {
       }),
   };
 }
-
-export type Printing = ReturnType<typeof createPrinting>;

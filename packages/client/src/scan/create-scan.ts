@@ -5,11 +5,11 @@ import { isTruckCode, learn, truckIdOf, type TruckCode } from '@debris/core/scan
 import type { CloseTarget, Halt, Route, Scanned } from '@debris/core/scan/route';
 import { routeScan } from '@debris/core/scan/route-scan';
 import { tripTime } from '@debris/core/tickets/trips';
+import pLimit from 'p-limit';
 import { ClientError } from '../client-error';
 import type { ProjectData } from '../data/project-data';
 import type { ClientPorts } from '../ports';
 import type { KeyValueStore } from '../ports/storage';
-import { oneAtATime } from '../recording/one-at-a-time';
 import type { Recorder } from '../recording/recorder';
 import type { Session } from '../session/session';
 import { createEvidenceStore, type EvidenceStore } from './evidence-store';
@@ -38,7 +38,7 @@ export function createScan({ ports, now, session, data, recorder, kept }: Parts)
   const stores = new Map<string, EvidenceStore>();
   let tagInHand: { code: TruckCode; at: number } | null = null;
   // Each save is checked against the one before it.
-  const inTurn: (save: () => Promise<Saving>) => Promise<Saving> = oneAtATime();
+  const enqueueSave: (save: () => Promise<Saving>) => Promise<Saving> = pLimit(1);
 
   function here() {
     const role = session.store.getState().current?.role;
@@ -92,7 +92,7 @@ export function createScan({ ports, now, session, data, recorder, kept }: Parts)
     },
 
     openLoad: (factId: string, { truckId, work, backEmpty, ...entry }: LoadEntry) =>
-      inTurn(async () => {
+      enqueueSave(async () => {
         const repeat = data.trips(truckId).find((t) => t.status === 'open' && has(t.id, factId));
         if (repeat) return { to: 'saved', ticketId: repeat.id };
         // The tag also speaks for tickets that arrived while the form was open.
@@ -107,13 +107,13 @@ export function createScan({ ports, now, session, data, recorder, kept }: Parts)
       }),
 
     openUnit: (factId: string, entry: UnitEntry) =>
-      inTurn(async () => ({
+      enqueueSave(async () => ({
         to: 'saved',
         ticketId: await recorder.openTicket(factId, { address: '', notes: '', ...entry }),
       })),
 
     close: (factId: string, entry: CloseEntry) =>
-      inTurn(async () => {
+      enqueueSave(async () => {
         const { ticketId, truckId } = entry;
         if (has(ticketId, factId)) return { to: 'saved', ticketId };
         const { role, known } = here();
@@ -125,5 +125,3 @@ export function createScan({ ports, now, session, data, recorder, kept }: Parts)
       }),
   };
 }
-
-export type Scan = ReturnType<typeof createScan>;

@@ -155,5 +155,3 @@ export function createTags({ ports, now, session, data, recorder }: Parts) {
       }),
   };
 }
-
-export type Tags = ReturnType<typeof createTags>;

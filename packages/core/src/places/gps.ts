@@ -24,7 +24,7 @@ export type Position = z.infer<typeof positionSchema>;
 
 const WEAK_ABOVE_M = 50;
 const STALE_AFTER = 30 * SECOND;
-export const WAIT_FOR_FIX = 15 * SECOND;
+const WAIT_FOR_FIX = 15 * SECOND;
 
 export type Gps =
   | { state: 'denied' | 'servicesOff' | 'searching' | 'noFix' | 'stale'; position: null }

@@ -20,10 +20,10 @@ const side = (min: number, error: string) =>
     .int(error)
     .min(min, error)
     .max(60 * FOOT, error);
-export const bedSideSchema = side(FOOT, '1–60 ft');
-export const shapeSideSchema = side(INCH, '1 in to 60 ft');
+const bedSideSchema = side(FOOT, '1–60 ft');
+const shapeSideSchema = side(INCH, '1 in to 60 ft');
 
-export const shapeSchema = z.object({
+const shapeSchema = z.object({
   name: requiredText(LIMITS.reference),
   form: z.enum(Object.keys(FORMS) as Form[]),
   effect: z.enum(['add', 'subtract']),
@@ -34,7 +34,7 @@ export const shapeSchema = z.object({
 export type Shape = z.infer<typeof shapeSchema>;
 
 /** In hundredths of a cubic yard. */
-export const deductionSchema = z.int('0–999 CY').min(0, '0–999 CY').max(99_900, '0–999 CY');
+const deductionSchema = z.int('0–999 CY').min(0, '0–999 CY').max(99_900, '0–999 CY');
 
 const measurements = z.object({
   style: z.enum(['feet', 'feetAndInches']),

@@ -2,6 +2,7 @@ import { can } from '@debris/core/permissions';
 import { editSchema, type Edit } from '@debris/core/setup/edit';
 import type { SetupEntity, SetupValues } from '@debris/core/setup/rows';
 import { dequal } from 'dequal/lite';
+import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import type { CurrentReplica } from '../data/current-replica';
 import type { Replica } from '../data/replica';
@@ -10,7 +11,6 @@ import type { Outbox } from '../outbox/outbox';
 import type { ClientPorts } from '../ports';
 import type { Account } from '../session/account';
 import { eachInSlices } from '../slices';
-import { oneAtATime } from './one-at-a-time';
 import { refusedBecause, validated } from './refusals';
 
 interface Parts {
@@ -37,7 +37,7 @@ export interface EditNotice extends Pick<Edit, 'id' | 'entity' | 'rowId'> {
 
 /** Changes to set-up. They show at once, and go through the same queue as facts. */
 export function createEdits({ ports, account, outbox, current }: Parts) {
-  const inTurn = oneAtATime();
+  const enqueueSave = pLimit(1);
 
   function myNotices(): EditNotice[] {
     const memberId = account.store.getState().current?.memberId;
@@ -83,7 +83,7 @@ export function createEdits({ ports, account, outbox, current }: Parts) {
     const replica = current.get();
     const role = account.store.getState().current?.role;
     if (!replica || !role || !can(role, 'manage')) throw refusedBecause('notAllowed');
-    return inTurn(async () => {
+    return enqueueSave(async () => {
       const edits: Edit[] = [];
       await eachInSlices(ports.clock, changes, (change) => {
         const edit = validated(() => editFor(replica, change));

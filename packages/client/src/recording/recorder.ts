@@ -3,6 +3,7 @@ import { FACT_FORMAT } from '@debris/core/facts/envelope';
 import { sealFact, type Fact, type FactBody } from '@debris/core/facts/fact';
 import { can } from '@debris/core/permissions';
 import { deviceCodeOf, makeTicketId, ownerPrefix } from '@debris/core/tickets/ticket-id';
+import pLimit from 'p-limit';
 import { refused } from '../client-error';
 import type { CorrectedClock } from '../corrected-clock';
 import type { CurrentReplica } from '../data/current-replica';
@@ -13,7 +14,6 @@ import type { Clock } from '../ports/clock';
 import type { Account } from '../session/account';
 import { eachInSlices } from '../slices';
 import type { Counter } from './counter';
-import { oneAtATime } from './one-at-a-time';
 import { checkAllowed, refusedBecause, validated } from './refusals';
 
 interface Parts {
@@ -33,7 +33,8 @@ interface Recording {
 
 /** The one way that a fact is made. It resolves once the fact is stored; a repeated id saves once. */
 export function createRecorder({ clock, account, time, outbox, counter, current, data }: Parts) {
-  const inTurn = oneAtATime();
+  // Saves are serialized, so that each is checked against the previous one.
+  const enqueueSave = pLimit(1);
 
   /** Who is recording, fixed at the tap so that a change of project cannot redirect the fact. */
   function begin() {
@@ -58,7 +59,7 @@ export function createRecorder({ clock, account, time, outbox, counter, current,
   /** Saves all of them or, if one is refused, none. */
   async function recordMany(recordings: readonly Recording[]): Promise<Fact[]> {
     const { records, seal, save } = begin();
-    return inTurn(async () => {
+    return enqueueSave(async () => {
       const facts: Fact[] = [];
       const fresh: Fact[] = [];
       await eachInSlices(clock, recordings, (recording) => {
@@ -84,7 +85,7 @@ export function createRecorder({ clock, account, time, outbox, counter, current,
     async openTicket(id: string, opening: Omit<FactBody<'opened'>, 'type' | 'ticketId'>) {
       const { records, seal, save } = begin();
       const ownerId = 'truck' in opening.job ? opening.job.truck.truckId : id;
-      return inTurn(async (): Promise<string> => {
+      return enqueueSave(async (): Promise<string> => {
         const siblings = records.idsOf(ownerPrefix(ownerId));
         const earlier = siblings.find((ticketId) => records.findFact('ticket', ticketId, id));
         if (earlier) return earlier;

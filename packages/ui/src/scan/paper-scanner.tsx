@@ -2,12 +2,11 @@ import type { Stop } from '@debris/client/ports/clock';
 import type { Code } from '@debris/core/codes/code';
 import { decodePaper } from '@debris/core/codes/paper-code';
 import { useEffect, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { usePorts } from '../app/client-context';
+import { ScannerView } from '../app/scanner-view';
 import { useProject } from '../app/use-data';
 import { Sheet } from '../kit/sheet';
 import { Text } from '../kit/text';
-import { colors, size } from '../kit/theme';
 
 /** A copy has two codes, and the camera often finds the small one, the bare number, first. */
 const WAIT_FOR_SUMMARY = 1200;
@@ -20,7 +19,7 @@ interface Props {
 }
 
 export function PaperScanner({ title, onCode, onClose }: Props) {
-  const { CodeScanner, clock, system } = usePorts();
+  const { clock, system } = usePorts();
   const project = useProject();
   const done = useRef(false);
   const stopWaiting = useRef<Stop | null>(null);
@@ -34,7 +33,7 @@ export function PaperScanner({ title, onCode, onClose }: Props) {
     onCode(code);
   }
 
-  function read(text: string) {
+  function handleCode(text: string) {
     const code = decodePaper(text, project.id);
     if (code.is !== 'text' && code.is !== 'unreadable') accept(code);
     else stopWaiting.current ??= clock.after(WAIT_FOR_SUMMARY, () => accept(code));
@@ -42,19 +41,10 @@ export function PaperScanner({ title, onCode, onClose }: Props) {
 
   return (
     <Sheet title={title} onClose={onClose}>
-      <View style={styles.camera}>{CodeScanner && <CodeScanner onCode={read} />}</View>
+      <ScannerView onCode={handleCode} />
       <Text color="softInk" align="center">
         Aim at the largest code. If there is a small one, cover it.
       </Text>
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  camera: {
-    aspectRatio: 1,
-    borderRadius: size.corner,
-    backgroundColor: colors.ink,
-    overflow: 'hidden',
-  },
-});

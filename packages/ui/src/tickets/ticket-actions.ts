@@ -6,35 +6,25 @@ import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import Nfc from 'lucide-react-native/icons/nfc';
 import Printer from 'lucide-react-native/icons/printer';
 import Truck from 'lucide-react-native/icons/truck';
-import { useClient } from '../app/client-context';
 import { useProject, useTruck } from '../app/use-data';
 import { useCan } from '../app/use-session';
 import type { ButtonProps } from '../kit/button';
 import { useDialogs } from '../kit/dialogs';
 import { useNav } from '../navigation/route';
 import type { HandOver } from './use-hand-over';
+import { useVoidTicket } from './use-void-ticket';
 
 const when = (offered: unknown, action: ButtonProps) => (offered ? [action] : []);
 
 /** What the user may do with a ticket. `main` is the next step of the job, if there is one. */
 export function useTicketActions(ticket: Ticket, handOver: HandOver, justSaved: boolean) {
-  const client = useClient();
+  const voidTicket = useVoidTicket(ticket);
   const can = useCan();
   const nav = useNav();
   const dialogs = useDialogs();
   const active = useProject().status === 'active';
   const truck = useTruck(ticket.truckId);
   const { id: ticketId, truckId, status } = ticket;
-
-  async function voidTicket() {
-    const reason = await dialogs.askReason({
-      title: `Void ${ticket.ticketNo}?`,
-      message: 'It stays on record and leaves every total. This cannot be undone.',
-      confirm: 'Void ticket',
-      danger: true,
-    });
-    if (reason) await client.recorder.record(client.newId(), { type: 'voided', ticketId, reason });
-  }
 
   function explainCorrection() {
     const advice =

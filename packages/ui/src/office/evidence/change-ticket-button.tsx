@@ -11,11 +11,11 @@ import { ListRow } from '../../kit/list-row';
 import { Sheet } from '../../kit/sheet';
 import { Text } from '../../kit/text';
 import { useNav } from '../../navigation/route';
-import { useVoid } from './use-void';
+import { useVoidTicket } from '../../tickets/use-void-ticket';
 
 function ChangeSheet({ ticket, onClose }: { ticket: Ticket; onClose(): void }) {
   const nav = useNav();
-  const voidTicket = useVoid(ticket);
+  const voidTicket = useVoidTicket(ticket);
   const { id: ticketId, closeId } = ticket;
   return (
     <Sheet title={ticket.ticketNo} onClose={onClose}>

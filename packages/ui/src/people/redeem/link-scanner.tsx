@@ -1,11 +1,10 @@
 import { readLink, type CodeLink } from '@debris/core/people/access-code';
 import { useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { usePorts } from '../../app/client-context';
+import { ScannerView } from '../../app/scanner-view';
 import { Notice } from '../../kit/notice';
 import { Sheet } from '../../kit/sheet';
 import { Text } from '../../kit/text';
-import { colors, size } from '../../kit/theme';
 
 interface Props {
   /** Called once, after the scanner has closed itself. */
@@ -14,11 +13,11 @@ interface Props {
 }
 
 export function LinkScanner({ onLink, onClose }: Props) {
-  const { CodeScanner, system } = usePorts();
+  const { system } = usePorts();
   const done = useRef(false);
   const [sawOther, setSawOther] = useState(false);
 
-  function read(text: string) {
+  function handleCode(text: string) {
     const link = readLink(text);
     if (!link) return setSawOther(true);
     if (done.current) return;
@@ -30,7 +29,7 @@ export function LinkScanner({ onLink, onClose }: Props) {
 
   return (
     <Sheet title="Scan your code" onClose={onClose}>
-      <View style={styles.camera}>{CodeScanner && <CodeScanner onCode={read} />}</View>
+      <ScannerView onCode={handleCode} />
       {sawOther ? (
         <Notice tone="amber" message="That is not an invitation or a reset code." />
       ) : (
@@ -41,12 +40,3 @@ export function LinkScanner({ onLink, onClose }: Props) {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  camera: {
-    aspectRatio: 1,
-    borderRadius: size.corner,
-    backgroundColor: colors.ink,
-    overflow: 'hidden',
-  },
-});

@@ -1,8 +1,9 @@
 import type { Ticket } from '@debris/core/tickets/ticket';
-import { useClient } from '../../app/client-context';
-import { useDialogs } from '../../kit/dialogs';
+import { useClient } from '../app/client-context';
+import { useDialogs } from '../kit/dialogs';
 
-export function useVoid({ id: ticketId, ticketNo }: Ticket): () => Promise<void> {
+/** Returns a function that prompts for a reason and then voids the ticket. */
+export function useVoidTicket({ id: ticketId, ticketNo }: Ticket): () => Promise<void> {
   const { recorder, newId } = useClient();
   const dialogs = useDialogs();
   return async () => {

@@ -1,4 +1,4 @@
-import type { Clock, Stop } from '@debris/client/ports/clock';
+import { waitForDelay, type Clock, type Stop } from '@debris/client/ports/clock';
 import { NFC_CONSTANTS } from './fake-nfc-constants';
 import { writeChip, type Chip } from './ndef-chip';
 
@@ -120,7 +120,7 @@ export function createFakeNfc({ os, clock }: { os: 'ios' | 'android'; clock: Clo
       end(new NfcError.UserCancel());
       if (ios) return void sheets.push('tick');
       if (!requestOwnsRegistration) return;
-      await new Promise<void>((resolve) => clock.after(delayMsAndroid, resolve));
+      await waitForDelay(clock, delayMsAndroid);
       await manager.unregisterTagEvent();
       requestOwnsRegistration = false;
     },

@@ -1,4 +1,4 @@
-import type { Clock } from '@debris/client/ports/clock';
+import { waitForDelay, type Clock } from '@debris/client/ports/clock';
 import { TagError, type TagPort } from '@debris/client/ports/tags';
 import type { NfcTech } from 'react-native-nfc-manager';
 import { heldTag } from './held-tag';
@@ -22,8 +22,6 @@ export function createNfcTags({ nfc, Platform, clock }: Libraries): TagPort {
   const { default: manager, NfcAdapter } = nfc;
   const ios = Platform.OS === 'ios';
   let started = false;
-
-  const sleep = (ms: number) => new Promise<void>((resolve) => clock.after(ms, resolve));
 
   /**
    * Reader mode stays on between sessions, or Android would open its own tag viewer over the ticket
@@ -58,7 +56,7 @@ export function createNfcTags({ nfc, Platform, clock }: Libraries): TagPort {
     return mapErrors(nfc, request).catch(async (error: TagError) => {
       if (error.fault !== 'busy' || retriesLeft === 0) throw error;
       await manager.cancelTechnologyRequest();
-      await sleep(BUSY_RETRY_DELAY_MS);
+      await waitForDelay(clock, BUSY_RETRY_DELAY_MS);
       return requestTag(prompt, signal, retriesLeft - 1);
     });
   }
@@ -70,7 +68,7 @@ export function createNfcTags({ nfc, Platform, clock }: Libraries): TagPort {
     if (!signal.aborted) return request;
     // On Android a cancel can reach native code before its request, which then never settles.
     do await manager.cancelTechnologyRequest();
-    while (!(await Promise.race([settled, sleep(CANCEL_RETRY_DELAY_MS)])));
+    while (!(await Promise.race([settled, waitForDelay(clock, CANCEL_RETRY_DELAY_MS)])));
     throw new TagError('cancelled');
   }
 
@@ -95,7 +93,7 @@ export function createNfcTags({ nfc, Platform, clock }: Libraries): TagPort {
         throw error;
       } finally {
         await manager.cancelTechnologyRequest();
-        if (!ios && tech !== undefined) await sleep(REREAD_DELAY_MS);
+        if (!ios && tech !== undefined) await waitForDelay(clock, REREAD_DELAY_MS);
       }
     },
   };

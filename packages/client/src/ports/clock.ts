@@ -8,3 +8,6 @@ export interface Clock {
   elapsed(): number;
   after(ms: number, run: () => void): Stop;
 }
+
+export const waitForDelay = (clock: Clock, delayMs: number): Promise<void> =>
+  new Promise((resolve) => clock.after(delayMs, resolve));

@@ -1,6 +1,7 @@
 import { DEFAULT_PAPER, paperSchema } from '@debris/core/labels/paper';
 import { z } from 'zod';
 import type { StoragePort } from '../ports/storage';
+import { parseStored } from '../storage/section';
 
 const KEY = 'print.settings';
 const FORMAT = 1;
@@ -20,13 +21,9 @@ export const UNPAIRED: PrinterSettings = {
   paper: DEFAULT_PAPER,
 };
 
-/** Null if there are none that can be read. Pairing again is all that this costs. */
+/** Returns null if the stored settings are missing or invalid. */
 export function loadPrinterSettings({ stores }: StoragePort): PrinterSettings | null {
-  try {
-    return settingsSchema.parse(JSON.parse(stores.identity.get(KEY) ?? ''));
-  } catch {
-    return null;
-  }
+  return settingsSchema.safeParse(parseStored(stores.identity.get(KEY))).data ?? null;
 }
 
 export function savePrinterSettings({ stores }: StoragePort, settings: PrinterSettings): void {

@@ -1,6 +1,7 @@
 import { graphql } from '@debris/client/api/graphql';
 import type { Client } from '@debris/client/client';
 import { ClientError } from '@debris/client/client-error';
+import { waitForDelay } from '@debris/client/ports/clock';
 import type { FilePort } from '@debris/client/ports/files';
 import type { Report } from '@debris/core/reports/report';
 import { SECOND } from '@debris/core/time';
@@ -72,7 +73,7 @@ export async function fetchReport({ client, files, projectId, report, onProgress
 
   let pollFailures = 0;
   for (let delay = INITIAL_POLL_DELAY_MS; ; delay = Math.min(2 * delay, MAX_POLL_DELAY_MS)) {
-    await new Promise<void>((resolve) => ports.clock.after(delay, resolve));
+    await waitForDelay(ports.clock, delay);
     const response = await api
       .query(GetDownloadProgress, { projectId, id })
       .catch((error: unknown) => {

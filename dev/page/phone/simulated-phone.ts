@@ -1,4 +1,5 @@
 import { silentReporter } from '@debris/client/ports/reporter';
+import { ALL_ROUTES } from '@debris/ui/navigation/all-routes';
 import type { AppPorts } from '@debris/ui/ports';
 import { browserFiles } from '@debris/web/adapters/files';
 import { openBrowserPhotos } from '@debris/web/adapters/photos';
@@ -78,7 +79,8 @@ export async function createSimulatedPhone({
     reporter: { ...silentReporter, crash: console.error },
     map: canvasMap,
     CodeScanner: scanner.CodeScanner,
-    usesUrls: false,
+    // With `&urls` in the address, a test can open any screen through the History API.
+    usesUrls: new URLSearchParams(location.search).has('urls'),
   };
 
   const skewClock = (ms: number) =>
@@ -89,6 +91,7 @@ export async function createSimulatedPhone({
     nfc,
     printer,
     visibleMap,
+    routes: ALL_ROUTES.map(({ name, path, title }) => ({ name, path, title })),
     showCodes: scanner.show,
     skewClock,
     advanceClock(ms: number) {

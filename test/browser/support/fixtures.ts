@@ -38,7 +38,7 @@ interface PerWorker {
   bundler: Bundler;
   server: TestServer;
   devPage: { url: string; phones: Map<string, PhoneProfile> };
-  demo: { pageUrl: string; serverUrl: string };
+  demo: { pageUrl: string; serverUrl: string; databaseUrl: string };
 }
 
 async function memberOf(crew: Crew, role: Role): Promise<Person> {
@@ -85,7 +85,7 @@ export const test = base.extend<PerTest, PerWorker>({
       const photoFolder = await mkdtemp(join(tmpdir(), 'debris-photos-'));
       try {
         const demo = await startDemo({ databaseUrl: database.url, photoFolder, port: 0, bundler });
-        await provide(demo);
+        await provide({ ...demo, databaseUrl: database.url });
         await demo.stop();
       } finally {
         await database.drop();

@@ -7,7 +7,10 @@ import {
   type ViewportSize,
 } from '@playwright/test';
 
-const VIEWPORTS = { phone: { width: 360, height: 640 }, desktop: { width: 1440, height: 900 } };
+export const VIEWPORTS = {
+  phone: { width: 360, height: 640 },
+  desktop: { width: 1440, height: 900 },
+};
 export type Viewport = keyof typeof VIEWPORTS | ViewportSize;
 
 /** Chromium logs each refusal from the server, though the app expects and handles them. */

@@ -1,11 +1,10 @@
 import type { Client } from '@debris/client/client';
 import type { Setup } from '@debris/core/setup/rows';
 import type { Ticket } from '@debris/core/tickets/ticket';
-import { useIsFocused } from '@react-navigation/native';
-import { useRef } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useClient } from './client-context';
+import { useFocusedStore } from './use-focused-store';
 
 type Id = string | null | undefined;
 
@@ -31,14 +30,10 @@ export const useTrips = (truckId: string) => useData((data) => data.trips(truckI
 export const useFacts = (id: string) => useData((data) => data.facts(id));
 export const useSyncState = (id: string) => useData((data) => data.syncState(id));
 
-/** Updates only while the screen is focused, so that a covered list or map costs a save nothing. */
+/** Updates only while the screen is focused. */
 export function useTickets(): readonly Ticket[] {
-  const isFocused = useIsFocused();
-  const lastRead = useRef<readonly Ticket[]>(null);
-  return useData((data) => {
-    if (isFocused || !lastRead.current) lastRead.current = data.tickets();
-    return lastRead.current;
-  });
+  const { data } = useClient();
+  return useFocusedStore(data.store, data.tickets);
 }
 
 export const useDataStatus = () =>

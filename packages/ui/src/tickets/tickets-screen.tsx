@@ -80,6 +80,7 @@ export function TicketsScreen({ params }: ScreenProps<'Tickets'>) {
       width="full"
       top={<TicketFilters dayPicker={dayPicker} filter={filter} onChange={setFilter} />}
     >
+      {loading && rows.length > 0 && <Notice banner message="Loading more tickets…" />}
       {partial && !loading && mayBePartial(tickets, period) && (
         <Notice
           banner={rows.length > 0}

@@ -4,7 +4,7 @@ import { pricing, type Priceable, type Priced } from '@debris/core/billing/price
 import { dayRange } from '@debris/core/time';
 import { sql } from 'kysely';
 import type { Db } from '../database/database';
-import { readTotals } from '../ledger/totals';
+import { readContractorNames } from '../ledger/contractor-names';
 import { readProject } from '../office/read-project';
 import { BILLED_TICKET, TICKET_DETAILS } from './billed-tickets';
 import type { Invoice } from './invoices';
@@ -15,12 +15,11 @@ import { PAGE } from './summary';
 export type UnbilledTicket = BilledTicket & { price: Priced | null };
 
 /** The contractor's payable tickets that this invoice leaves out and no approval pays for. */
-async function unbilledOf(db: Db, invoice: Invoice) {
+async function buildUnbilledCondition(db: Db, invoice: Invoice) {
   const { id, projectId, contractor, through } = invoice;
   const { timeZone } = await readProject(db, projectId);
-  const spellings = (await readTotals(db, projectId, ['contractor']))
-    .map((total) => total.contractor)
-    .filter((name) => billsFor(invoice, name));
+  const contractorNames = await readContractorNames(db, projectId);
+  const spellings = contractorNames.spellings.filter((spelling) => billsFor(invoice, spelling));
   return sql`t.project_id = ${projectId} and t.payable
     and (${contractor} = '' or t.contractor = any(${spellings}::text[]))
     and t.at < ${through ? new Date(dayRange(through, timeZone).to) : 'infinity'}
@@ -31,7 +30,7 @@ async function unbilledOf(db: Db, invoice: Invoice) {
 
 /** Oldest first, in slices, from after the ticket `afterId`. */
 export async function* unbilledTickets(db: Db, invoice: Invoice, afterId?: string | null) {
-  const unbilled = await unbilledOf(db, invoice);
+  const unbilled = await buildUnbilledCondition(db, invoice);
   const priceOf = pricing(await readRates(db, invoice.projectId));
   const slices = inSlices<BilledTicket>(async (last) => {
     const from = last?.id ?? afterId;
@@ -75,7 +74,7 @@ export async function unbilledTotal(db: Db, invoice: Invoice): Promise<UnbilledT
     select t.kind, t.status, t.held, t.quantity, t.debris_type_id, t.contractor,
       case when t.truck_id is null then d.measure::jsonb end as measure,
       max(d.distance) as distance, count(*) as tickets
-    from tickets t, ${TICKET_DETAILS} where ${await unbilledOf(db, invoice)}
+    from tickets t, ${TICKET_DETAILS} where ${await buildUnbilledCondition(db, invoice)}
     group by 1, 2, 3, 4, 5, 6, 7, width_bucket(d.distance, ${bandStarts}::integer[])`.execute(db);
   const total = { tickets: 0, unpriced: 0, amountCents: 0 };
   for (const alike of rows) {

@@ -5,6 +5,7 @@ import { CompiledQuery, sql } from 'kysely';
 import type { Db } from '../database/database';
 import { bindColumns } from '../database/bulk-insert';
 import type { Bind } from '../database/statement';
+import { readContractorNames } from './contractor-names';
 import type { ProjectWrite } from './project-write';
 
 type Dimension = 'debrisTypeId' | 'loadSiteId' | 'disposalSiteId' | 'contractor';
@@ -86,6 +87,16 @@ export async function rebuildTotals({ trx, projectId }: ProjectWrite): Promise<v
 export type Total<By extends keyof Dimensions> = Pick<Dimensions, By> &
   Pick<Ticket, 'kind'> & { tickets: number; quantity: number };
 
+/** Returns the `totals` relation with each contractor spelling replaced by its display name. */
+async function buildMergedTotals(db: Db, projectId: string) {
+  const { spellings, getDisplayName } = await readContractorNames(db, projectId);
+  return sql`(
+    select project_id, day, kind, debris_type_id, load_site_id, disposal_site_id, tickets, quantity,
+      coalesce(display_name, contractor) as contractor
+    from totals left join unnest(${spellings}::text[], ${spellings.map(getDisplayName)}::text[])
+      names(contractor, display_name) using (contractor)) totals`;
+}
+
 /**
  * Payable tickets added up by kind and by the given columns, over days that include both ends.
  * Without `from` the period starts with the project, and cannot be broken down by day.
@@ -100,9 +111,11 @@ export async function readTotals<By extends keyof Dimensions>(
   // From the start, it is quicker to take the later days off the all-time rows.
   const days = from ? sql`day between ${from} and ${to}` : sql`day > ${to}`;
   const sign = from ? sql`1` : sql`case when day = 'infinity' then 1 else -1 end`;
+  const isByContractor = by.some((column) => column === 'contractor');
+  const source = isByContractor ? await buildMergedTotals(db, projectId) : sql`totals`;
   const { rows } = await sql<Total<By>>`
     select ${groups}, sum(${sign} * tickets) as tickets, sum(${sign} * quantity)::bigint as quantity
-    from totals where project_id = ${projectId} and ${days}
+    from ${source} where project_id = ${projectId} and ${days}
     group by ${groups} having sum(${sign} * tickets) <> 0 order by ${groups}`.execute(db);
   return rows;
 }

@@ -1,8 +1,10 @@
 // `search_hours` only says where to look. It may name an hour whose ticket has since changed, which
 // costs a look and no more, so nothing is ever taken out of it.
 import type { TicketFilter } from '@debris/core/office/ticket-filter';
+import { plainName } from '@debris/core/trucks/summary';
 import { sql } from 'kysely';
 import type { Db } from '../database/database';
+import { buildNameKey } from '../database/name-key';
 import { readProgress, saveProgress } from './progress';
 
 const CHANGES_PER_STEP = 20_000;
@@ -21,7 +23,7 @@ export async function extendSearchHours(db: Db, projectId: string, now: number):
       select distinct project_id, term collate "C", floor(date_part('epoch', at) / 3600)::integer
       from tickets, unnest(
         array[truck_id, load_by, close_by, load_site_id, disposal_site_id, debris_type_id]::text[]
-        || array[contractor, kind, status,
+        || array[${buildNameKey(sql`contractor`)}, kind, status,
              case when held then 'held' end,
              case when findings <> '{}' or status = 'open' then 'waiting' end,
              case when json_array_length(data -> 'accepted') > 0 then 'accepted' end]
@@ -34,9 +36,14 @@ export async function extendSearchHours(db: Db, projectId: string, now: number):
   }
 }
 
-/** A number has an index of its own. */
-export function termsOf({ number, from, to, flag, ...named }: TicketFilter): string[] {
-  const terms = [...Object.values(named), flag === 'leftOpen' ? 'open' : flag];
+/** Returns the `search_hours` terms of `filter`; none if it has a `number`, which is indexed. */
+export function getSearchTerms(filter: TicketFilter): string[] {
+  const { number, from, to, flag, contractor, ...exactValues } = filter;
+  const terms = [
+    ...Object.values(exactValues),
+    contractor && plainName(contractor),
+    flag === 'leftOpen' ? 'open' : flag,
+  ];
   return number ? [] : terms.flatMap((term) => term ?? []);
 }
 

@@ -5,7 +5,7 @@ import { dayRange, HOUR } from '@debris/core/time';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { ServerParts } from '../services';
-import { extendSearchHours, hoursWith, termsOf } from './search-hours';
+import { extendSearchHours, getSearchTerms, hoursWith } from './search-hours';
 import { ticketCondition, type SearchedProject } from './ticket-condition';
 
 const LOWEST_ID = '00000000-0000-0000-0000-000000000000';
@@ -47,7 +47,7 @@ export async function searchTickets(
     return { tickets, older: last ? `${last.at}_${last.id}` : older };
   }
 
-  const terms = termsOf(filter);
+  const terms = getSearchTerms(filter);
   // Open tickets have an index of their own too.
   if (terms.length === 0 || filter.status === 'open' || filter.flag === 'leftOpen') {
     // `offset 0` keeps the planner from walking the whole project in order, in hope of a number.

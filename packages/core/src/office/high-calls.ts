@@ -1,4 +1,5 @@
 import { addDays, type Day } from '../time';
+import { plainName } from '../trucks/summary';
 
 /** How many percentage points apart two honest monitors may see the same loads. */
 const HONEST_GAP = 5;
@@ -71,7 +72,7 @@ function standardOf(peers: Sums[]) {
 
 /** What makes two loads alike, strictest first. Some contractors' trucks really do come fuller. */
 const LIKENESSES = [
-  (tally: CallTally) => `${tally.cargo}\n${tally.contractor}`,
+  (tally: CallTally) => `${tally.cargo}\n${plainName(tally.contractor ?? '')}`,
   (tally: CallTally) => tally.cargo,
 ];
 

@@ -31,5 +31,9 @@ export function summaryOf(certification: TruckSummary): TruckSummary {
   return Object.fromEntries(SUMMARY_KEYS.map((key) => [key, certification[key]])) as TruckSummary;
 }
 
-/** `fl 123-abc` and `FL123ABC` are one plate. */
-export const plainName = (name: string): string => name.toUpperCase().replace(/[\s\-–—_.,#/]/g, '');
+/** The server also runs this pattern in PostgreSQL, so it must be valid in both dialects. */
+export const IGNORED_NAME_CHARACTERS = /[\s\-–—_.,#/'"()]/g;
+
+/** Returns the key by which names are compared: `fl 123-abc` and `FL123ABC` are one plate. */
+export const plainName = (name: string): string =>
+  name.toUpperCase().replace(IGNORED_NAME_CHARACTERS, '');

@@ -2,6 +2,8 @@ import { debrisName, memberName, siteName } from '@debris/core/facts/timeline';
 import type { Kind } from '@debris/core/tickets/work';
 import type { Day } from '@debris/core/time';
 import { sql } from 'kysely';
+import { buildNameKey } from '../../database/name-key';
+import { readContractorNames } from '../../ledger/contractor-names';
 import { readTotals } from '../../ledger/totals';
 import { ticketCondition } from '../../office/ticket-condition';
 import type { Snapshot } from '../snapshot';
@@ -57,13 +59,14 @@ interface TruckActivity extends Sum {
 export async function readDailySummary(snapshot: Snapshot, day: Day) {
   const { db, setup, now } = snapshot;
   const dayCondition = ticketCondition(setup.project, { from: day, to: day }, now);
+  const { getDisplayName } = await readContractorNames(db, snapshot.projectId);
   const trucks = await sql<TruckActivity>`
     select work.*, trucks.truck_number from (
-      select truck_id, contractor, kind, count(*) as tickets,
+      select truck_id, min(contractor) as contractor, kind, count(*) as tickets,
         count(*) filter (where payable) as counted,
         coalesce(sum(quantity) filter (where payable), 0) as quantity
       from tickets where ${dayCondition} and status <> 'void' and truck_id is not null
-      group by truck_id, contractor, kind) work
+      group by truck_id, ${buildNameKey(sql`contractor`)}, kind) work
     left join trucks on trucks.project_id = ${setup.project.id} and trucks.id = work.truck_id
   `.execute(db);
   const monitors = await sql<{ id: string; loaded: number; closed: number; units: number }>`
@@ -91,9 +94,12 @@ export async function readDailySummary(snapshot: Snapshot, day: Day) {
     loadSites: await readTotalRows(snapshot, day, 'loadSiteId'),
     disposalSites: await readTotalRows(snapshot, day, 'disposalSiteId'),
     contractors: await readTotalRows(snapshot, day, 'contractor'),
-    trucks: trucks.rows.sort(
-      (a, b) => compareNames(a.truckNumber ?? '', b.truckNumber ?? '') || compareKinds(a, b),
-    ),
+    trucks: trucks.rows
+      .map((truck) => ({
+        ...truck,
+        contractor: truck.contractor && getDisplayName(truck.contractor),
+      }))
+      .sort((a, b) => compareNames(a.truckNumber ?? '', b.truckNumber ?? '') || compareKinds(a, b)),
     monitors: monitors.rows
       .map((monitor) => ({ ...monitor, name: memberName(setup, monitor.id) }))
       .sort((a, b) => compareNames(a.name, b.name)),

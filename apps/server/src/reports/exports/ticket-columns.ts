@@ -6,6 +6,7 @@ import { findingsAt, isPayable, type Ticket } from '@debris/core/tickets/ticket'
 import { UNITS } from '@debris/core/tickets/units';
 import { KINDS } from '@debris/core/tickets/work';
 import { REDUCTIONS, type Reducible } from '@debris/core/trucks/reductions';
+import type { ContractorNames } from '../../ledger/contractor-names';
 import { createLocalTimeConverter } from './local-time';
 import { defineColumn, formatBoolean, type Column, type CellValue } from './table';
 
@@ -32,7 +33,11 @@ const defineFactorField = (name: keyof Reducible) =>
   });
 
 /** The ticket columns shared by all export formats. */
-export function buildTicketColumns(setup: Setup, now: number): Column<PricedTicket>[] {
+export function buildTicketColumns(
+  setup: Setup,
+  { getDisplayName }: ContractorNames,
+  now: number,
+): Column<PricedTicket>[] {
   const { project } = setup;
   const toLocalTime = createLocalTimeConverter(project.timeZone);
   return [
@@ -46,7 +51,7 @@ export function buildTicketColumns(setup: Setup, now: number): Column<PricedTick
       (ticket) => ticket.debrisTypeId && debrisName(setup, ticket.debrisTypeId),
       24,
     ),
-    defineField('Contractor', (ticket) => ticket.contractor, 24),
+    defineField('Contractor', ({ contractor }) => contractor && getDisplayName(contractor), 24),
     defineField('Truck', (ticket) => ticket.truck?.truckNumber, 10),
     defineField('Crew', (ticket) => ticket.crew, 10),
     defineField('Payable quantity', (ticket) =>

@@ -4,6 +4,7 @@ import type { ExportFormat } from '@debris/core/reports/report';
 import type { Ticket } from '@debris/core/tickets/ticket';
 import { sql } from 'kysely';
 import { readRates } from '../../billing/rates';
+import { readContractorNames } from '../../ledger/contractor-names';
 import { ticketCondition } from '../../office/ticket-condition';
 import { streamPages, type Snapshot, type ProgressCounter } from '../snapshot';
 import { streamCsv } from './csv';
@@ -42,7 +43,8 @@ export async function* exportTickets(
       progress.done += rows.length;
     }
   }
-  const table = { columns: buildTicketColumns(setup, now), pages: readPages() };
+  const columns = buildTicketColumns(setup, await readContractorNames(db, projectId), now);
+  const table = { columns, pages: readPages() };
   if (format === 'xlsx') yield* streamXlsx(table, { name: 'Tickets', now });
   else if (format === 'csv') yield* streamCsv(table);
   else yield* streamGeoJson(table);

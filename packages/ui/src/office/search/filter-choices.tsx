@@ -7,6 +7,7 @@ import {
   type TicketFilter,
 } from '@debris/core/office/ticket-filter';
 import { ALL_KINDS, kindsInUse, type Kind } from '@debris/core/tickets/work';
+import { plainName } from '@debris/core/trucks/summary';
 import { useQuery } from 'urql';
 import { useSetup, useTickets, useTrucks } from '../../app/use-data';
 import { useToday } from '../../app/use-now';
@@ -36,14 +37,14 @@ const FLAGS = [
   ...byLabel(FINDING_CODES.map((value) => ({ value, label: FINDINGS[value].title }))),
 ];
 
-function useContractors(projectId: string): Option<string>[] {
+/** Returns one option for each contractor, however it is spelled. `selected` keeps its spelling. */
+function useContractors(projectId: string, selected: string | undefined): Option<string>[] {
   const [{ data }] = useQuery({ query: ListContractors, variables: { projectId } });
-  const here = [...useTrucks().map(({ current }) => current), ...useTickets()];
-  const names = new Set([
-    ...here.flatMap((each) => each.contractor ?? []),
-    ...(data?.contractors ?? []),
-  ]);
-  return byLabel([...names].map((name) => ({ value: name, label: name })));
+  const cachedRecords = [...useTrucks().map(({ current }) => current), ...useTickets()];
+  const cachedNames = new Set(cachedRecords.flatMap(({ contractor }) => contractor ?? []));
+  const names = [...cachedNames, ...(data?.contractors ?? []), ...(selected ? [selected] : [])];
+  const namesByKey = new Map(names.map((name) => [plainName(name), name]));
+  return byLabel([...namesByKey.values()].map((name) => ({ value: name, label: name })));
 }
 
 /** Returns the project's kinds, plus any disabled kind that a cached ticket or the filter has. */
@@ -64,7 +65,7 @@ export function FilterChoices({ params, onChange }: Props) {
   const setup = useSetup();
   const today = useToday();
   const trucks = useTrucks();
-  const contractors = useContractors(setup.project.id);
+  const contractors = useContractors(setup.project.id, params.contractor);
   const kinds = useKinds(params.kind);
 
   const renderDayPicker = (name: 'from' | 'to', label: string) => (

@@ -245,6 +245,14 @@ enum Kind {
   whiteGoods
 }
 
+type KindTotal {
+  kind: Kind!
+
+  """In hundredths of the kind’s unit."""
+  quantity: Float!
+  tickets: Int!
+}
+
 type Me {
   email: String!
   isServerAdmin: Boolean!
@@ -504,6 +512,7 @@ type Query {
   rates(projectId: UUID!): [Rate!]!
   reviewQueue(projectId: UUID!): ReviewQueue!
   searchTickets(cursor: String, filter: JSON!, limit: Int! = 50, projectId: UUID!): FoundTickets!
+  searchTotals(filter: JSON!, projectId: UUID!): SearchTotals!
 
   """Up to 100 items that were kept but not counted, those that wait first."""
   setAside(projectId: UUID!): [SetAsideItem!]!
@@ -563,6 +572,14 @@ enum Role {
   certifier
   disposalMonitor
   loadMonitor
+}
+
+"""A field is null if computing it would read more than 25,000 tickets."""
+type SearchTotals {
+  payable: [KindTotal!]
+
+  """Payable or not."""
+  ticketCount: Int
 }
 
 type SetAsideItem {

@@ -165,6 +165,11 @@ export const GRAPHQL_OPERATIONS: Record<string, GraphqlOperation> = {
     foreignIds: ['truckId'],
     buildArgs: ({ truckId }) => ({ filter: { truckId } }),
   },
+  searchTotals: {
+    allowed: OFFICE_ROLES,
+    foreignIds: ['truckId'],
+    buildArgs: ({ truckId }) => ({ filter: { truckId } }),
+  },
   reviewQueue: { allowed: OFFICE_ROLES },
   towerCalls: { allowed: OFFICE_ROLES, buildArgs: () => ({ day: DAY }) },
   setAside: { allowed: OFFICE_ROLES },

@@ -1,6 +1,6 @@
 import { codeOf } from '@debris/core/findings/finding';
 import type { TicketFilter } from '@debris/core/office/ticket-filter';
-import { findingsAt, type Ticket } from '@debris/core/tickets/ticket';
+import { findingsAt, isPayable, type Ticket } from '@debris/core/tickets/ticket';
 import { dayOf, HOUR, MINUTE } from '@debris/core/time';
 import fc from 'fast-check';
 import { afterAll, expect, test } from 'vitest';
@@ -8,6 +8,8 @@ import { PROJECT_VALUES } from '../../../../test/support/county';
 import { createCrew } from '../../../../test/support/crew';
 import { officeOf, SEARCH } from '../../../../test/support/office';
 import { startServer } from '../../../../test/support/server';
+import { readProject } from './read-project';
+import { readSearchTotals } from './search-totals';
 
 const NOW = Date.parse('2026-11-12T17:00Z');
 const server = await startServer({ now: () => NOW });
@@ -139,4 +141,50 @@ test.each([
 ])('%j is refused with its cause', async (search, cause) => {
   const { code, errors } = await admin.attempt(SEARCH, { projectId, ...search });
   expect([code, errors[0].message]).toEqual(['BAD_INPUT', expect.stringContaining(cause)]);
+});
+
+const project = await readProject(server.db, projectId);
+const fetchTotals = (filter: TicketFilter, scanLimit?: number) =>
+  readSearchTotals(server.db, { project, filter, now: NOW }, scanLimit);
+
+function getExpectedTotals(filter: TicketFilter) {
+  const tickets = all.filter((ticket) => matches(ticket, filter));
+  const payable = CHOICES.kind.flatMap((kind) => {
+    const group = tickets.filter((ticket) => ticket.kind === kind && isPayable(ticket));
+    const quantity = group.reduce((sum, ticket) => sum + ticket.quantity, 0);
+    return group.length > 0 ? { kind, tickets: group.length, quantity } : [];
+  });
+  return { ticketCount: tickets.length, payable };
+}
+
+const buildFilters = (keys: string[]): TicketFilter[] => [
+  {},
+  ...keys.flatMap((key) => CHOICES[key].map((value) => ({ [key]: value }))),
+];
+
+test('the totals of a filter are the sums of the tickets that it matches', async () => {
+  for (const filter of buildFilters(Object.keys(CHOICES))) {
+    expect(await fetchTotals(filter), JSON.stringify(filter)).toEqual(getExpectedTotals(filter));
+  }
+});
+
+test('over the scan limit, the payable sums come from the totals table', async () => {
+  for (const filter of buildFilters([
+    'contractor',
+    'from',
+    'to',
+    'siteId',
+    'debrisTypeId',
+    'kind',
+  ])) {
+    const expected = { ...getExpectedTotals(filter), ticketCount: null };
+    expect(await fetchTotals(filter, 10), JSON.stringify(filter)).toEqual(expected);
+  }
+});
+
+test('over the scan limit, a filter that the totals table cannot serve has no sums', async () => {
+  expect(await fetchTotals({ monitorId: early.memberId }, 10)).toEqual({
+    ticketCount: null,
+    payable: null,
+  });
 });

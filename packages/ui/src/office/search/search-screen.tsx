@@ -17,6 +17,7 @@ import { ExportButton } from '../../reports/export-button';
 import { EvidencePane, useOpenTicket } from '../evidence/evidence-pane';
 import { renderPager, useTicketPages } from '../ticket-pages';
 import { FilterChoices, type FilterParams } from './filter-choices';
+import { SearchTotals } from './search-totals';
 import { TicketTable } from './ticket-table';
 
 const FILTER_KEYS = Object.keys(ticketFilterSchema.shape) as (keyof FilterParams)[];
@@ -58,26 +59,29 @@ export function SearchScreen({ params = {} }: ScreenProps<'Search'>) {
   );
   const filterCount = activeKeys.filter((key) => key !== 'number').length;
   const top = (
-    <Row>
-      <View style={hasInlineFilters ? styles.wideNumber : styles.number}>
-        <SearchField
-          label="Ticket number"
-          placeholder={wide ? 'Ticket number, or its last digits' : 'Number'}
-          value={params.number ?? ''}
-          onChange={(number) => updateFilter({ number: number || undefined })}
-        />
-      </View>
-      {hasInlineFilters ? (
-        choices
-      ) : (
-        <Button
-          label={filterCount > 0 ? `Filters · ${filterCount}` : 'Filters'}
-          icon={ListFilter}
-          onPress={() => setFilterSheetOpen(true)}
-        />
-      )}
-      {wide && <ExportButton filter={filter} />}
-    </Row>
+    <Stack gap="s">
+      <Row>
+        <View style={hasInlineFilters ? styles.wideNumber : styles.number}>
+          <SearchField
+            label="Ticket number"
+            placeholder={wide ? 'Ticket number, or its last digits' : 'Number'}
+            value={params.number ?? ''}
+            onChange={(number) => updateFilter({ number: number || undefined })}
+          />
+        </View>
+        {hasInlineFilters ? (
+          choices
+        ) : (
+          <Button
+            label={filterCount > 0 ? `Filters · ${filterCount}` : 'Filters'}
+            icon={ListFilter}
+            onPress={() => setFilterSheetOpen(true)}
+          />
+        )}
+        {wide && <ExportButton filter={filter} />}
+      </Row>
+      {filter && <SearchTotals filter={filter} compact={!wide} />}
+    </Stack>
   );
 
   const emptyState = pages.showNewer ? (

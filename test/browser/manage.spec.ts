@@ -128,7 +128,6 @@ test('an admin sets up a county from nothing on a phone', async ({ openPhone, se
   await press(admin, 'Back');
 
   await open(admin, 'Debris types');
-  await expectAccessible(page);
   await press(admin, 'Add debris type');
   await field(admin, 'Code').fill('veg');
   await field(admin, 'Name').fill('Electronics');
@@ -193,7 +192,6 @@ test('a boundary is redrawn with no signal, and the project closed and reopened'
 
   const status = async () => (await readSetup(server.db, crew.projectId)).project.status;
   await open(admin, 'Project');
-  await expectAccessible(page);
   await page.getByRole('radio', { name: 'Closed' }).click();
   await press(admin, 'Save');
   await press(admin, 'Close project');

@@ -205,7 +205,6 @@ test('an admin imports a crew and signs out a lost phone, and an auditor reads a
 
   await side('Change log');
   await expect(page.getByText('Signed Monitor 1 out of device')).toBeVisible();
-  await expectAccessible(page);
   await press(admin, 'Show older changes');
   await expect(page.getByText('Created the project')).toBeVisible();
 

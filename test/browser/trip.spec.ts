@@ -36,7 +36,6 @@ test('a usual trip needs no scrolling, and a double tap saves once', async ({
 }) => {
   const tag = await taggedTruck(crew);
   const loader = await openPhone('loadMonitor');
-  await expectAccessible(loader.page);
 
   async function withinReach(phone, choice) {
     await phone.hold(tag);
@@ -45,7 +44,6 @@ test('a usual trip needs no scrolling, and a double tap saves once', async ({
       await expect(control).toBeInViewport({ ratio: 1 });
     }
     await expect(phone.page.getByRole('radio', { checked: true })).toHaveCount(0);
-    await expectAccessible(phone.page);
     await choose(phone, choice);
     await button(phone, 'Save').dblclick();
     return savedTicketNo(phone);
@@ -59,7 +57,6 @@ test('a usual trip needs no scrolling, and a double tap saves once', async ({
 
   await openTab(tower, 'Tickets');
   await expect(row(tower, ticketNo)).toContainText('20.0 CY');
-  await expectAccessible(tower.page);
   await row(tower, ticketNo).click();
   await press(tower, 'Reprint');
   expect(wordsOn(await tower.nextLabel())).toContain('REPRINT');

@@ -82,6 +82,15 @@ test('an overlap shows this load and the earlier close', () => {
   });
 });
 
+test('a wrong clock shows no previous sync for a device that had never synced', () => {
+  const neverSynced = { ...load, syncedAt: 0, receipt: minute(0) };
+  expect(Object.keys(getEvidence('clockWrong', neverSynced))).toEqual([
+    'Time recorded',
+    'Reached the server',
+    'Recorded by',
+  ]);
+});
+
 test('a wrong clock shows the recorded time and the interval that excludes it', () => {
   const backdated = { ...load, syncedAt: minute(30).at, receipt: minute(50) };
   expect(getEvidence('clockWrong', backdated)).toEqual({

@@ -35,7 +35,8 @@ function describeUpload(context: EvidenceContext): Evidence {
 }
 
 const describeClock = (context: EvidenceContext): Evidence => ({
-  'Previous sync': formatInstant(context.setup, findSourceFact(context)?.syncedAt),
+  // `syncedAt` is 0 until the device's first sync.
+  'Previous sync': formatInstant(context.setup, findSourceFact(context)?.syncedAt || null),
   ...describeUpload(context),
 });
 
@@ -61,6 +62,9 @@ const DESCRIBERS: Record<FindingCode, ((context: EvidenceContext) => Evidence) |
   truckRevoked: truck.describeRevocation,
   truckExpired: truck.describeExpiry,
   wrongTruck: truck.describeTruckMismatch,
+  repeatedPlate: truck.describeRepeatedPlate,
+  repeatedReceipt: trip.describeRepeatedReceipt,
+  noPhotos: trip.describePaperEntry,
   overlap: trip.describeEarlierTrip,
   backEmpty: trip.describeEarlierTrip,
   awayFromSite: trip.describeSiteDistance,

@@ -93,46 +93,58 @@ test('on a quiet project, the end of access arrives without waiting', async () =
   await vi.waitFor(() => expect(sessionOf(tower).current).toBeNull(), 30_000);
 });
 
+/** A WebSocket to a server that announces a change every five seconds. */
+class BusyProjectSocket {
+  static CONNECTING = 0;
+  static OPEN = 1;
+  static CLOSING = 2;
+  static CLOSED = 3;
+  readyState = BusyProjectSocket.OPEN;
+  onopen = () => {};
+  onclose: (event: object) => void = () => {};
+  onmessage: (event: { data: string }) => void = () => {};
+  constructor() {
+    queueMicrotask(() => this.onopen());
+  }
+  send(text: string) {
+    const { type, id } = JSON.parse(text);
+    const emitMessage = (message: object) => this.onmessage({ data: JSON.stringify(message) });
+    const announceChange = () => {
+      if (this.readyState === BusyProjectSocket.CLOSED) return;
+      world.clock.after(5 * SECOND, announceChange);
+      emitMessage({ type: 'next', id, payload: { data: { onTicketChanged: {} } } });
+    };
+    if (type === 'connection_init') queueMicrotask(() => emitMessage({ type: 'connection_ack' }));
+    if (type === 'subscribe') world.clock.after(5 * SECOND, announceChange);
+  }
+  close(code: number) {
+    this.readyState = BusyProjectSocket.CLOSED;
+    this.onclose({ code, reason: '' });
+  }
+}
+
+async function subscribeUntilThrottled(phone: Phone) {
+  Object.assign(phone.link.port, { WebSocket: BusyProjectSocket });
+  phone.restart();
+  await world.pass(10 * MINUTE);
+  expect(takeCalls(phone).length).toBeGreaterThan(60);
+}
+
 test('on a busy project, pulls fall back to about one a minute', async () => {
   const { tower } = await newCrew();
-  const open = new Set<ChattySocket>();
-  /** A server that announces a change every five seconds. */
-  class ChattySocket {
-    static CONNECTING = 0;
-    static OPEN = 1;
-    static CLOSING = 2;
-    static CLOSED = 3;
-    readyState = ChattySocket.OPEN;
-    onopen = () => {};
-    onclose: (event: object) => void = () => {};
-    onmessage: (event: { data: string }) => void = () => {};
-    constructor() {
-      open.add(this);
-      queueMicrotask(() => this.onopen());
-    }
-    send(text: string) {
-      const { type, id } = JSON.parse(text);
-      const say = (message: object) => this.onmessage({ data: JSON.stringify(message) });
-      const announce = () => {
-        if (!open.has(this)) return;
-        world.clock.after(5 * SECOND, announce);
-        say({ type: 'next', id, payload: { data: { onTicketChanged: {} } } });
-      };
-      if (type === 'connection_init') queueMicrotask(() => say({ type: 'connection_ack' }));
-      if (type === 'subscribe') world.clock.after(5 * SECOND, announce);
-    }
-    close(code: number) {
-      open.delete(this);
-      this.onclose({ code, reason: '' });
-    }
-  }
-  Object.assign(tower.link.port, { WebSocket: ChattySocket });
-  tower.restart();
-  await world.pass(10 * MINUTE);
-  expect(takeCalls(tower).length).toBeGreaterThan(60);
+  await subscribeUntilThrottled(tower);
   await world.pass(60 * MINUTE);
 
-  const pulls = takeCalls(tower).length;
-  expect(pulls).toBeGreaterThanOrEqual(60);
-  expect(pulls).toBeLessThan(85);
+  const pullCount = takeCalls(tower).length;
+  expect(pullCount).toBeGreaterThanOrEqual(60);
+  expect(pullCount).toBeLessThan(70);
+});
+
+test('on a busy project, a save pushes at once without a pull', async () => {
+  const { loader, truckId, load } = await newCrew();
+  await subscribeUntilThrottled(loader);
+  await load(loader, truckId);
+  await world.pass(SECOND);
+
+  expect(takeCalls(loader)).toEqual(['Push']);
 });

@@ -1,13 +1,13 @@
-import { MINUTE, SECOND } from '@debris/core/time';
+import { HOUR, MINUTE, SECOND } from '@debris/core/time';
 import { OnTicketChanged } from '../api/documents';
 import type { Stop } from '../ports/clock';
 import type { SyncParts } from './pass';
 
 /** A project is quiet while it stays within this many changes, and one more for each minute. */
 const BURST = 60;
-/** On a busy project the phone hangs up for this long, and the regular sync does the work. */
-const REST = 10 * MINUTE;
-const BURST_AFTER_REST = 3;
+/** On a busy project the subscription stays closed for this long, and only the tick pulls. */
+const THROTTLE_DURATION = HOUR;
+const BURST_AFTER_THROTTLE = 3;
 /** A change made while the socket was opening is announced to nobody. */
 const OPENING = 2 * SECOND;
 
@@ -32,16 +32,19 @@ export function createLiveUpdates(
     prompt();
     if (allowance > 0) return;
     stop();
-    allowance = BURST_AFTER_REST;
-    countedAt += REST;
+    allowance = BURST_AFTER_THROTTLE;
+    countedAt += THROTTLE_DURATION;
   }
+
+  /** True while the subscription is closed because the project changes too often. */
+  const isThrottled = () => clock.elapsed() < countedAt;
 
   return {
     stop,
+    isThrottled,
     /** Called after every pull, which is also how a lost socket comes back. */
     follow(projectId: string): void {
-      const isResting = clock.elapsed() < countedAt;
-      if (!network.WebSocket || isResting || following?.projectId === projectId) return;
+      if (!network.WebSocket || isThrottled() || following?.projectId === projectId) return;
       stop();
       const mine = (following = { projectId, stops: [clock.after(OPENING, onChange)] });
       const { unsubscribe } = api.urql

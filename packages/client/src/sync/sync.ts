@@ -87,6 +87,13 @@ export function createSync(parts: SyncParts) {
     if (network.isOnline() && account.token()) await request(extent);
   }
 
+  function scheduleAfterSave(type: PushItem['type']): void {
+    // On a busy project every pull costs kilobytes, so only the tick pulls. Photos need a full pass.
+    const hasPhotos = outbox.photos.uploads.size > 0;
+    const skipsPull = type in FOLLOW_UPS || (live.isThrottled() && !hasPhotos);
+    schedule(skipsPull ? 'push' : 'full', FOLLOW_UPS[type] ?? AFTER_SAVE);
+  }
+
   function interrupt(): void {
     requests.abort();
     requests = new AbortController();
@@ -109,10 +116,7 @@ export function createSync(parts: SyncParts) {
       void ifOnline('full');
     }),
     system.onBackgroundTurn(() => request('full')),
-    outbox.changes.subscribe(({ saved }) => {
-      for (const type of saved)
-        schedule(type in FOLLOW_UPS ? 'push' : 'full', FOLLOW_UPS[type] ?? AFTER_SAVE);
-    }),
+    outbox.changes.subscribe(({ saved }) => saved.forEach(scheduleAfterSave)),
     account.store.subscribe((now, before) => {
       const isNewSignIn = now.signIns !== before.signIns;
       if (isNewSignIn) {

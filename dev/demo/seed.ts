@@ -1,5 +1,5 @@
-import type { Fact } from '@debris/core/facts/fact';
 import { photoKey } from '@debris/core/facts/photos';
+import { groupBy } from '@debris/core/group-by';
 import { DAY, HOUR } from '@debris/core/time';
 import type { Db } from '@debris/server/database/database';
 import { createLedger } from '@debris/server/ledger/ledger';
@@ -17,13 +17,6 @@ function develop(scene: Scene): Promise<Buffer> {
   const canvas = createCanvas(PICTURE.width, PICTURE.height);
   drawPicture(canvas.getContext('2d'), scene);
   return canvas.encode('jpeg', 80);
-}
-
-function groupBy<K>(facts: Fact[], keyOf: (fact: Fact) => K): [K, Fact[]][] {
-  return [...new Set(facts.map(keyOf))].map((key) => [
-    key,
-    facts.filter((fact) => keyOf(fact) === key),
-  ]);
 }
 
 /** Submits the demo's facts on a simulated server clock, in one batch per device and hour. */

@@ -2,6 +2,7 @@ import { rowChecker, type Candidate } from '@debris/core/billing/check-rows';
 import type { NumberedRow } from '@debris/core/billing/invoice';
 import type { Line } from '@debris/core/billing/line';
 import { pricing } from '@debris/core/billing/price';
+import { groupBy } from '@debris/core/group-by';
 import { sql } from 'kysely';
 import type { Db } from '../database/database';
 import { BILLED_TICKET, TICKET_DETAILS } from './billed-tickets';
@@ -18,14 +19,10 @@ async function readCandidates(db: Db, projectId: string, ticketNos: string[]) {
         'cents', p.approved_cents + (select coalesce(sum(c.approved_cents), 0) from ticket_credits c
                                      where c.project_id = p.project_id and c.ticket_id = p.ticket_id))
       from paid_tickets p where p.project_id = t.project_id and p.ticket_id = t.id) as paid
-    from unnest(${[...new Set(ticketNos)]}::text[]) wanted(no),
-      lateral (select * from tickets where ticket_no = wanted.no offset 0) t, ${TICKET_DETAILS}
+    from unnest(${[...new Set(ticketNos)]}::text[]) keys(no),
+      lateral (select * from tickets where ticket_no = keys.no offset 0) t, ${TICKET_DETAILS}
     where t.project_id = ${projectId} order by t.id`.execute(db);
-  const byNumber = new Map<string, Candidate[]>();
-  for (const ticket of rows) {
-    byNumber.set(ticket.ticketNo, [...(byNumber.get(ticket.ticketNo) ?? []), ticket]);
-  }
-  return byNumber;
+  return groupBy(rows, ({ ticketNo }) => ticketNo);
 }
 
 /** Sums the rows of each ticket number that has a credit on `invoice`. */

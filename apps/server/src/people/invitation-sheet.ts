@@ -1,3 +1,4 @@
+import { compareNames } from '@debris/core/compare-names';
 import { hostOf, linkTo } from '@debris/core/people/access-code';
 import { drawQr } from '@debris/core/people/qr-drawing';
 import { ROLE_LABELS } from '@debris/core/permissions';
@@ -10,8 +11,8 @@ import type { LiveCode } from './codes';
 type Invitation = LiveCode & { code: string };
 
 const CARD = { width: 270, height: 180, padding: 14 };
-const ACROSS = 2;
-const PER_PAGE = 8;
+const COLUMN_COUNT = 2;
+const CARDS_PER_PAGE = 8;
 const QR_SIDE = 108;
 
 function drawCard(pdf: Pdf, serverUrl: string, invitation: Invitation): void {
@@ -43,26 +44,28 @@ function drawCard(pdf: Pdf, serverUrl: string, invitation: Invitation): void {
     .fill('black');
 }
 
-/** Cards to cut apart and hand out, in order of name. */
-export async function invitationSheet(
+/** Returns a PDF with one card per invitation, sorted by `displayName`. */
+export async function renderInvitationSheet(
   serverUrl: string,
   invitations: Invitation[],
 ): Promise<Buffer> {
   const pdf = createDocument('Invitations');
-  const { compare } = new Intl.Collator('en-US', { numeric: true });
-  const inOrder = invitations.toSorted((a, b) => compare(a.displayName, b.displayName));
-  for (const [index, invitation] of inOrder.entries()) {
-    const place = index % PER_PAGE;
-    if (index > 0 && place === 0) pdf.addPage();
+
+  const sortedInvitations = invitations.toSorted((a, b) =>
+    compareNames(a.displayName, b.displayName),
+  );
+  for (const [index, invitation] of sortedInvitations.entries()) {
+    const indexOnPage = index % CARDS_PER_PAGE;
+    if (index > 0 && indexOnPage === 0) pdf.addPage();
     const { left, top } = pdf.page.margins;
     pdf.save();
     pdf.translate(
-      left + (place % ACROSS) * CARD.width,
-      top + Math.floor(place / ACROSS) * CARD.height,
+      left + (indexOnPage % COLUMN_COUNT) * CARD.width,
+      top + Math.floor(indexOnPage / COLUMN_COUNT) * CARD.height,
     );
     drawCard(pdf, serverUrl, invitation);
     pdf.restore();
-    // Phones keep syncing while a long sheet is drawn.
+    // Yield to the event loop so that a long sheet does not block sync requests.
     await setImmediate();
   }
   pdf.end();

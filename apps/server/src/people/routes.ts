@@ -6,7 +6,7 @@ import { requireMember } from '../accounts/access';
 import { checked, Refusal } from '../errors';
 import type { Routes } from '../services';
 import { hashOfCode, liveCodes } from './codes';
-import { invitationSheet } from './invitation-sheet';
+import { renderInvitationSheet } from './invitation-sheet';
 
 const paramsSchema = z.object({ projectId: id });
 
@@ -40,7 +40,7 @@ export const peopleRoutes: Routes = async (app, { db, now }) => {
       if (invitations.length === 0) {
         throw new Refusal('NOT_FOUND', 'These invitations are used or expired.');
       }
-      const sheet = await invitationSheet(serverUrl, invitations);
+      const sheet = await renderInvitationSheet(serverUrl, invitations);
       return reply.type('application/pdf').header('cache-control', 'no-store').send(sheet);
     },
   });

@@ -25,3 +25,6 @@ export function formatDecimal(value: number, decimals: number): string {
   const whole = digits.slice(0, point).replace(/\B(?=(\d{3})+$)/g, ',');
   return `${value < 0 ? '-' : ''}${whole}${decimals > 0 ? '.' : ''}${digits.slice(point)}`;
 }
+
+/** Rounds `value` and groups its thousands: 1234.5 is `1,235`. */
+export const formatInteger = (value: number): string => formatDecimal(Math.round(value), 0);

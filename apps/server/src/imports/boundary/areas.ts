@@ -1,3 +1,5 @@
+import { compareNames } from '@debris/core/compare-names';
+import { groupBy } from '@debris/core/group-by';
 import { squareMilesOf, type LoosePolygon } from '@debris/core/places/boundary-shapes';
 import type { Shape } from './geojson';
 
@@ -38,32 +40,22 @@ function nameOf(shape: Shape): string {
   return hasLetters(key) ? textAt(shape, key) : `${key} ${textAt(shape, key)}`;
 }
 
-function groupBy(shapes: Shape[], keyOf: (shape: Shape, index: number) => string) {
-  const groups = new Map<string, Shape[]>();
-  shapes.forEach((shape, index) => {
-    const key = keyOf(shape, index);
-    const group = groups.get(key) ?? [];
-    group.push(shape);
-    groups.set(key, group);
-  });
-  return [...groups];
-}
-
 /**
- * The pieces of one county differ only in numbers, such as their size. A county and a city of one
- * name differ in some text too, which then tells them apart.
+ * Splits `shapes`, which share `name`, by a text property that differs, such as county or city.
+ * Shapes that differ only in numeric properties are parts of one area.
  */
-function tellApart(name: string, namesakes: Shape[]): [string, Shape[]][] {
-  const differing = [...new Set(namesakes.flatMap(keysOf))].filter(
+function disambiguateShapes(name: string, shapes: Shape[]): [string, Shape[]][] {
+  const differingKeys = [...new Set(shapes.flatMap(keysOf))].filter(
     (key) =>
-      namesakes.some(({ properties }) => typeof properties[key] === 'string') &&
-      new Set(namesakes.map((shape) => textAt(shape, key))).size > 1,
+      shapes.some(({ properties }) => typeof properties[key] === 'string') &&
+      new Set(shapes.map((shape) => textAt(shape, key))).size > 1,
   );
   const key =
-    differing.find((it) => namesakes.every((shape) => isWords(textAt(shape, it)))) ?? differing[0];
-  if (key === undefined) return [[name, namesakes]];
-  return groupBy(namesakes, (shape) => textAt(shape, key)).flatMap(([mark, shapes]) =>
-    tellApart(mark ? `${name} (${mark})` : name, shapes),
+    differingKeys.find((it) => shapes.every((shape) => isWords(textAt(shape, it)))) ??
+    differingKeys[0];
+  if (key === undefined) return [[name, shapes]];
+  return [...groupBy(shapes, (shape) => textAt(shape, key))].flatMap(([value, group]) =>
+    disambiguateShapes(value ? `${name} (${value})` : name, group),
   );
 }
 
@@ -72,15 +64,19 @@ const getFillPolygons = ({ polygons, hasUnassignedHoles }: Shape) =>
   hasUnassignedHoles ? [polygons.flat()] : polygons;
 
 /** The areas that an admin can choose among, in order of name. */
-export function areasOf(shapes: Shape[]): Area[] {
-  const withGround = shapes.filter(({ polygons }) => polygons.length > 0);
-  const { compare } = new Intl.Collator('en-US', { numeric: true });
-  return groupBy(withGround, (shape, index) => nameOf(shape) || `Area ${index + 1}`)
-    .flatMap(([name, namesakes]) => tellApart(name, namesakes))
+export function listAreas(shapes: Shape[]): Area[] {
+  const polygonShapes = shapes.filter(({ polygons }) => polygons.length > 0);
+
+  const shapesByName = groupBy(
+    polygonShapes,
+    (shape, index) => nameOf(shape) || `Area ${index + 1}`,
+  );
+  return [...shapesByName]
+    .flatMap(([name, group]) => disambiguateShapes(name, group))
     .map(([name, pieces]) => ({
       name,
       squareMiles: squareMilesOf(pieces.flatMap(({ polygons }) => polygons)),
       polygons: pieces.flatMap(getFillPolygons),
     }))
-    .sort((a, b) => compare(a.name, b.name));
+    .sort((a, b) => compareNames(a.name, b.name));
 }

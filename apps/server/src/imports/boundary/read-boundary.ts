@@ -1,19 +1,18 @@
 import { MAX_AREAS, type BoundaryPreview, type ImportChoices } from '@debris/core/imports/preview';
+import { formatInteger } from '@debris/core/input/decimal';
 import { LIMITS } from '@debris/core/limits';
 import { countVertices, type Boundary } from '@debris/core/places/boundary';
 import { shapeBoundary, type LoosePolygon } from '@debris/core/places/boundary-shapes';
 import { UnreadableFile } from '../import-file';
-import { areasOf } from './areas';
+import { listAreas } from './areas';
 import { shapesIn } from './formats';
 import { assertDegrees } from './projection';
-
-const grouped = (count: number) => count.toLocaleString('en-US');
 
 function assertCorners(polygons: LoosePolygon[], limit: number) {
   const corners = countVertices(polygons);
   if (corners <= limit) return;
   throw new UnreadableFile(
-    `This boundary has ${grouped(corners)} corners, and the limit is ${grouped(LIMITS.boundaryVertices)}. Choose fewer areas, or ask for a simplified file.`,
+    `This boundary has ${formatInteger(corners)} corners, and the limit is ${formatInteger(LIMITS.boundaryVertices)}. Choose fewer areas, or ask for a simplified file.`,
   );
 }
 
@@ -30,7 +29,7 @@ function join(polygons: LoosePolygon[]): Boundary {
 
 export function readBoundary(bytes: Uint8Array, choices: ImportChoices = {}): BoundaryPreview {
   const shapes = shapesIn(bytes);
-  const areas = areasOf(shapes);
+  const areas = listAreas(shapes);
   const lines = shapes.reduce((sum, shape) => sum + shape.lines, 0);
   const points = shapes.reduce((sum, shape) => sum + shape.points, 0);
   if (areas.length === 0) {
@@ -41,7 +40,7 @@ export function readBoundary(bytes: Uint8Array, choices: ImportChoices = {}): Bo
   }
   if (areas.length > MAX_AREAS) {
     throw new UnreadableFile(
-      `This file has ${grouped(areas.length)} areas, and the limit is ${grouped(MAX_AREAS)}. Export only those that you need.`,
+      `This file has ${formatInteger(areas.length)} areas, and the limit is ${formatInteger(MAX_AREAS)}. Export only those that you need.`,
     );
   }
   assertDegrees(areas.flatMap(({ polygons }) => polygons));

@@ -1,4 +1,4 @@
-import { formatDecimal } from '@debris/core/input/decimal';
+import { formatInteger } from '@debris/core/input/decimal';
 import { isUnitWork, KINDS } from '@debris/core/tickets/work';
 import type { Day } from '@debris/core/time';
 import { createReportLayout } from '../../pdf/report-layout';
@@ -7,8 +7,6 @@ import { drawCells, drawSignatures } from '../../pdf/title-block';
 import { readSnapshot, type SnapshotSource } from '../snapshot';
 import { readDailySummary, type TotalRow } from './daily-summary';
 import { formatLongDay, formatKindQuantity, PAYABLE_RULE_NOTE } from './formatting';
-
-const formatCount = (value: number) => formatDecimal(value, 0);
 
 const defineNumberColumn = <Row>(
   title: string,
@@ -22,13 +20,13 @@ const defineNumberColumn = <Row>(
 });
 
 const TOTAL_COLUMNS: Column<TotalRow>[] = [
-  defineNumberColumn('Tickets this day', ({ ofDay }) => formatCount(ofDay.tickets)),
+  defineNumberColumn('Tickets this day', ({ ofDay }) => formatInteger(ofDay.tickets)),
   defineNumberColumn(
     'Quantity this day',
     ({ kind, ofDay }) => formatKindQuantity(kind, ofDay.quantity),
     1.2,
   ),
-  defineNumberColumn('Tickets to date', ({ toDate }) => formatCount(toDate.tickets)),
+  defineNumberColumn('Tickets to date', ({ toDate }) => formatInteger(toDate.tickets)),
   defineNumberColumn(
     'Quantity to date',
     ({ kind, toDate }) => formatKindQuantity(kind, toDate.quantity),
@@ -54,7 +52,7 @@ export async function renderDailyReport(source: SnapshotSource, day: Day): Promi
 
   const buildCountCell = (label: string, value: number) => ({
     label,
-    value: formatCount(value),
+    value: formatInteger(value),
     large: true,
   });
   drawCells(layout, [
@@ -73,7 +71,7 @@ export async function renderDailyReport(source: SnapshotSource, day: Day): Promi
   layout.setHeading('Totals');
   await drawTable(layout, [defineKindColumn(3.4), ...TOTAL_COLUMNS], kinds, () => 'total');
   if (kinds.length === 0) layout.drawNote('No ticket counts on or before this day.');
-  const flagged = `Counted on this day but flagged and not yet reviewed: ${formatCount(statusCounts.flagged)}.`;
+  const flagged = `Counted on this day but flagged and not yet reviewed: ${formatInteger(statusCounts.flagged)}.`;
   layout.drawNote(statusCounts.flagged > 0 ? `${PAYABLE_RULE_NOTE} ${flagged}` : PAYABLE_RULE_NOTE);
 
   async function drawBreakdown(title: string, subtotals: TotalRow[]) {
@@ -114,8 +112,8 @@ export async function renderDailyReport(source: SnapshotSource, day: Day): Promi
       },
       { title: 'Contractor', getText: ({ contractor }) => contractor, span: 2.5 },
       defineKindColumn(1.25),
-      defineNumberColumn('Tickets', ({ tickets }) => formatCount(tickets), 0.8),
-      defineNumberColumn('Counted', ({ counted }) => formatCount(counted), 0.8),
+      defineNumberColumn('Tickets', ({ tickets }) => formatInteger(tickets), 0.8),
+      defineNumberColumn('Counted', ({ counted }) => formatInteger(counted), 0.8),
       defineNumberColumn(
         'Quantity',
         ({ kind, quantity }) => formatKindQuantity(kind, quantity),
@@ -130,9 +128,9 @@ export async function renderDailyReport(source: SnapshotSource, day: Day): Promi
     layout,
     [
       { title: 'Monitor', getText: ({ name }) => name, span: 4.2 },
-      defineNumberColumn('Loads opened', ({ loaded }) => formatCount(loaded), 1.2),
-      defineNumberColumn('Loads closed', ({ closed }) => formatCount(closed), 1.2),
-      defineNumberColumn('Unit tickets', ({ units }) => formatCount(units), 1.2),
+      defineNumberColumn('Loads opened', ({ loaded }) => formatInteger(loaded), 1.2),
+      defineNumberColumn('Loads closed', ({ closed }) => formatInteger(closed), 1.2),
+      defineNumberColumn('Unit tickets', ({ units }) => formatInteger(units), 1.2),
     ],
     monitors,
   );

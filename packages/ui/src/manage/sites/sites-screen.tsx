@@ -1,3 +1,4 @@
+import { compareNames } from '@debris/core/compare-names';
 import type { Site } from '@debris/core/setup/rows';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Plus from 'lucide-react-native/icons/plus';
@@ -22,8 +23,6 @@ import { describeSite } from './describe-site';
 import { siteCircle } from './site-circle';
 
 const SEARCH_ABOVE = 8;
-/** On Hermes, `localeCompare` with options constructs a collator for every comparison. */
-const nameCollator = new Intl.Collator('en-US', { numeric: true });
 
 function SitesMap({ sites, onOpen }: { sites: Site[]; onOpen(site: Site): void }) {
   const boundary = useBoundary();
@@ -56,7 +55,7 @@ export function SitesScreen() {
   const sites = useMemo(
     () =>
       [...setup.sites.values()].sort(
-        (a, b) => Number(b.active) - Number(a.active) || nameCollator.compare(a.name, b.name),
+        (a, b) => Number(b.active) - Number(a.active) || compareNames(a.name, b.name),
       ),
     [setup.sites],
   );

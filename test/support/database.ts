@@ -1,18 +1,33 @@
 import { randomBytes } from 'node:crypto';
-import { userInfo } from 'node:os';
 import pg from 'pg';
+import { DEFAULT_DATABASE_URL } from '../../dev/host/database';
 
-/** The address of another database on the PostgreSQL that `DATABASE_URL` names. */
-function addressOf(database: string): string {
-  const local = `postgres://${process.env.PGUSER ?? userInfo().username}@127.0.0.1:5432`;
-  return Object.assign(new URL(process.env.DATABASE_URL ?? local), { pathname: database }).href;
+/** `DATABASE_URL` with its database name replaced. The one that it names need not exist. */
+function getDatabaseUrl(name: string): string {
+  const url = new URL(process.env.DATABASE_URL || DEFAULT_DATABASE_URL);
+  url.pathname = name;
+  return url.href;
 }
 
-/** Runs a statement outside any scratch database, such as one that copies or cuts one off. */
-export async function administer(statement: string): Promise<void> {
-  const client = new pg.Client(addressOf('postgres'));
-  await client.connect();
-  await client.query(statement).finally(() => client.end());
+/** Runs `statement` in the `postgres` maintenance database and returns its rows. */
+export async function administer(statement: string) {
+  const client = new pg.Client({
+    connectionString: getDatabaseUrl('postgres'),
+    connectionTimeoutMillis: 30_000,
+  });
+  try {
+    await client.connect();
+    return (await client.query(statement)).rows;
+  } finally {
+    await client.end();
+  }
+}
+
+/** Identifies the scratch databases of one test run. `npm test` sets `TEST_RUN_ID`. */
+const getNamePrefix = () => `debris_test_${process.env.TEST_RUN_ID ?? 'single'}_`;
+
+async function dropDatabase(name: string): Promise<void> {
+  await administer(`drop database if exists ${name} with (force)`);
 }
 
 export interface ScratchDatabase {
@@ -21,15 +36,19 @@ export interface ScratchDatabase {
   drop(): Promise<void>;
 }
 
-/** An empty database, or a copy of one that nobody is connected to. */
-export async function createScratchDatabase(copyOf?: ScratchDatabase): Promise<ScratchDatabase> {
-  const name = `debris_test_${randomBytes(6).toString('hex')}`;
+/** Creates an empty database, or a copy of `template`, which must have no connections. */
+export async function createScratchDatabase(template?: ScratchDatabase): Promise<ScratchDatabase> {
+  const name = getNamePrefix() + randomBytes(6).toString('hex');
   await administer(
-    `create database ${name} encoding 'UTF8' template ${copyOf?.name ?? 'template0'}`,
+    `create database ${name} encoding 'UTF8' template ${template?.name ?? 'template0'}`,
   );
-  return {
-    name,
-    url: addressOf(name),
-    drop: () => administer(`drop database if exists ${name} with (force)`),
-  };
+  return { name, url: getDatabaseUrl(name), drop: () => dropDatabase(name) };
+}
+
+/** Drops the scratch databases of this test run that a failed setup or a killed worker left. */
+export async function dropRemainingDatabases(): Promise<void> {
+  const rows = await administer(
+    `select datname from pg_database where starts_with(datname, '${getNamePrefix()}')`,
+  );
+  for (const { datname } of rows) await dropDatabase(datname);
 }

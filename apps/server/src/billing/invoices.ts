@@ -65,3 +65,13 @@ export async function readInvoice(db: Db, projectId: string, id: string): Promis
   if (!invoice) throw new Refusal('NOT_FOUND', 'This project has no such invoice.');
   return invoice;
 }
+
+/** Returns the bytes of the file that `invoice` was imported from. */
+export async function readOriginalFile(db: Db, invoice: Invoice): Promise<Uint8Array> {
+  const { file } = await db
+    .selectFrom('invoices')
+    .select('file')
+    .where('id', '=', invoice.id)
+    .executeTakeFirstOrThrow();
+  return file;
+}

@@ -1,7 +1,7 @@
 import { CHANGED_AFTER_APPROVAL, NOT_BILLED, VERDICTS, type Line } from '@debris/core/billing/line';
 import { formatDifference } from '@debris/core/billing/money';
 import { NO_RATE, type Priced } from '@debris/core/billing/price';
-import { stringify } from 'csv-stringify/sync';
+import { serializeCsv } from '../csv';
 import type { Db } from '../database/database';
 import { changedTickets, type ChangedTicket } from './changes';
 import type { Invoice } from './invoices';
@@ -36,12 +36,10 @@ function formatHundredths(hundredths: number) {
   return hundredths < 0 ? { value, escape_formulas: false } : value;
 }
 
-const serializeCsv = (entries: Entry[]) =>
-  stringify(entries, {
+const serializeEntries = (entries: Entry[]) =>
+  serializeCsv(entries, {
     columns: Object.keys(HEADINGS),
-    record_delimiter: 'windows',
-    quoted_match: /[\n\r;\t]/,
-    escape_formulas: true,
+
     cast: { number: formatHundredths },
   });
 
@@ -83,18 +81,18 @@ const ofUnbilled = ({ ticketNo, truckNumber, quantity, price }: UnbilledTicket):
 
 /** The answer to the hauler: each row, the total, then the tickets that are no part of it. */
 export async function* resultCsv(db: Db, invoice: Invoice): AsyncIterable<string> {
-  yield `\ufeff${serializeCsv([{ ...HEADINGS, ...(invoice.approval && { approvedCents: 'Approved amount' }) }])}`;
+  yield `\ufeff${serializeEntries([{ ...HEADINGS, ...(invoice.approval && { approvedCents: 'Approved amount' }) }])}`;
   const total = { result: 'Total', amountCents: 0, approvedCents: 0 };
   for await (const lines of linesOf(db, invoice)) {
     for (const line of lines) {
       total.amountCents += line.amountCents ?? 0;
       total.approvedCents += line.approvedCents;
     }
-    yield serializeCsv(lines.map(ofLine));
+    yield serializeEntries(lines.map(ofLine));
   }
-  yield serializeCsv([total]);
+  yield serializeEntries([total]);
   for await (const tickets of changedTickets(db, invoice))
-    yield serializeCsv(tickets.map(ofChanged));
+    yield serializeEntries(tickets.map(ofChanged));
   for await (const tickets of unbilledTickets(db, invoice))
-    yield serializeCsv(tickets.map(ofUnbilled));
+    yield serializeEntries(tickets.map(ofUnbilled));
 }

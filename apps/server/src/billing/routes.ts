@@ -10,7 +10,7 @@ import { checked, Refusal } from '../errors';
 import { choicesInQuery, takeUploads } from '../imports/uploads';
 import type { Routes } from '../services';
 import { addInvoice } from './add-invoice';
-import { readInvoice } from './invoices';
+import { readInvoice, readOriginalFile } from './invoices';
 import { resultCsv } from './result-csv';
 
 const INVOICE = '/projects/:projectId/invoices/:invoiceId';
@@ -68,11 +68,7 @@ export const billingRoutes: Routes = async (app, services) => {
 
   app.get(`${INVOICE}/file`, async (request, reply) => {
     const invoice = await invoiceOf(request);
-    const { file } = await db
-      .selectFrom('invoices')
-      .select('file')
-      .where('id', '=', invoice.id)
-      .executeTakeFirstOrThrow();
+    const file = await readOriginalFile(db, invoice);
     return asDownload(reply, 'application/octet-stream').send(file);
   });
 };

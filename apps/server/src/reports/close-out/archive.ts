@@ -1,7 +1,7 @@
 import { projectRows } from '@debris/core/labels/paperwork';
 import { sql } from 'kysely';
 import { createHash } from 'node:crypto';
-import { readInvoices } from '../../billing/invoices';
+import { readInvoices, readOriginalFile } from '../../billing/invoices';
 import { readRates } from '../../billing/rates';
 import { resultCsv } from '../../billing/result-csv';
 import { readRecords } from '../../ledger/records';
@@ -73,11 +73,7 @@ async function* generateDatabaseEntries(snapshot: Snapshot, progress: ProgressCo
   for (const invoice of await readInvoices(db, projectId)) {
     if (invoice.status === 'discarded') continue;
     const directory = `invoices/${buildFileName(invoice.status, invoice.number, invoice.id)}`;
-    const { file } = await db
-      .selectFrom('invoices')
-      .select('file')
-      .where('id', '=', invoice.id)
-      .executeTakeFirstOrThrow();
+    const file = await readOriginalFile(db, invoice);
     yield createEntry(`${directory}/as-received${/\.\w{1,4}$/.exec(invoice.fileName) ?? ''}`, [
       file,
     ]);

@@ -1,4 +1,4 @@
-import { balanceOf } from '@debris/core/office/site-balance';
+import { getSiteBalance } from '@debris/core/office/site-balance';
 import type { Kind } from '@debris/core/tickets/work';
 import { addDays, dayOf } from '@debris/core/time';
 import type { Db } from '../database/database';
@@ -45,7 +45,7 @@ async function readFigures(db: Db, projectId: string, now: number) {
     sites: await sharesBy('disposalSiteId'),
     contractors: await sharesBy('contractor'),
     days: await readTotals(db, projectId, ['day', 'debrisTypeId'], charted),
-    balances: temporarySites.map(({ id }) => balanceOf(id, flows)),
+    balances: temporarySites.map(({ id }) => getSiteBalance(id, flows)),
     quietPhones: await readQuietPhones(db, projectId, now),
   };
 }

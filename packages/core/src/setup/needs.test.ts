@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { shapeBoundary } from '../places/boundary-shapes';
-import { isFarFromProject, projectNeeds } from './needs';
+import { isFarFromProject, listProjectNeeds } from './needs';
 
 const rows = (...list) => new Map(list.map((row, id) => [id, { active: true, ...row }]));
 
@@ -11,7 +11,7 @@ function unmet(work, ...sites) {
     debrisTypes: rows({}),
     members: rows({}, {}),
   };
-  return projectNeeds(setup, true).flatMap(({ need, met }) => (met ? [] : need));
+  return listProjectNeeds(setup, true).flatMap(({ need, met }) => (met ? [] : need));
 }
 
 test('the sites that a project needs follow from its kinds of work', () => {

@@ -1,35 +1,54 @@
 import { isOutside, type Boundary } from '../places/boundary';
 import { nearestCorner } from '../places/boundary-corners';
 import { METRES_PER_MILE, metresBetween, type Point } from '../places/point';
-import { HAULED_RULES } from '../tickets/work';
+import { HAULED_RULES, isUnitWork, type HauledWork, type Work } from '../tickets/work';
 import type { Setup } from './rows';
 
-export type Need =
-  | 'boundary'
-  | 'loadingSite'
-  | 'disposalSite'
-  | 'temporarySite'
-  | 'finalSite'
-  | 'debrisType'
-  | 'crew';
+const SITE_PREDICATES = {
+  loadingSite: HAULED_RULES.load.startsAt,
+  disposalSite: HAULED_RULES.load.endsAt,
+  temporarySite: HAULED_RULES.haulOut.startsAt,
+  finalSite: HAULED_RULES.haulOut.endsAt,
+};
+type SiteNeed = keyof typeof SITE_PREDICATES;
 
-/** What the project's kinds of work need before the first ticket, and whether each is there. */
-export function projectNeeds(setup: Setup, hasBoundary: boolean): { need: Need; met: boolean }[] {
-  const inUse = <T extends { active: boolean }>(rows: ReadonlyMap<string, T>) =>
-    [...rows.values()].filter(({ active }) => active);
-  const sites = inUse(setup.sites);
-  const { work } = setup.project;
-  const { load, haulOut } = HAULED_RULES;
-  const needs: [need: Need, applies: boolean, met: boolean][] = [
-    ['boundary', true, hasBoundary],
-    ['loadingSite', work.some((kind) => kind !== 'haulOut'), sites.some(load.startsAt)],
-    ['disposalSite', work.includes('load') && !work.includes('haulOut'), sites.some(load.endsAt)],
-    ['temporarySite', work.includes('haulOut'), sites.some(haulOut.startsAt)],
-    ['finalSite', work.includes('haulOut'), sites.some(haulOut.endsAt)],
-    ['debrisType', true, inUse(setup.debrisTypes).length > 0],
-    ['crew', true, inUse(setup.members).length > 1],
+export type Need = 'boundary' | SiteNeed | 'debrisType' | 'crew';
+
+const SITE_NEEDS_BY_WORK: Record<HauledWork, SiteNeed[]> = {
+  load: ['loadingSite', 'disposalSite'],
+  haulOut: ['temporarySite', 'finalSite'],
+};
+const UNIT_WORK_SITE_NEEDS: SiteNeed[] = ['loadingSite'];
+
+function listSiteNeeds(projectWork: readonly Work[]): SiteNeed[] {
+  const needs = new Set(
+    projectWork.flatMap((work) =>
+      isUnitWork(work) ? UNIT_WORK_SITE_NEEDS : SITE_NEEDS_BY_WORK[work],
+    ),
+  );
+  // A final site also satisfies `disposalSite`.
+  if (needs.has('finalSite')) needs.delete('disposalSite');
+  return (Object.keys(SITE_PREDICATES) as SiteNeed[]).filter((need) => needs.has(need));
+}
+
+const listActiveRows = <Row extends { active: boolean }>(rows: ReadonlyMap<string, Row>) =>
+  [...rows.values()].filter(({ active }) => active);
+
+/** Returns the prerequisites of the project's first ticket, and whether each is met. */
+export function listProjectNeeds(
+  setup: Setup,
+  hasBoundary: boolean,
+): { need: Need; met: boolean }[] {
+  const sites = listActiveRows(setup.sites);
+  return [
+    { need: 'boundary', met: hasBoundary },
+    ...listSiteNeeds(setup.project.work).map((need) => ({
+      need,
+      met: sites.some(SITE_PREDICATES[need]),
+    })),
+    { need: 'debrisType', met: listActiveRows(setup.debrisTypes).length > 0 },
+    { need: 'crew', met: listActiveRows(setup.members).length > 1 },
   ];
-  return needs.filter(([, applies]) => applies).map(([need, , met]) => ({ need, met }));
 }
 
 const FARTHEST_HAUL_MILES = 200;

@@ -1,4 +1,4 @@
-import { projectNeeds, type Need } from '@debris/core/setup/needs';
+import { listProjectNeeds, type Need } from '@debris/core/setup/needs';
 import Archive from 'lucide-react-native/icons/archive';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import { useMemo } from 'react';
@@ -75,7 +75,7 @@ export function ManageScreen() {
   const setup = useSetup();
   const boundary = useBoundary();
   const { project } = setup;
-  const needs = projectNeeds(setup, boundary !== null);
+  const needs = listProjectNeeds(setup, boundary !== null);
   const unmet = needs.filter(({ met }) => !met);
   const isClosed = project.status === 'closed';
   const ground = useMemo(

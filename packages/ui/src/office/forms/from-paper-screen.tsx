@@ -1,7 +1,7 @@
 import { missingHalves, paperFormSchema, type PaperContext } from '@debris/core/office/from-paper';
 import { formatPoint } from '@debris/core/places/coordinates';
+import { hauledWorkOf } from '@debris/core/scan/sites';
 import type { Ticket } from '@debris/core/tickets/ticket';
-import { ticketNoOf } from '@debris/core/tickets/ticket-id';
 import { HAULED_RULES, HAULED_WORK, KINDS } from '@debris/core/tickets/work';
 import { dayOf, formatTime } from '@debris/core/time';
 import { useSelector } from '@tanstack/react-form';
@@ -17,9 +17,9 @@ import { useNav, type ScreenProps } from '../../navigation/route';
 import { TicketHeadline } from '../../tickets/ticket-fields';
 import { TicketLoader } from '../../tickets/ticket-loader';
 import { debrisOptions, kindOptions, truckOptions } from '../options';
-import { SearchTickets } from '../ticket-pages';
 import { MeasureFields, measureValues } from './measure-fields';
 import { BLANK_END, PaperEndFields } from './paper-end-fields';
+import { assertUnusedNumber } from './unused-number';
 
 /** A tower that scanned the load copy has already told most of the load. */
 function startingValues(ticket: Ticket | null, timeZone: string) {
@@ -64,15 +64,7 @@ function PaperForm(record: Pick<PaperContext, 'ticket' | 'facts'>) {
     }),
     defaultValues,
     async onSubmit({ ticketId, facts }) {
-      if (!opening.ticket) {
-        const filter = { number: ticketNoOf(project.shortCode, ticketId) };
-        const { searchTickets } = await api.query(SearchTickets, { projectId: project.id, filter });
-        if (searchTickets.tickets.length > 0) {
-          throw new Error(
-            `${filter.number} is already on record. Find it in Search to see what it lacks.`,
-          );
-        }
-      }
+      if (!opening.ticket) await assertUnusedNumber(api, project, ticketId);
       await recorder.recordMany(facts.map((body) => ({ id: ids[body.type], body })));
       if (opening.ticket) nav.goBack();
       else nav.replace('OfficeTicket', { ticketId });
@@ -108,7 +100,7 @@ function PaperForm(record: Pick<PaperContext, 'ticket' | 'facts'>) {
       )}
       {missing.load && (
         <Section title="Loading" gap="l">
-          {project.work.includes('haulOut') && (
+          {hauledWorkOf(setup).some((hauledWork) => hauledWork !== 'load') && (
             <form.AppField name="work">
               {(f) => <f.Choice label="Kind of work" options={kindOptions(HAULED_WORK)} />}
             </form.AppField>

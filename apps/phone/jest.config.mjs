@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 /** Packages that may ship only ES modules or untranspiled source. */
 const TRANSFORMED = [
   '@?(react-native|expo)[^/]*',
-  '@react-navigation|standard-navigation|@sentry|@maplibre',
+  '@react-navigation|standard-navigation|@sentry|@maplibre|yocto-queue',
   ...['core', 'client', 'ui'].flatMap((name) => {
     const manifest = readFileSync(new URL(`../../packages/${name}/package.json`, import.meta.url));
     return Object.keys(JSON.parse(manifest).dependencies);

@@ -32,15 +32,16 @@ test('a newcomer hauls a load on the dev page, then another by paper with no sig
     screen.getByRole('tablist').waitFor({ timeout: 60_000 });
   await started(loader);
 
-  async function load() {
+  async function loadTruck() {
     await loader.holdTag();
     await loader.choose('Vegetative');
     await loader.press('Save');
     await loader.press('Print and write tag');
     await expect(tag).toContainText('Open ticket');
+    await expect(loader.screen.getByRole('button', { name: 'Reprint' })).toBeVisible();
   }
 
-  await load();
+  await loadTruck();
   await tower.holdTag();
   await tower.choose('80');
   await tower.press('Save');
@@ -53,7 +54,7 @@ test('a newcomer hauls a load on the dev page, then another by paper with no sig
   await tower.set('Signal', 'No signal');
   await page.getByRole('button', { name: 'Truck 102' }).click();
   await loader.press('Next truck');
-  await load();
+  await loadTruck();
 
   await page.reload();
   await started(tower);
@@ -64,8 +65,11 @@ test('a newcomer hauls a load on the dev page, then another by paper with no sig
   await tower.press('Scan paper');
   await tower.choose('50');
   await tower.press('Save');
-  await tower.holdTag();
   await tower.press('Print and write tag');
+  await expect(tower.screen.getByRole('button', { name: 'Skip the tag' })).toBeVisible();
+  await tower.holdTag();
+  await expect(tag).toHaveText('Truck 102 No ticket');
+  await expect(tower.desk.getByRole('button', { name: 'Lift' })).toBeHidden();
   await expect(tower.label).toHaveAccessibleName(/26\.5 CY/);
   await expect(tower.label).toHaveAccessibleName(/Zone 1 Downtown/);
 

@@ -10,6 +10,14 @@ interface Control {
   label: string;
   fair: Choices;
   troubled: Choices;
+  getHint?(conditions: Conditions): string | null;
+}
+
+function getPositionHint({ position }: Conditions): string | null {
+  const isDefault = [PLACES.curb, PLACES.tower].some(
+    ({ lat, lng }) => lat === position?.lat && lng === position.lng,
+  );
+  return position && !isDefault ? 'A long haul done in seconds is flagged for its speed.' : null;
 }
 
 const { ready, ...printerFaults } = PRINTER_CONDITIONS;
@@ -26,6 +34,7 @@ const CONTROLS: Control[] = [
       Object.values(SITES).map(({ name, lat, lng }) => [name, { position: { lat, lng } }]),
     ),
     troubled: { 'Outside the county': { position: PLACES.outside }, 'No fix': { position: null } },
+    getHint: getPositionHint,
   },
   {
     label: 'Accuracy',
@@ -69,7 +78,8 @@ const holds = (now: Conditions, choice?: Partial<Conditions>) =>
 
 export function ConditionControls({ phone }: { phone: PhoneControls }) {
   const now = useStore(phone.conditions);
-  return CONTROLS.map(({ label, fair, troubled }) => {
+  return CONTROLS.map(({ label, fair, troubled, getHint }) => {
+    const hint = getHint?.(now);
     const choices = { ...fair, ...troubled };
     const chosen = Object.keys(choices).find((name) => holds(now, choices[name])) ?? '';
     return (
@@ -84,6 +94,7 @@ export function ConditionControls({ phone }: { phone: PhoneControls }) {
             <option key={name}>{name}</option>
           ))}
         </select>
+        {hint && <small>{hint}</small>}
       </label>
     );
   });

@@ -1,3 +1,4 @@
+import { TAG_PROMPTS } from '@debris/client/tags/tag-sessions';
 import type { Role } from '@debris/core/permissions';
 import { persist } from 'zustand/middleware';
 import { createStore } from 'zustand/vanilla';
@@ -81,7 +82,14 @@ export function createDesk(demo: Demo) {
     holdTagTo(role: Role) {
       liftTag();
       const { phones, tags, inHand } = store.getState();
-      phones[role]?.nfc.hold(tags[inHand]!.tag);
+      const nfc = phones[role]?.nfc;
+      const { tag } = tags[inHand]!;
+      // A tag held for a pending write is removed afterwards, or Scan would read it as the next truck.
+      if (nfc?.waiting() === TAG_PROMPTS.write) {
+        void nfc.tap(tag);
+        return;
+      }
+      void nfc?.hold(tag);
       store.setState({ heldTo: role });
     },
     showPaperTo(role: Role, { zpl }: Printout) {

@@ -12,9 +12,9 @@ const WITH_ADMIN: Role[] = ['loadMonitor', 'disposalMonitor', 'admin'];
 
 const STEPS = [
   ['Load', 'Press Hold tag under the loading monitor’s phone.'],
-  ['Ticket', 'Choose a debris type and Save. Then print and write the tag.'],
-  ['Dump', 'Hold it to the disposal monitor’s phone, choose how full, and Save.'],
-  ['Go further', 'Cut the signal and haul again, or certify a truck onto a spare tag.'],
+  ['Ticket', 'Pick a debris type, Save, Print and write tag, then Next truck.'],
+  ['Dump', 'Hold tag under the disposal monitor’s. Pick how full, Save, Print.'],
+  ['Go further', 'Haul with no signal, or certify a truck onto a spare tag.'],
 ];
 
 function DeskPage({ demo, desk }: { demo: Demo; desk: Desk }) {
@@ -26,7 +26,7 @@ function DeskPage({ demo, desk }: { demo: Demo; desk: Desk }) {
     <main className="desk">
       <header>
         <h1>Debris Operations Field</h1>
-        <p>The real app and server, with simulated hardware</p>
+        <p>The real app and server, with simulated hardware. A reload signs each phone in.</p>
         <button onClick={() => setShowsAdmin(!showsAdmin)}>
           {showsAdmin ? 'Certifier’s phone' : 'Admin’s phone'}
         </button>

@@ -1,4 +1,5 @@
 import { createClient } from '@debris/client/client';
+import { ClientError } from '@debris/client/client-error';
 import type { ClientPorts } from '@debris/client/ports';
 import { createApp } from '@debris/ui';
 import { registerRootComponent } from 'expo';
@@ -12,18 +13,23 @@ declare global {
   }
 }
 
-/** Does what a monitor does on the first morning, through a client without a screen. */
+/** Signs in and pulls the project through a headless client, unless a user is signed in already. */
 async function signIn(ports: ClientPorts, account: NonNullable<PhoneProfile['account']>) {
   const client = createClient(ports);
-  if (!client.session.store.getState().user) {
+  try {
+    if (client.session.store.getState().user) return;
     await client.session.signIn(account.email, account.password);
-    if (account.projectId) {
-      client.session.selectProject(account.projectId);
-      await client.sync.syncNow();
-    }
+    if (!account.projectId) return;
+    client.session.selectProject(account.projectId);
+    await client.sync.syncNow();
+  } catch (error) {
+    // For example, the demo password was changed in the app. The app then starts on Sign-in.
+    if (!(error instanceof ClientError)) throw error;
+    console.warn(`Automatic sign-in as ${account.email} failed: ${error.message}`);
+  } finally {
+    client.stop();
+    await ports.storage.flush();
   }
-  client.stop();
-  await ports.storage.flush();
 }
 
 export async function startPhone(name: string): Promise<PhoneControls> {

@@ -214,4 +214,16 @@
       width: 240px;
     }
   }
+
+  @media (max-width: 800px) {
+    > header,
+    .steps,
+    dialog[open] {
+      flex-wrap: wrap;
+    }
+    > header > p,
+    .steps li {
+      flex-basis: 100%;
+    }
+  }
 }

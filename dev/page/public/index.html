@@ -20,6 +20,14 @@
       #root {
         display: flex;
       }
+      #root:empty::before {
+        margin: auto;
+        color: #3a4a5e;
+        font:
+          17px system-ui,
+          sans-serif;
+        content: 'Starting…';
+      }
     </style>
   </head>
   <body>

@@ -3,6 +3,9 @@
   --scale: 0.7;
   --side: 146px;
   --height: clamp(640px, (100vh - 292px) / var(--scale), 760px);
+  @media (max-width: 420px) {
+    --side: calc(100vw - 272px);
+  }
   @media (min-width: 1420px) {
     --scale: 0.8;
     --side: 148px;
@@ -78,6 +81,11 @@
     }
     .caps {
       padding-left: 4px;
+    }
+    small {
+      padding-left: 4px;
+      font-size: 11px;
+      line-height: 1.25;
     }
     select {
       width: 100%;

@@ -23,10 +23,11 @@ async function main() {
   const { url: metroUrl } = await startMetro();
   const bundle = () => fetchBundle(metroUrl);
   const photoFolder = fileURLToPath(new URL('../.data/photos', import.meta.url));
-  const [{ pageUrl }] = await Promise.all([
+  const [{ pageUrl, staleDemoAdvice }] = await Promise.all([
     startDemo({ databaseUrl, photoFolder, port, bundler: { metroUrl, bundle } }),
     bundle(),
   ]);
+  if (staleDemoAdvice) console.log(staleDemoAdvice);
   console.log(`Ready. Ctrl-C stops it.\n${pageUrl}/`);
 }
 

@@ -1,9 +1,11 @@
 import { photoKey } from '@debris/core/facts/photos';
 import { codeOf } from '@debris/core/findings/finding';
 import { ALL_KINDS } from '@debris/core/tickets/work';
+import { DAY } from '@debris/core/time';
 import { passwords } from '@debris/server/accounts/passwords';
 import { afterAll, expect, test } from 'vitest';
 import { startServer } from '../../test/support/server';
+import { getStaleDemoAdvice } from '../host/stale-demo';
 import { fakeTokens } from '../stand-ins/fake-tokens';
 import { DEMO_PASSWORD, demoPasswords } from './passwords';
 import { seedDemo } from './seed';
@@ -33,6 +35,15 @@ test('the server takes the whole demo, once', async () => {
     const jpeg = await server.photos.get(photoKey(projectId, id));
     expect(jpeg.toString('hex', 0, 3)).toBe('ffd8ff');
   }
+});
+
+test.each([
+  [0, null],
+  [2, expect.stringContaining('drop its database')],
+])('advises a new demo only if it is stale: %i days old', async (dayCount, expectedAdvice) => {
+  const projectId = await seedDemo(server);
+  const now = server.now() + dayCount * DAY;
+  expect(await getStaleDemoAdvice(server.db, projectId, now)).toEqual(expectedAdvice);
 });
 
 test('the demo password opens no account on a production server', async () => {

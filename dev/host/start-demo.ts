@@ -11,6 +11,7 @@ import { seedDemo } from '../demo/seed';
 import { fakeTokens } from '../stand-ins/fake-tokens';
 import { serveOfficeBuild } from './office-build';
 import { createPageServer, type Bundler } from './page-server';
+import { getStaleDemoAdvice } from './stale-demo';
 
 export const HOST = '127.0.0.1';
 
@@ -57,6 +58,7 @@ export async function startDemo({ databaseUrl, photoFolder, port, bundler }: Set
 
   return {
     serverUrl,
+    staleDemoAdvice: await getStaleDemoAdvice(db, projectId, parts.now()),
     pageUrl: await page.listen({ host: HOST, port }),
     async stop() {
       await page.close();

@@ -1,3 +1,4 @@
+import { groupBy } from '@debris/core/group-by';
 import type { Ticket } from '@debris/core/tickets/ticket';
 import { checkTrips, tripTime } from '@debris/core/tickets/trips';
 import { dequal } from 'dequal/lite';
@@ -78,16 +79,6 @@ function indexById(tickets: Ticket[]): Map<string, Ticket> {
   return new Map(tickets.map((ticket) => [ticket.id, ticket]));
 }
 
-function groupByTruck(tickets: Iterable<Ticket>): Iterable<Ticket[]> {
-  const groups = new Map<string | null, Ticket[]>();
-  for (const ticket of tickets) {
-    const group = groups.get(ticket.truckId);
-    if (group) group.push(ticket);
-    else groups.set(ticket.truckId, [ticket]);
-  }
-  return groups.values();
-}
-
 /**
  * Checks `derived` against the adjacent trips of the same trucks. Returns a revision for each
  * ticket that differs from its stored row, and for each neighbour whose findings changed.
@@ -111,7 +102,8 @@ export async function checkWithNeighbours(
   const recheckedIds = new Set([...derived, ...affected].map(({ id }) => id));
   const storedById = indexById([...stored, ...affected]);
   const revisions: Revision[] = [];
-  for (const truckTrips of groupByTruck(trips.values())) {
+  const tripsByTruck = groupBy(trips.values(), ({ truckId }) => truckId);
+  for (const truckTrips of tripsByTruck.values()) {
     for (const after of checkTrips(truckTrips)) {
       const before = storedById.get(after.id);
       if (recheckedIds.has(after.id) && !dequal(before, after)) revisions.push({ before, after });

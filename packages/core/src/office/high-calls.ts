@@ -1,3 +1,4 @@
+import { groupBy } from '../group-by';
 import { addDays, type Day } from '../time';
 import { plainName } from '../trucks/summary';
 
@@ -48,14 +49,6 @@ const added = (tallies: CallTally[]): CallTally => ({
   sumOfSquares: total(tallies.map(({ sumOfSquares }) => sumOfSquares)),
 });
 
-function grouped(tallies: readonly CallTally[], keyOf: (tally: CallTally) => string) {
-  const groups = new Map<string, CallTally[]>();
-  for (const tally of tallies) {
-    if (!groups.get(keyOf(tally))?.push(tally)) groups.set(keyOf(tally), [tally]);
-  }
-  return groups;
-}
-
 function median(values: number[]): number {
   const sorted = [...values].sort((a, b) => a - b);
   return ((sorted[(sorted.length - 1) >> 1] ?? 0) + (sorted[sorted.length >> 1] ?? 0)) / 2;
@@ -79,16 +72,16 @@ const LIKENESSES = [
 /** Sets each monitor's calls against the other monitors' calls on like loads. */
 export function compareCalls(tallies: readonly CallTally[]): CallComparison[] {
   const monitorsBySort = new Map<string, CallTally[]>();
-  for (const [sort, alike] of LIKENESSES.flatMap((sortOf) => [...grouped(tallies, sortOf)])) {
-    const monitors = [...grouped(alike, ({ monitorId }) => monitorId).values()].map(added);
+  for (const [sort, alike] of LIKENESSES.flatMap((sortOf) => [...groupBy(tallies, sortOf)])) {
+    const monitors = [...groupBy(alike, ({ monitorId }) => monitorId).values()].map(added);
     const counted = monitors.filter(({ calls }) => calls >= FEWEST_FOR_AVERAGE);
     monitorsBySort.set(sort, counted);
   }
 
-  return [...grouped(tallies, ({ monitorId }) => monitorId)].flatMap(([monitorId, theirs]) => {
+  return [...groupBy(tallies, ({ monitorId }) => monitorId)].flatMap(([monitorId, theirs]) => {
     const peersIn = (sort: string) =>
       monitorsBySort.get(sort)?.filter((peer) => peer.monitorId !== monitorId) ?? [];
-    const sorts = grouped(
+    const sorts = groupBy(
       theirs,
       (tally) => LIKENESSES.map((of) => of(tally)).find((sort) => peersIn(sort).length > 0) ?? '',
     );
@@ -127,7 +120,7 @@ interface DailyComparison extends MonitorDay {
 const getGap = ({ average, others }: CallComparison) => average - others;
 
 function compareByDay(tallies: readonly CallTally[]): DailyComparison[] {
-  const talliesByDay = grouped(tallies, ({ day }) => day);
+  const talliesByDay = groupBy(tallies, ({ day }) => day);
   return [...talliesByDay.keys()].sort().flatMap((day) => {
     const dayTallies = talliesByDay.get(day) ?? [];
     const comparisons = compareCalls(dayTallies);

@@ -1,3 +1,4 @@
+import { compareNames } from '@debris/core/compare-names';
 import { debrisName, memberName, siteName } from '@debris/core/facts/timeline';
 import type { Kind } from '@debris/core/tickets/work';
 import type { Day } from '@debris/core/time';
@@ -7,7 +8,7 @@ import { readContractorNames } from '../../ledger/contractor-names';
 import { readTotals } from '../../ledger/totals';
 import { ticketCondition } from '../../office/ticket-condition';
 import type { Snapshot } from '../snapshot';
-import { compareKinds, compareNames } from './formatting';
+import { compareKinds } from './formatting';
 
 interface Sum {
   tickets: number;

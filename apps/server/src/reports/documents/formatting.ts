@@ -11,7 +11,5 @@ export const formatLongDay = (day: Day): string =>
 export const formatKindQuantity = (kind: Kind, quantity: number): string =>
   formatQuantity(quantity, KINDS[kind].unit);
 
-export const { compare: compareNames } = new Intl.Collator('en-US', { numeric: true });
-
 export const compareKinds = (a: { kind: Kind }, b: { kind: Kind }): number =>
   ALL_KINDS.indexOf(a.kind) - ALL_KINDS.indexOf(b.kind);

@@ -1,3 +1,4 @@
+import { compareNames } from '@debris/core/compare-names';
 import {
   debrisName,
   measureText,
@@ -16,13 +17,7 @@ import { createReportLayout } from '../../pdf/report-layout';
 import { drawTable } from '../../pdf/table';
 import { drawCells, drawSignatures } from '../../pdf/title-block';
 import { readSnapshot, type Snapshot, type SnapshotSource } from '../snapshot';
-import {
-  compareKinds,
-  compareNames,
-  formatLongDay,
-  formatKindQuantity,
-  PAYABLE_RULE_NOTE,
-} from './formatting';
+import { compareKinds, formatLongDay, formatKindQuantity, PAYABLE_RULE_NOTE } from './formatting';
 
 /** A longer list could overflow the page. Each row still names its monitor. */
 const MAX_LISTED_MONITORS = 30;

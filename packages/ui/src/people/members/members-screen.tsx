@@ -1,3 +1,4 @@
+import { compareNames } from '@debris/core/compare-names';
 import { MAX_NEW_MEMBERS, newMemberSchema } from '@debris/core/people/new-member';
 import { ROLE_LABELS } from '@debris/core/permissions';
 import type { Member } from '@debris/core/setup/rows';
@@ -23,8 +24,6 @@ import { matches } from '../matches';
 import { MemberScreen } from './member-screen';
 import { isInvited, MemberStatus, statusOf } from './member-status';
 import { useInvitations } from './use-invitations';
-
-const byName = new Intl.Collator('en-US', { numeric: true });
 
 function PrintInvitations({ members }: { members: Member[] }) {
   const { add, print } = useInvitations();
@@ -52,8 +51,7 @@ export function MembersScreen({ params }: ScreenProps<'Members'>) {
   const members = useMemo(
     () =>
       [...setup.members.values()].sort(
-        (a, b) =>
-          Number(b.active) - Number(a.active) || byName.compare(a.displayName, b.displayName),
+        (a, b) => Number(b.active) - Number(a.active) || compareNames(a.displayName, b.displayName),
       ),
     [setup.members],
   );

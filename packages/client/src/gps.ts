@@ -77,6 +77,20 @@ export function createGpsWatcher({ location, clock }: Pick<ClientPorts, 'locatio
       };
     },
 
+    /** Resolves with the first state other than `searching`. The caller must hold a `watch`. */
+    waitForResult(): Promise<Gps> {
+      return new Promise((resolve) => {
+        const unsubscribe = store.subscribe(checkState);
+        function checkState() {
+          const gps = current();
+          if (gps.state === 'searching') return;
+          unsubscribe();
+          resolve(gps);
+        }
+        checkState();
+      });
+    },
+
     /** Asks for permission again and starts the wait for a fix over. */
     retry(): void {
       end('fixes');

@@ -1,30 +1,15 @@
-import type { Client } from '@debris/client/client';
-import type { Gps } from '@debris/core/places/gps';
 import type { Point } from '@debris/core/places/point';
 import { useClient } from '../app/client-context';
 import { useDialogs } from '../kit/dialogs';
 
-function firstAnswer({ gps }: Client): Promise<Gps> {
-  const stopWatching = gps.watch();
-  return new Promise<Gps>((resolve) => {
-    const unsubscribe = gps.store.subscribe(check);
-    function check() {
-      const now = gps.current();
-      if (now.state === 'searching') return;
-      unsubscribe();
-      resolve(now);
-    }
-    check();
-  }).finally(stopWatching);
-}
-
-/** Finds the admin's position on request, so that an office browser is not asked for it unbidden. */
+/** Returns a function that reads the position. Permission is not requested until it is called. */
 export function useLocate() {
-  const client = useClient();
+  const { gps } = useClient();
   const dialogs = useDialogs();
 
   return async ({ exact }: { exact: boolean }): Promise<Point | null> => {
-    const { state, position } = await firstAnswer(client);
+    const stopWatching = gps.watch();
+    const { state, position } = await gps.waitForResult().finally(stopWatching);
     if (!position) {
       const isOff = state === 'denied' || state === 'servicesOff';
       await dialogs.tell({

@@ -1,4 +1,3 @@
-import type { Client } from '@debris/client/client';
 import type { Gps, Position } from '@debris/core/places/gps';
 import { dequal } from 'dequal/lite';
 import { useLayoutEffect, useRef } from 'react';
@@ -40,20 +39,6 @@ const OUTSIDE: Question = {
   message: 'If you continue, the ticket is flagged for review.',
 };
 
-/** The search gives up by itself, with `noFix`. */
-function afterSearch({ gps }: Client): Promise<Gps> {
-  return new Promise((resolve) => {
-    const stop = gps.store.subscribe(check);
-    function check() {
-      const now = gps.current();
-      if (now.state === 'searching') return;
-      stop();
-      resolve(now);
-    }
-    check();
-  });
-}
-
 interface Place {
   position: Position | null;
   outOfBoundary: boolean;
@@ -73,7 +58,7 @@ export function usePlaceGate(formInputs: unknown): () => Promise<Place | null> {
   });
 
   return async () => {
-    const gps = await afterSearch(client);
+    const gps = await client.gps.waitForResult();
     const { state } = gps;
     if (!nav.isFocused() || state === 'searching') return null;
     if (!dequal(formInputs, latestInputs.current)) {

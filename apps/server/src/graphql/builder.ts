@@ -4,6 +4,7 @@ import { ROLES } from '@debris/core/permissions';
 import type { Ticket } from '@debris/core/tickets/ticket';
 import { ALL_KINDS } from '@debris/core/tickets/work';
 import SchemaBuilder from '@pothos/core';
+import { z } from 'zod';
 import type { Caller } from '../accounts/caller';
 import { checked } from '../errors';
 import type { Services } from '../services';
@@ -45,17 +46,19 @@ builder.queryType();
 builder.mutationType();
 builder.subscriptionType();
 
+const compiledId = z.compile(id);
+const compiledInstant = z.compile(instant);
 const serialize = (value: unknown) => value;
 
 builder.scalarType('UUID', {
   description: 'A UUID in lower case.',
   serialize,
-  parseValue: (value) => checked(id, value),
+  parseValue: (value) => checked(compiledId, value),
 });
 builder.scalarType('Instant', {
   description: 'Milliseconds since 1970, UTC.',
   serialize,
-  parseValue: (value) => checked(instant, value),
+  parseValue: (value) => checked(compiledInstant, value),
 });
 builder.scalarType('JSON', { description: 'Any JSON value.', serialize, parseValue: serialize });
 builder.scalarType('Changes', {

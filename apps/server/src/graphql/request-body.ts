@@ -12,11 +12,13 @@ export const BODY_LIMITS = { stranger: 16_000, member: 1_000_000, admin: 8_000_0
 const NESTING_LIMIT = 32;
 const VALUES_LIMIT = 4 * LIMITS.boundaryVertices;
 
-const bodySchema = z.object({
-  query: z.string().max(BODY_LIMITS.stranger, `At most ${BODY_LIMITS.stranger} characters`),
-  variables: z.record(z.string(), z.unknown()).nullish(),
-  operationName: z.string().nullish(),
-});
+const bodySchema = z.compile(
+  z.object({
+    query: z.string().max(BODY_LIMITS.stranger, `At most ${BODY_LIMITS.stranger} characters`),
+    variables: z.record(z.string(), z.unknown()).nullish(),
+    operationName: z.string().nullish(),
+  }),
+);
 export type GraphqlBody = z.infer<typeof bodySchema>;
 
 function limitFor(caller: Caller | null): number {

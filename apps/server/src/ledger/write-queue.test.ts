@@ -9,7 +9,7 @@ import { createLedger } from './ledger';
 import { writeProject } from './project-write';
 
 /** Long enough for a batch to be computed. If it is not, the tests still pass but prove less. */
-const LOCK_DURATION_MS = 150;
+const COMPUTE_DURATION_MS = 75;
 
 const server = await startServer();
 afterAll(server.stop);
@@ -35,9 +35,11 @@ function submitFacts(sender, ...facts) {
 /** Holds the project's lock, so that `second` is computed while `first` is still uncommitted. */
 async function submitPipelinedLoads(first, second) {
   const submissions = await writeProject(server, crew.projectId, async () => {
-    const pending = [submitFacts(crew.loader, first), submitFacts(crew.loader, second)];
-    await setTimeout(LOCK_DURATION_MS);
-    return pending;
+    const firstSubmission = submitFacts(crew.loader, first);
+    await setTimeout(COMPUTE_DURATION_MS);
+    const secondSubmission = submitFacts(crew.loader, second);
+    await setTimeout(COMPUTE_DURATION_MS);
+    return [firstSubmission, secondSubmission];
   });
   await Promise.all(submissions);
 }

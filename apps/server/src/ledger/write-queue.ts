@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import type { ServerParts } from '../services';
 import type { ProjectCache } from './batch';
 import { commitWithBisection, commitWithLock } from './locked-commit';
@@ -106,7 +107,11 @@ export function createWriteQueue(parts: ServerParts, projectId: string): WriteQu
 
   async function drainQueue(): Promise<void> {
     isDraining = true;
-    while (queue.length > 0) await startCommit(dequeueBatch(queue));
+    while (queue.length > 0) {
+      // Lets the requests that arrive in this event loop iteration join the batch.
+      await setImmediate();
+      await startCommit(dequeueBatch(queue));
+    }
     isDraining = false;
   }
 

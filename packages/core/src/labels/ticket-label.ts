@@ -4,6 +4,7 @@ import { formatDecimal } from '../input/decimal';
 import type { Setup } from '../setup/rows';
 import { quantityText, type Ticket } from '../tickets/ticket';
 import { ownerPrefix } from '../tickets/ticket-id';
+import { getEndPoint } from '../tickets/trip-end';
 import { isUnitWork, KINDS, UNIT_RULES } from '../tickets/work';
 import { formatDateTime } from '../time';
 import { layOut, type LabelContent, type Row } from './layout';
@@ -13,9 +14,6 @@ import { haulerRows, nameIn, projectRows, reductionRows } from './paperwork';
 export type Copy = 'load' | 'final';
 
 export const copyOf = (ticket: Ticket): Copy => (ticket.closeAt === null ? 'load' : 'final');
-
-const pointAt = (lat: number | null, lng: number | null) =>
-  lat === null || lng === null ? null : { lat, lng };
 
 /** What the next monitor can learn from this copy. Void paper and unit work carry nothing on. */
 export function paperCodeOf(ticket: Ticket): PaperCode | null {
@@ -41,7 +39,7 @@ export function paperCodeOf(ticket: Ticket): PaperCode | null {
     siteId: loadSiteId,
     at: loadAt,
     monitorId: loadBy,
-    point: pointAt(ticket.loadLat, ticket.loadLng),
+    point: getEndPoint(ticket, 'load'),
     outOfBoundary: ticket.outOfBoundaryLoad,
     address: ticket.address,
   };

@@ -1,6 +1,7 @@
 import type { Point } from '@debris/core/places/point';
 import type { Site } from '@debris/core/setup/rows';
 import type { Ticket } from '@debris/core/tickets/ticket';
+import { getEndPoint } from '@debris/core/tickets/trip-end';
 import { colors, mapColors } from '../kit/theme';
 import type { MapMarker } from './map-provider';
 
@@ -29,9 +30,6 @@ export const siteMarker = (site: Point & Pick<Site, 'id' | 'kind'>): Marker =>
   marker(site.id, site, site.kind);
 export const positionMarker = (point: Point): Marker => marker('position', point, 'position');
 
-const pointOf = (lat: number | null, lng: number | null) =>
-  lat === null || lng === null ? null : { lat, lng };
-
 type Placed = Pick<
   Ticket,
   'id' | 'status' | `${'load' | 'close'}${'Lat' | 'Lng'}` | `outOfBoundary${'Load' | 'Close'}`
@@ -39,8 +37,8 @@ type Placed = Pick<
 
 /** Where it was loaded, and also where it was closed if that is all we know or was outside. */
 export function ticketMarkers(ticket: Placed): Marker[] {
-  const load = pointOf(ticket.loadLat, ticket.loadLng);
-  const close = pointOf(ticket.closeLat, ticket.closeLng);
+  const load = getEndPoint(ticket, 'load');
+  const close = getEndPoint(ticket, 'close');
   const lookAt = (outside: boolean) =>
     outside && ticket.status !== 'void' ? 'outside' : ticket.status;
   const markers = load ? [marker(ticket.id, load, lookAt(ticket.outOfBoundaryLoad))] : [];

@@ -9,6 +9,7 @@ import {
 import { formatDecimal } from '@debris/core/input/decimal';
 import type { Ticket } from '@debris/core/tickets/ticket';
 import { deviceCodeOf } from '@debris/core/tickets/ticket-id';
+import { getTripEnd, type TripEndName } from '@debris/core/tickets/trip-end';
 import { KINDS } from '@debris/core/tickets/work';
 import { formatDate, formatTime } from '@debris/core/time';
 import { memo } from 'react';
@@ -69,7 +70,7 @@ export const TicketHeadline = memo(function TicketHeadline({ ticket }: Props) {
 });
 
 interface EndProps {
-  end: 'load' | 'close';
+  end: TripEndName;
   siteLabel: string;
   timeLabel: string;
 }
@@ -77,23 +78,19 @@ interface EndProps {
 function EndCells({ ticket, end, siteLabel, timeLabel }: Props & EndProps) {
   const setup = useSetup();
   const { timeZone } = setup.project;
-  const siteId = end === 'load' ? ticket.loadSiteId : ticket.disposalSiteId;
-  const outside = end === 'load' ? ticket.outOfBoundaryLoad : ticket.outOfBoundaryClose;
-  const [at, lat, lng] = [ticket[`${end}At`], ticket[`${end}Lat`], ticket[`${end}Lng`]];
-  const by = ticket[`${end}By`];
-  const point = lat === null || lng === null ? null : { lat, lng };
+  const { at, monitorId, siteId, point, accuracyM, isOutside } = getTripEnd(ticket, end);
   return (
     <>
       <Cell full label={siteLabel} value={siteId && siteName(setup, siteId)} />
       <Cell label={timeLabel} value={at && formatTime(at, timeZone)}>
         {at !== null && <Text kind="hint">{formatDate(at, timeZone)}</Text>}
       </Cell>
-      <Cell label="Monitor" value={by && memberName(setup, by)} />
+      <Cell label="Monitor" value={monitorId && memberName(setup, monitorId)} />
       <Cell
         full
-        label={outside ? 'Position, outside the boundary' : 'Position'}
-        tone={outside ? 'amber' : undefined}
-        value={point && positionText(point, ticket[`${end}AccuracyM`])}
+        label={isOutside ? 'Position, outside the boundary' : 'Position'}
+        tone={isOutside ? 'amber' : undefined}
+        value={point && positionText(point, accuracyM)}
       />
     </>
   );

@@ -11,6 +11,7 @@ import { haulerRows } from '@debris/core/labels/paperwork';
 import { formatTicketStatus } from '@debris/core/reports/ticket-labels';
 import type { Setup } from '@debris/core/setup/rows';
 import { findingsAt, isPayable, quantityText, type Ticket } from '@debris/core/tickets/ticket';
+import { getTripEnd, type TripEndName } from '@debris/core/tickets/trip-end';
 import { KINDS } from '@debris/core/tickets/work';
 import { formatDate, formatDateTime } from '@debris/core/time';
 import { drawPhotos } from '../../pdf/photos';
@@ -59,16 +60,10 @@ function buildSummaryRows(ticket: Ticket, setup: Setup): Cell[][] {
 function buildTripEndRows(
   ticket: Ticket,
   setup: Setup,
-  end: 'load' | 'close',
+  end: TripEndName,
   detailCell: Cell,
 ): Cell[][] {
-  const siteId = end === 'load' ? ticket.loadSiteId : ticket.disposalSiteId;
-  const outside = end === 'load' ? ticket.outOfBoundaryLoad : ticket.outOfBoundaryClose;
-  const at = ticket[`${end}At`];
-  const lat = ticket[`${end}Lat`];
-  const lng = ticket[`${end}Lng`];
-  const monitorId = ticket[`${end}By`];
-  const point = lat === null || lng === null ? null : { lat, lng };
+  const { at, monitorId, siteId, point, accuracyM, isOutside } = getTripEnd(ticket, end);
   return [
     [
       { label: 'Time', value: at === null ? null : formatDateTime(at, setup.project.timeZone) },
@@ -78,9 +73,9 @@ function buildTripEndRows(
     [
       { ...detailCell, span: 3 },
       {
-        label: outside ? 'Position, outside the boundary' : 'Position',
-        value: point && positionText(point, ticket[`${end}AccuracyM`]),
-        tone: outside && 'amber',
+        label: isOutside ? 'Position, outside the boundary' : 'Position',
+        value: point && positionText(point, accuracyM),
+        tone: isOutside && 'amber',
         span: 2,
       },
     ],

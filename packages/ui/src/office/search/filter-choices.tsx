@@ -1,4 +1,3 @@
-import { graphql } from '@debris/client/api/graphql';
 import { FINDING_CODES, FINDINGS } from '@debris/core/findings/table';
 import {
   daySchema,
@@ -7,13 +6,12 @@ import {
   type TicketFilter,
 } from '@debris/core/office/ticket-filter';
 import { ALL_KINDS, kindsInUse, type Kind } from '@debris/core/tickets/work';
-import { plainName } from '@debris/core/trucks/summary';
-import { useQuery } from 'urql';
 import { useSetup, useTickets, useTrucks } from '../../app/use-data';
 import { useToday } from '../../app/use-now';
 import { optionsOf, type Option } from '../../kit/choice';
 import { DayPicker } from '../../kit/day-picker';
 import { Select } from '../../kit/select';
+import { buildContractorOptions, usePayableContractors } from '../contractor-options';
 import {
   byLabel,
   debrisOptions,
@@ -26,25 +24,16 @@ import {
 /** A filter as the address bar holds it, which may not be a valid one. */
 export type FilterParams = Partial<Record<keyof TicketFilter, string>>;
 
-const ListContractors = graphql(`
-  query Contractors($projectId: UUID!) {
-    contractors(projectId: $projectId)
-  }
-`);
-
 const FLAGS = [
   ...optionsOf(STANDING_LABELS),
   ...byLabel(FINDING_CODES.map((value) => ({ value, label: FINDINGS[value].title }))),
 ];
 
 /** Returns one option for each contractor, however it is spelled. `selected` keeps its spelling. */
-function useContractors(projectId: string, selected: string | undefined): Option<string>[] {
-  const [{ data }] = useQuery({ query: ListContractors, variables: { projectId } });
+function useContractors(selected: string | undefined): Option<string>[] {
   const cachedRecords = [...useTrucks().map(({ current }) => current), ...useTickets()];
   const cachedNames = new Set(cachedRecords.flatMap(({ contractor }) => contractor ?? []));
-  const names = [...cachedNames, ...(data?.contractors ?? []), ...(selected ? [selected] : [])];
-  const namesByKey = new Map(names.map((name) => [plainName(name), name]));
-  return byLabel([...namesByKey.values()].map((name) => ({ value: name, label: name })));
+  return buildContractorOptions([...cachedNames, ...usePayableContractors()], selected);
 }
 
 /** Returns the project's kinds, plus any disabled kind that a cached ticket or the filter has. */
@@ -65,7 +54,7 @@ export function FilterChoices({ params, onChange }: Props) {
   const setup = useSetup();
   const today = useToday();
   const trucks = useTrucks();
-  const contractors = useContractors(setup.project.id, params.contractor);
+  const contractors = useContractors(params.contractor);
   const kinds = useKinds(params.kind);
 
   const renderDayPicker = (name: 'from' | 'to', label: string) => (

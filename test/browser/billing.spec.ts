@@ -3,19 +3,10 @@ import { buildInvoiceCsv, createBillingClient, createTicket, voidTicket } from '
 import { workbookOf } from '../support/import-files';
 import { expectAccessible } from './support/accessible';
 import { expect, test } from './support/fixtures';
+import { getCell } from './support/locators';
+import { getButton, openScreen, selectOption } from './support/office';
 
 const DESKTOP = { viewport: 'desktop' } as const;
-
-const getButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('main').getByRole('button', { name });
-const getGroup = (page: Page, name: string) => page.getByRole('group', { name, exact: true });
-const openScreen = (page: Page, name: string) =>
-  page.getByRole('navigation').getByRole('button', { name, exact: true }).click();
-
-async function selectOption(page: Page, label: string, option: string) {
-  await getButton(page, new RegExp(`^${label}: `)).click();
-  await page.getByRole('radio', { name: option }).click();
-}
 
 async function pickInvoiceFile(page: Page, name: string, content: string | Uint8Array) {
   await openScreen(page, 'Invoices');
@@ -48,10 +39,10 @@ test('an admin saves a rate with mileage bands', async ({ server, crew, openPhon
   const { page } = await openPhone('admin', DESKTOP);
   await openScreen(page, 'Rates');
   await getButton(page, 'Add rate').click();
-  await getGroup(page, 'Band 1').getByRole('textbox', { name: 'Up to' }).fill('15');
-  await getGroup(page, 'Band 1').getByRole('textbox', { name: 'Rate' }).fill('$8.85');
+  await getCell(page, 'Band 1').getByRole('textbox', { name: 'Up to' }).fill('15');
+  await getCell(page, 'Band 1').getByRole('textbox', { name: 'Rate' }).fill('$8.85');
   await getButton(page, 'Add band').click();
-  await getGroup(page, 'Band 2').getByRole('textbox', { name: 'Rate' }).fill('9.95');
+  await getCell(page, 'Band 2').getByRole('textbox', { name: 'Rate' }).fill('9.95');
   await getButton(page, 'Save').click();
 
   await expect(page.getByRole('row', { name: 'Over 15 miles $9.95 per CY' })).toBeVisible();
@@ -85,7 +76,7 @@ test.describe('with a rate and a $318.60 ticket', () => {
     await expect(page.getByRole('table', { name: 'Differs' })).toContainText('$106.20 over');
     await expectAccessible(page);
     await approveInvoice(page, '$318.60');
-    await expect(getGroup(page, 'Approved amount')).toContainText('$318.60');
+    await expect(getCell(page, 'Approved amount')).toContainText('$318.60');
   });
 
   test('a workbook is checked with manually selected columns', async ({ openPhone }) => {
@@ -110,7 +101,7 @@ test.describe('with a rate and a $318.60 ticket', () => {
     await admin.importInvoice(buildInvoiceCsv([ticket]));
     const { page } = await openPhone('admin', DESKTOP);
     await openInvoice(page);
-    await expect(getGroup(page, 'Amount to approve')).toContainText('$318.60');
+    await expect(getCell(page, 'Amount to approve')).toContainText('$318.60');
     await voidTicket(crew, ticket);
     await approveInvoice(page, '$318.60');
     await expect(page.getByText('The amount is now $0.00')).toBeVisible();

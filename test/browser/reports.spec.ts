@@ -5,15 +5,12 @@ import { createTicket } from '../support/billing';
 import { extractPdfText, parseCsvRows } from '../support/reports';
 import { expectAccessible } from './support/accessible';
 import { expect, test } from './support/fixtures';
-
-const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
-
-const openScreen = (page: Page, name: string) =>
-  page.getByRole('navigation').getByRole('button', { name, exact: true }).click();
+import { getExactButton } from './support/locators';
+import { openScreen } from './support/office';
 
 async function downloadFile(page: Page, buttonName: string): Promise<Buffer> {
   const downloadEvent = page.waitForEvent('download');
-  await getButton(page, buttonName).click();
+  await getExactButton(page, buttonName).click();
   const download = await downloadEvent;
   return readFile(await download.path());
 }
@@ -39,7 +36,7 @@ test('an unfinished item opens a search whose export has only those tickets', as
   const { page } = await openPhone('admin', { viewport: 'desktop' });
   await openScreen(page, 'Close-out');
   await page.getByRole('button', { name: /^Open tickets/ }).click();
-  await getButton(page, 'Export').click();
+  await getExactButton(page, 'Export').click();
   await page.getByRole('radio', { name: 'CSV' }).click();
   expect(parseCsvRows(await downloadFile(page, 'Download tickets'))).toMatchObject([
     { Status: 'Open' },
@@ -53,9 +50,9 @@ test('a download in progress can be cancelled', async ({ server, crew, openPhone
   try {
     const { page } = await openPhone('admin', { viewport: 'desktop' });
     await openScreen(page, 'Close-out');
-    await getButton(page, 'Download as it stands').click();
+    await getExactButton(page, 'Download as it stands').click();
     await expect(page.getByText(/^Downloading \d+%/)).toBeVisible();
-    await getButton(page, 'Cancel').click();
+    await getExactButton(page, 'Cancel').click();
     await expect(page.getByText('Cancelled')).toBeVisible();
   } finally {
     photoRead.resolve(null);

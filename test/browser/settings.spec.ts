@@ -3,9 +3,8 @@ import { createAccount, PASSWORD } from '../support/crew';
 import { positionAt } from '../support/facts';
 import { expectAccessible } from './support/accessible';
 import { expect, test } from './support/fixtures';
+import { getCell, getExactButton } from './support/locators';
 
-const button = (within, name) => within.getByRole('button', { name, exact: true });
-const cell = (page, name) => page.getByRole('group', { name, exact: true });
 const openTab = (page, name) => page.getByRole('tab', { name }).click();
 
 async function signIn(page, email, password = PASSWORD) {
@@ -15,13 +14,13 @@ async function signIn(page, email, password = PASSWORD) {
 }
 
 async function signOut(page) {
-  await button(page, 'Sign out').click();
-  await button(page.getByRole('dialog'), 'Sign out').click();
+  await getExactButton(page, 'Sign out').click();
+  await getExactButton(page.getByRole('dialog'), 'Sign out').click();
   await expect(page.getByLabel('Password')).toBeVisible();
 }
 
 async function certify(page) {
-  await button(page, 'Certify truck').click();
+  await getExactButton(page, 'Certify truck').click();
   const fields = {
     Contractor: 'Gulf Hauling',
     'Truck number': '7',
@@ -36,11 +35,11 @@ async function certify(page) {
   })) {
     await page.getByRole('textbox', { name }).fill(value);
   }
-  await button(page, 'Take photo').click();
-  await expect(button(page, 'Enlarge Photo 1')).toBeVisible();
-  await button(page, 'Save').click();
-  await expect(cell(page, 'Status')).toContainText('Pending');
-  await button(page, 'Back').click();
+  await getExactButton(page, 'Take photo').click();
+  await expect(getExactButton(page, 'Enlarge Photo 1')).toBeVisible();
+  await getExactButton(page, 'Save').click();
+  await expect(getCell(page, 'Status')).toContainText('Pending');
+  await getExactButton(page, 'Back').click();
 }
 
 const trucksOn = async (crew) => (await crew.admin.pull()).changes.trucks ?? [];
@@ -56,13 +55,13 @@ test('the next person on a shared phone sends what the last one left', async ({
   await certify(page);
 
   await openTab(page, 'Settings');
-  await expect(cell(page, 'Pending sync')).toContainText('1');
+  await expect(getCell(page, 'Pending sync')).toContainText('1');
   await expectAccessible(page);
   await page.getByRole('button', { name: '1 saved on this phone' }).click();
   await expect(page.getByText('Certification · Truck 7')).toBeVisible();
   await expect(page.getByText('Waits for signal.')).toHaveCount(2);
   await expectAccessible(page);
-  await button(page, 'Back').click();
+  await getExactButton(page, 'Back').click();
   await signOut(page);
   await phone.set({ signal: true });
 
@@ -72,7 +71,7 @@ test('the next person on a shared phone sends what the last one left', async ({
 
   await signIn(page, (await createAccount(server)).email);
   await expect(page.getByText('Awaiting project assignment')).toBeVisible();
-  await expect(button(page, 'Create project')).toBeHidden();
+  await expect(getExactButton(page, 'Create project')).toBeHidden();
   await signOut(page);
   expect(await trucksOn(crew)).toEqual([]);
 
@@ -81,17 +80,17 @@ test('the next person on a shared phone sends what the last one left', async ({
   await expectAccessible(page);
   await page.reload();
   await page.getByRole('button', { name: /Test County.*Active.*Loading monitor/ }).click();
-  await expect(button(page, 'Up to date')).toBeVisible();
+  await expect(getExactButton(page, 'Up to date')).toBeVisible();
   expect(await trucksOn(crew)).toMatchObject([
     [{ authorId: crew.certifier.memberId, receipt: { by: crew.loader.memberId } }],
   ]);
 
   const tower = (await openPhone('disposalMonitor')).page;
   await openTab(tower, 'Trucks');
-  await expect(button(tower, 'Certify truck')).toBeHidden();
+  await expect(getExactButton(tower, 'Certify truck')).toBeHidden();
   await tower.getByRole('button', { name: /^7 27 CY/ }).click();
   await expect(tower.getByText('Flagged: Sent under another sign-in')).toBeVisible();
-  await button(tower, 'Enlarge Photo 1').click();
+  await getExactButton(tower, 'Enlarge Photo 1').click();
   await expect(tower.getByRole('dialog').getByRole('img', { name: 'Photo 1' })).toBeAttached();
 });
 
@@ -104,9 +103,9 @@ test('a sign-in that the server ended is asked for again, and loses nothing', as
   await phone.set({ signal: false });
   await certify(page);
   await openTab(page, 'Settings');
-  const deviceId = (await cell(page, 'Device ID').textContent()).replace('Device ID', '');
+  const deviceId = (await getCell(page, 'Device ID').textContent()).replace('Device ID', '');
   await openTab(page, 'Trucks');
-  await button(page, 'Certify truck').click();
+  await getExactButton(page, 'Certify truck').click();
   await page.getByRole('textbox', { name: 'Plate' }).fill('HALF DONE');
 
   await crew.admin.ask(
@@ -154,7 +153,7 @@ test('the map shows today’s tickets by status and opens the one that is tapped
   await expect(page.getByRole('dialog').getByRole('button', { name: crew.shortCode })).toHaveCount(
     2,
   );
-  await button(page, 'Close').click();
+  await getExactButton(page, 'Close').click();
   await phone.pressMap(OUTSIDE);
   await expect(page.getByRole('main')).toContainText(
     (await crew.ticket(outside.ticketId)).ticketNo,

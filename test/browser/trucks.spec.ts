@@ -1,9 +1,8 @@
 import { DAY } from '@debris/core/time';
 import { expectAccessible } from './support/accessible';
 import { blankTag, expect, test } from './support/fixtures';
+import { getCell, getExactButton } from './support/locators';
 
-const button = (within, name) => within.getByRole('button', { name, exact: true });
-const cell = (page, name) => page.getByRole('group', { name, exact: true });
 const capacity = (page) => page.getByRole('status', { name: 'Capacity' });
 
 async function fill(within, values) {
@@ -13,7 +12,7 @@ async function fill(within, values) {
 }
 
 async function addShape(page, name) {
-  await button(page, 'Add or subtract a shape').click();
+  await getExactButton(page, 'Add or subtract a shape').click();
   await page.getByRole('dialog').getByRole('radio', { name }).click();
 }
 
@@ -21,14 +20,14 @@ test('the worked examples of capacity, typed in and saved', async ({ openPhone, 
   const phone = await openPhone('certifier');
   const { page } = phone;
   await expect(page.getByText('No trucks yet')).toBeVisible();
-  await button(page, 'Certify truck').click();
+  await getExactButton(page, 'Certify truck').click();
 
   await test.step('an untouched form says what it needs', async () => {
-    await button(page, 'Save').click();
+    await getExactButton(page, 'Save').click();
     await expect(page.getByText('Required')).toHaveCount(4);
     await expect(page.getByText('1–60 ft')).toHaveCount(3);
     await expect(page.getByText('Take at least one photo')).toBeVisible();
-    await expect(button(page, 'Save')).toBeDisabled();
+    await expect(getExactButton(page, 'Save')).toBeDisabled();
   });
 
   await test.step('decimal feet', async () => {
@@ -59,19 +58,19 @@ test('the worked examples of capacity, typed in and saved', async ({ openPhone, 
     await page.getByRole('radio', { name: 'Feet and inches' }).click();
     await fill(page, { 'Length, feet': '', 'Length, inches': '360', 'Width, feet': '8' });
     await addShape(page, 'Dog box');
-    await fill(cell(page, 'Shape 1'), {
+    await fill(getCell(page, 'Shape 1'), {
       'Length, feet': '3',
       'Width, feet': '3',
       'Height, feet': '6',
     });
     await addShape(page, 'Sideboards');
-    await fill(cell(page, 'Shape 2'), { 'Height, inches': '16' });
+    await fill(getCell(page, 'Shape 2'), { 'Height, inches': '16' });
     await expect(capacity(page)).toContainText('63 CY');
-    await button(cell(page, 'Shape 1'), 'Remove this shape').click();
+    await getExactButton(getCell(page, 'Shape 1'), 'Remove this shape').click();
     await addShape(page, 'Other');
-    await button(cell(page, 'Shape 2'), 'Remove this shape').click();
+    await getExactButton(getCell(page, 'Shape 2'), 'Remove this shape').click();
     await expect(capacity(page)).toContainText('65 CY');
-    await expect(cell(page, 'Arithmetic')).toContainText('30 ft 0 in × 8 ft 0 in × 1 ft 4 in');
+    await expect(getCell(page, 'Arithmetic')).toContainText('30 ft 0 in × 8 ft 0 in × 1 ft 4 in');
   });
 
   await test.step('neither Back nor a kill loses the form', async () => {
@@ -81,26 +80,26 @@ test('the worked examples of capacity, typed in and saved', async ({ openPhone, 
       Plate: 'abc 123',
       'Driver name': 'Peña',
     });
-    await button(page, 'Take photo').click();
-    await expect(button(page, 'Save')).toBeEnabled();
-    await button(page, 'Back').click();
-    await button(page, 'Keep editing').click();
+    await getExactButton(page, 'Take photo').click();
+    await expect(getExactButton(page, 'Save')).toBeEnabled();
+    await getExactButton(page, 'Back').click();
+    await getExactButton(page, 'Keep editing').click();
     await expectAccessible(page);
     await page.reload();
     await expect(capacity(page)).toContainText('65 CY');
-    await expect(button(page, 'Enlarge Photo 1')).toBeVisible();
+    await expect(getExactButton(page, 'Enlarge Photo 1')).toBeVisible();
   });
 
-  await button(page, 'Save').click();
-  await expect(cell(page, 'Capacity')).toContainText('65 CY');
-  await expect(cell(page, 'Status')).toHaveText('StatusCertified');
+  await getExactButton(page, 'Save').click();
+  await expect(getCell(page, 'Capacity')).toContainText('65 CY');
+  await expect(getCell(page, 'Status')).toHaveText('StatusCertified');
   await expectAccessible(page);
 
   const tag = blankTag();
-  await button(page, 'Write NFC tag').click();
+  await getExactButton(page, 'Write NFC tag').click();
   await phone.hold(tag);
   await expect(page.getByRole('status').getByText('Tag written')).toBeVisible();
-  await button(page, 'Print placard').click();
+  await getExactButton(page, 'Print placard').click();
   expect(await phone.nextLabel()).toContain('T-7');
 
   const { certifications } = await crew.truck(JSON.parse(tag.text).id);
@@ -148,39 +147,39 @@ test('an admin finds, revokes, recertifies and corrects a truck', async ({
   });
 
   await test.step('revoke, with a reason', async () => {
-    await button(page, 'Revoke').click();
-    await button(dialog, 'Revoke').click();
+    await getExactButton(page, 'Revoke').click();
+    await getExactButton(dialog, 'Revoke').click();
     await expect(dialog.getByText('Required')).toBeVisible();
     await fill(dialog, { Reason: 'Sideboards removed' });
-    await button(dialog, 'Revoke').click();
+    await getExactButton(dialog, 'Revoke').click();
     await expect(page.getByText('Truck certification revoked')).toBeVisible();
     await expect(rows).toContainText('Revoked');
     await expectAccessible(page);
   });
 
   await test.step('a recertification leaves old tickets alone', async () => {
-    await button(page, 'Recertify').click();
+    await getExactButton(page, 'Recertify').click();
     await fill(page, { Plate: 'def 456', Height: '6' });
-    await button(page, 'Take photo').click();
-    await expect(button(page, 'Enlarge Photo 1')).toBeVisible();
-    await button(page, 'Save').click();
+    await getExactButton(page, 'Take photo').click();
+    await expect(getExactButton(page, 'Enlarge Photo 1')).toBeVisible();
+    await getExactButton(page, 'Save').click();
     await expect(dialog).toContainText('Plate DEF456 is already on truck 102.');
-    await button(dialog, 'Save anyway').click();
-    await expect(cell(page, 'Capacity')).toContainText('30 CY');
+    await getExactButton(dialog, 'Save anyway').click();
+    await expect(getCell(page, 'Capacity')).toContainText('30 CY');
     await expect(page.getByRole('alert')).toContainText('Capacity grew on recertification');
-    await button(page, 'Accept this certification').click();
-    await expect(cell(page, 'Status')).toHaveText('StatusCertified');
+    await getExactButton(page, 'Accept this certification').click();
+    await expect(getCell(page, 'Status')).toHaveText('StatusCertified');
     expect(await quantity()).toBe(2130);
   });
 
   await test.step('a correction recomputes them', async () => {
     await page.getByRole('button', { name: /^25 CY/ }).click();
-    await button(page, 'Correct measurements').click();
+    await getExactButton(page, 'Correct measurements').click();
     await fill(page, { Deduction: '', Reason: 'It has no dog box' });
-    await button(page, 'Save').click();
+    await getExactButton(page, 'Save').click();
     await expect(dialog).toContainText('from 25 CY to 27 CY');
-    await button(dialog, 'Recompute').click();
-    await expect(cell(page, 'Capacity')).toContainText('27 CY');
+    await getExactButton(dialog, 'Recompute').click();
+    await expect(getCell(page, 'Capacity')).toContainText('27 CY');
     await expect.poll(quantity).toBe(2300);
   });
 

@@ -2,16 +2,15 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import type { SimulatedTag } from '../../../dev/stand-ins/nfc/simulated-tag';
 import { readLabel } from '../../../dev/stand-ins/printer/printed-label';
+import { getCell, getExactButton } from './locators';
 import type { Phone } from './phone';
 
-export const button = ({ page }: Phone, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
+export const button = ({ page }: Phone, name: string | RegExp) => getExactButton(page, name);
 export const press = (phone: Phone, name: string | RegExp) => button(phone, name).click();
 export const choose = ({ page }: Phone, name: string | RegExp) =>
   page.getByRole('radio', { name, exact: true }).click();
 export const openTab = ({ page }: Phone, name: string) => page.getByRole('tab', { name }).click();
-export const cell = ({ page }: Phone, name: string) =>
-  page.getByRole('group', { name, exact: true });
+export const cell = ({ page }: Phone, name: string) => getCell(page, name);
 export const alert = ({ page }: Phone, hasText: string) =>
   page.getByRole('alert').filter({ hasText });
 export const row = ({ page }: Phone, name: string) => page.getByRole('button', { name });

@@ -95,7 +95,7 @@ export function Section({
 
 const styles = StyleSheet.create({
   grow: { flex: 1 },
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
   wrap: { flexWrap: 'wrap' },
   spread: { justifyContent: 'space-between' },
   columns: { flexDirection: 'row', flexWrap: 'wrap' },

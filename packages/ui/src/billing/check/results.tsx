@@ -17,6 +17,9 @@ import type { Check } from './documents';
 import { useResults, type Result } from './use-results';
 
 const MIN_TILE_WIDTH = 260;
+const MAX_COLUMN_COUNT = Math.floor(size.page / MIN_TILE_WIDTH);
+
+const useTileWidth = () => MIN_TILE_WIDTH * useWindowDimensions().fontScale;
 
 interface TileProps {
   result: Result;
@@ -26,7 +29,7 @@ interface TileProps {
 
 function ResultTile({ result: { label, tone, count, amount }, selected, onPress }: TileProps) {
   const wide = useWide();
-  const flexBasis = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
+  const flexBasis = useTileWidth();
   return (
     <Tap
       aria-current={selected}
@@ -43,6 +46,14 @@ function ResultTile({ result: { label, tone, count, amount }, selected, onPress 
       {!wide && <Icon of={ChevronRight} color="softInk" />}
     </Tap>
   );
+}
+
+/** Fills the last row with empty cells, so that its tiles keep the width of those above. */
+function TileSpacers() {
+  const flexBasis = useTileWidth();
+  return Array.from({ length: MAX_COLUMN_COUNT - 1 }, (_, index) => (
+    <View key={index} style={[styles.spacer, { flexBasis }]} />
+  ));
 }
 
 /** A tile for each result. The selected one is listed below in a wide window, otherwise in a sheet. */
@@ -80,6 +91,7 @@ export function Results({ invoiceKey, check }: { invoiceKey: InvoiceKey; check: 
               onPress={() => setSelectedKey(result.key)}
             />
           ))}
+          <TileSpacers />
         </View>
       </View>
       {selectedResult && wide && <Section title={selectedResult.label}>{detail}</Section>}
@@ -116,6 +128,7 @@ const styles = StyleSheet.create({
     borderColor: colors.rule,
     borderLeftColor: 'transparent',
   },
+  spacer: { flexGrow: 1, flexShrink: 1 },
   tileText: { flex: 1, gap: space.xs },
   selected: { borderLeftColor: colors.blue, backgroundColor: colors.blueTint },
 });

@@ -36,6 +36,7 @@ const ALLOWED_CALLERS = {
   closeMoved: ADMIN,
   edit: ADMIN,
   noted: [],
+  certificationNoted: [],
 };
 
 /** Builds one item of each type, by `author`, about the records of `target`. */
@@ -85,6 +86,11 @@ function buildItems(author, target) {
     }),
     edit: author.edit('site', randomUUID(), SITE_VALUES.curb),
     noted: buildFact('noted', { ticketId, finding: 'projectClosed' }),
+    certificationNoted: buildFact('certificationNoted', {
+      truckId,
+      certificationId,
+      finding: 'projectClosed',
+    }),
   };
 }
 

@@ -70,7 +70,11 @@ export function simulateMonth(seed: string, { admin, certifier, loaders, towers 
   }
 
   const fleet = Array.from({ length: TRUCKS }, (_, n) =>
-    certifier.facts.certified({ at: FIRST_MORNING - HOUR, contractor: `Contractor ${n % 3}` }),
+    certifier.facts.certified({
+      at: FIRST_MORNING - HOUR,
+      contractor: `Contractor ${n % 3}`,
+      plate: `FL ${n}`,
+    }),
   );
   const planted = new Map<string, FindingCode[]>();
 
@@ -111,10 +115,10 @@ export function simulateMonth(seed: string, { admin, certifier, loaders, towers 
 
   const days = Array.from({ length: DAYS }, (_, day): Fact[] => {
     if (day === RECERTIFYING.day) {
-      for (const [n, { truckId, contractor }] of fleet.entries()) {
+      for (const [n, { truckId, contractor, plate }] of fleet.entries()) {
         const bed = bedOf(18, 8, n === RECERTIFYING.truck ? 6 : 5, 2);
         const at = FIRST_MORNING + day * DAY - HOUR;
-        fleet[n] = certifier.facts.certified({ at, truckId, contractor, bed });
+        fleet[n] = certifier.facts.certified({ at, truckId, contractor, plate, bed });
       }
     }
     const trips = fleet.flatMap((_, truck) =>

@@ -24,10 +24,10 @@ create table causes (
   primary key (project_id, cause)
 ) with (fillfactor = 50);
 
--- These two findings are about another ticket, so by subject each would be a group of one.
+-- These findings are about another ticket, so by subject each would be a group of one.
 create function causes_of(findings text[]) returns setof text language sql immutable
 begin atomic
-  select distinct regexp_replace(finding, '^(overlap|backEmpty):.*', '\1')
+  select distinct regexp_replace(finding, '^(overlap|backEmpty|repeatedReceipt):.*', '\1')
   from unnest(findings) finding;
 end;
 
@@ -50,6 +50,16 @@ create trigger count_changed_causes after update on tickets for each row
 insert into causes
 select project_id, cause, count(*) from tickets, causes_of(findings) cause
 where findings <> '{}' group by project_id, cause;
+
+-- Each site and receipt number that a ticket has had, with `tickets.seq` when it was first seen.
+create table scale_receipts (
+  project_id uuid not null,
+  receipt_key text collate "C" not null,
+  ticket_id uuid not null,
+  seq bigint not null,
+  primary key (project_id, receipt_key, ticket_id)
+);
+create index on scale_receipts (project_id, receipt_key, seq);
 
 create table dealt_with (
   project_id uuid not null,

@@ -5,6 +5,7 @@ import { requireMember } from '../accounts/access';
 import type { Db } from '../database/database';
 import { checked } from '../errors';
 import { builder, type Context } from '../graphql/builder';
+import { checkDuplicates } from '../office/duplicates';
 import { readChanged, readChangedInvoices } from './changes';
 import { decide, type Request } from './decide';
 import {
@@ -73,7 +74,10 @@ builder.queryFields((t) => {
       type: SummaryType,
       args: ofInvoice,
       resolve: (_root, args, context) =>
-        reading(context, args, (db, invoice) => summarise(linesOf(db, invoice))),
+        reading(context, args, async (db, invoice) => {
+          await checkDuplicates(context.services, invoice.projectId);
+          return summarise(linesOf(db, invoice));
+        }),
     }),
     invoiceLines: t.field({
       description: 'The next 50 rows with one verdict.',

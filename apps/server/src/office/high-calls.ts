@@ -1,5 +1,3 @@
-import { FACT_FORMAT } from '@debris/core/facts/envelope';
-import type { Fact } from '@debris/core/facts/fact';
 import {
   compareCalls,
   DAYS_COMPARED,
@@ -9,11 +7,9 @@ import {
 } from '@debris/core/office/high-calls';
 import { addDays, MINUTE, type Day } from '@debris/core/time';
 import { sql } from 'kysely';
-import { randomUUID } from 'node:crypto';
 import type { Db } from '../database/database';
-import { writeProject } from '../ledger/project-write';
-import { appendServerFacts } from '../ledger/server-facts';
 import type { ServerParts } from '../services';
+import { appendNotes, NOTES_PER_TRANSACTION } from './append-notes';
 import { readProgress, saveProgress } from './progress';
 import { readProject } from './read-project';
 import { ticketCondition, type SearchedProject } from './ticket-condition';
@@ -22,8 +18,6 @@ type Parts = Pick<ServerParts, 'db' | 'now'>;
 
 /** A few changes cannot move an average, so they wait a while for company. */
 const DUE_AFTER = { changes: 25, time: 5 * MINUTE };
-const NOTES_PER_TRANSACTION = 500;
-const SERVER = { memberId: '00000000-0000-0000-0000-000000000000', deviceId: 'SRVR' };
 
 const callsOf = (project: SearchedProject, from: Day, to: Day) =>
   sql`${ticketCondition(project, { from, to, status: 'closed' }, 0)} and percent_full is not null`;
@@ -54,25 +48,10 @@ async function noteCalls(parts: Parts, project: SearchedProject, { monitorId, da
     where ${callsOf(project, day, day)} and close_by = ${monitorId}
       and ${finding} <> all(findings) and not (data -> 'accepted')::jsonb ? ${finding}
     limit ${NOTES_PER_TRANSACTION}`;
-  let more = (await unnoted.execute(parts.db)).rows.length > 0;
-  while (more) {
-    more = await writeProject(parts, project.id, async (write) => {
-      const { at, projectId, trx } = write;
-      // Read again under the lock, since another server may have been first.
-      const { rows } = await unnoted.execute(trx);
-      const by = { authorId: SERVER.memberId, deviceId: SERVER.deviceId };
-      const envelope = { v: FACT_FORMAT, projectId, ...by, at, offset: 0, syncedAt: at } as const;
-      const notes = rows.map(({ id }): Fact => ({
-        id: randomUUID(),
-        ...envelope,
-        type: 'noted',
-        ticketId: id,
-        finding,
-      }));
-      await appendServerFacts(write, SERVER, notes);
-      return rows.length === NOTES_PER_TRANSACTION;
-    });
-  }
+  await appendNotes(parts, project.id, async (db) => {
+    const { rows } = await unnoted.execute(db);
+    return rows.map(({ id }) => ({ type: 'noted', ticketId: id, finding }));
+  });
 }
 
 /** Compares the tower monitors again in each week whose calls have changed. */

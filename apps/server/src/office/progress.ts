@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { Db } from '../database/database';
 
-type Job = 'search' | 'calls';
+type Job = 'search' | 'calls' | 'duplicates';
 
 interface Progress {
   /** Tickets numbered after `done`, up to `latest`, have changed since the job last ran. */

@@ -6,6 +6,7 @@ import { z } from 'zod';
 import { requireMember } from '../accounts/access';
 import { checked } from '../errors';
 import { builder } from '../graphql/builder';
+import { checkDuplicates } from './duplicates';
 import { checkCalls, readTowerCalls } from './high-calls';
 import { readProject } from './read-project';
 import { readCauses } from './review-queue';
@@ -64,6 +65,7 @@ builder.queryFields((t) => ({
       requireMember(caller, projectId, 'readOffice');
       const { db, now } = services;
       await checkCalls(services, projectId);
+      await checkDuplicates(services, projectId);
       return {
         causes: await readCauses(db, await readProject(db, projectId), now()),
         setAside: await countSetAside(db, projectId),

@@ -1,5 +1,6 @@
 import { MINUTE } from '@debris/core/time';
 import type { Routes } from '../services';
+import { checkDuplicates } from './duplicates';
 import { checkCalls } from './high-calls';
 import { extendSearchHours } from './search-hours';
 
@@ -13,6 +14,7 @@ export const officeUpkeep: Routes = async (app, services) => {
   async function catchUp(): Promise<void> {
     for (const { id } of await db.selectFrom('projects').select('id').execute()) {
       await checkCalls(services, id).catch(reportError);
+      await checkDuplicates(services, id).catch(reportError);
       await extendSearchHours(db, id, now());
     }
   }

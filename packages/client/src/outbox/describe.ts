@@ -6,6 +6,7 @@ const FACT_NAMES: Record<FactType, string> = {
   certified: 'Certification',
   certificationCorrected: 'Correction',
   certificationReviewed: 'Review',
+  certificationNoted: 'Note',
   revoked: 'Revocation',
   tagBound: 'New tag',
   placardPrinted: 'Placard print',

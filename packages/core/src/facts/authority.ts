@@ -8,6 +8,7 @@ const NEEDS: Record<FactType, Action | null> = {
   revoked: 'revoke',
   certificationCorrected: 'review',
   certificationReviewed: 'review',
+  certificationNoted: null,
   opened: 'openTicket',
   closed: 'closeTicket',
   tagWritten: 'updateTag',
@@ -30,3 +31,5 @@ export function isFieldFact(fact: FactBody): boolean {
   const action = actionFor(fact);
   return action !== null && !isAdminOnly(action);
 }
+
+export const isServerFactType = (type: FactType): boolean => NEEDS[type] === null;

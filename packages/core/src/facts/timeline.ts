@@ -11,6 +11,7 @@ import { formatDateTime } from '../time';
 import { capacityOf } from '../trucks/capacity';
 import { reductionsOf } from '../trucks/reductions';
 import type { Rating } from '../trucks/truck';
+import { isServerFactType } from './authority';
 import type { Fact, FactOf, FactType } from './fact';
 import { happenedAt, historyOf, recordedAt } from './history';
 import type { Correction } from './ticket-facts';
@@ -180,6 +181,7 @@ function wordsFor(fact: Fact, history: Fact[], setup: Setup): Words {
     }
     case 'closeMoved':
       return [`Close moved to ${ticketNoOf(setup.project.shortCode, fact.toTicketId)}`, reason];
+    case 'certificationNoted':
     case 'noted':
       return ['Noted for review', ...titlesOf([fact.finding])];
   }
@@ -198,7 +200,7 @@ export function timelineOf(facts: readonly Fact[], setup: Setup): TimelineEntry[
       at: recordedAt(fact),
       title,
       details: [...lines, sender].flatMap((line) => line || []),
-      by: fact.type === 'noted' ? 'Automatic check' : memberName(setup, fact.authorId),
+      by: isServerFactType(fact.type) ? 'Automatic check' : memberName(setup, fact.authorId),
       deviceCode: deviceCodeOf(fact.deviceId),
       receivedAt: fact.receipt?.at ?? null,
     };

@@ -38,4 +38,6 @@ export const TRUCK_FACTS = [
     accepted: z.array(findingSchema).min(1).max(50),
     note: text(LIMITS.reason).optional(),
   }),
+  /** Written only by the server, for a finding that involves another truck. */
+  fact('certificationNoted', { certificationId: id, finding: findingSchema }),
 ] as const;

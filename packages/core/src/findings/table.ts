@@ -89,6 +89,19 @@ export const FINDINGS = {
     'Recorded under an id already in use',
     'A different record arrived earlier under the same id or number, as from a copied phone or a ticket entered from paper. Both are kept.',
   ),
+  repeatedReceipt: hold(
+    'Scale receipt used twice',
+    'Another ticket at this site came in with the same scale receipt number, so both may be for one weighing.',
+  ),
+  noPhotos: hold(
+    'No before and after photos',
+    'It was entered from paper without both photos, which an auditor will ask for.',
+  ),
+  repeatedPlate: flag(
+    'Plate certified twice',
+    'Another truck already had this plate. One truck with two certifications can carry two tickets for one load.',
+    'confirm',
+  ),
   sharedId: flag(
     'Shares its number or id',
     'Another record has the same ticket number or id, as from a copied phone. Both are kept.',

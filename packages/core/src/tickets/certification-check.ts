@@ -5,6 +5,10 @@ import { hasExpired, inForceAt, revocationAt, type Rating, type Truck } from '..
 const sameRating = (a: Rating, b: Rating) =>
   a.capacityCy === b.capacityCy && a.handLoaded === b.handLoaded && a.noTailgate === b.noTailgate;
 
+/** True for a certification's finding that every ticket loaded under it inherits. */
+const appliesToTickets = (finding: Finding) =>
+  holds(finding) || ['capacityGrew', 'repeatedPlate'].includes(codeOf(finding));
+
 interface Loading {
   truckId: string;
   truck: Truck | null;
@@ -30,7 +34,7 @@ export function checkCertification({ truckId, truck, claimed, loadAt, at, accept
   const missing: Finding = `missingCertification:${claimed?.certificationId ?? truckId}`;
   if (!truck || !onRecord) return { summary: claimed ?? null, findings: [missing] };
 
-  const findings = onRecord.findings.filter((f) => holds(f) || codeOf(f) === 'capacityGrew');
+  const findings = onRecord.findings.filter(appliesToTickets);
   if (claimed && !onRecord.ratings.some((rating) => sameRating(rating, claimed))) {
     findings.push(`capacityMismatch:${onRecord.certificationId}`);
   }

@@ -47,18 +47,21 @@ const ratingOf = (measured: FactOf<'certified' | 'certificationCorrected'>): Rat
   noTailgate: measured.noTailgate,
 });
 
-function certificationOf(
+function deriveCertification(
   fact: FactOf<'certified'>,
   history: Fact[],
   previous: Certification | undefined,
 ): Certification {
-  const aboutIt = history.filter((f) => 'certificationId' in f && f.certificationId === fact.id);
-  const corrections = ofType(aboutIt, 'certificationCorrected');
+  const relatedFacts = history.filter(
+    (f) => 'certificationId' in f && f.certificationId === fact.id,
+  );
+  const corrections = ofType(relatedFacts, 'certificationCorrected');
   const measured = corrections.at(-1) ?? fact;
   const rating = ratingOf(measured);
-  const found: Finding[] = arrivalFindings(fact);
+  const notedFindings = ofType(relatedFacts, 'certificationNoted').map(({ finding }) => finding);
+  const findings: Finding[] = [...arrivalFindings(fact), ...notedFindings];
   if (previous && volumeQuantity(rating, 100) > volumeQuantity(previous, 100)) {
-    found.push(`capacityGrew:${fact.id}`);
+    findings.push(`capacityGrew:${fact.id}`);
   }
   return {
     truckId: fact.truckId,
@@ -76,7 +79,7 @@ function certificationOf(
     certifiedAt: recordedAt(fact),
     expiresAt: recordedAt(fact) + fact.validityDays * DAY,
     lifts: fact.lifts,
-    ...standingOf(found, ofType(aboutIt, 'certificationReviewed')),
+    ...standingOf(findings, ofType(relatedFacts, 'certificationReviewed')),
   };
 }
 
@@ -91,7 +94,7 @@ export function deriveTruck(facts: readonly Fact[]): Truck | null {
   const certified = ofType(history, 'certified');
   const certifications: Certification[] = [];
   for (const fact of certified) {
-    certifications.push(certificationOf(fact, history, latest(certifications)));
+    certifications.push(deriveCertification(fact, history, latest(certifications)));
   }
   const current = latest(certifications);
   if (!current || !certified[0]) return null;

@@ -1,3 +1,4 @@
+import { isServerFactType } from '@debris/core/facts/authority';
 // Sections shared by the ticket PDF and the truck certificate.
 import type { Fact } from '@debris/core/facts/fact';
 import { timelineOf } from '@debris/core/facts/timeline';
@@ -39,7 +40,7 @@ export function drawTimeline(layout: PageLayout, { facts, setup }: RecordContext
       {
         title: 'By · phone',
         getText: (entry) =>
-          entry.type === 'noted' ? entry.by : `${entry.by} · ${entry.deviceCode}`,
+          isServerFactType(entry.type) ? entry.by : `${entry.by} · ${entry.deviceCode}`,
         span: 88,
       },
       {

@@ -1,4 +1,4 @@
-import { debrisName, memberName } from '../../facts/timeline';
+import { debrisName, measureText, memberName } from '../../facts/timeline';
 import { subjectOf } from '../../findings/finding';
 import { formatDecimal } from '../../input/decimal';
 import { METRES_PER_MILE, metresBetween, type Point } from '../../places/point';
@@ -77,5 +77,28 @@ export function describeSize({ facts, setup }: EvidenceContext): Evidence {
   return {
     'Size recorded': `${job.measure.sizeIn} in`,
     'Project’s minimum': `${minimumSizeIn(setup.project, job.work)} in`,
+  };
+}
+
+export function describeRepeatedReceipt({
+  setup,
+  subjectTicket,
+  ticket,
+}: EvidenceContext): Evidence {
+  const formatWeighing = ({ measure, status }: Ticket) =>
+    status === 'void' ? 'Void' : measure && measureText(measure, 'load');
+  return {
+    'This ticket': formatWeighing(ticket),
+    'Other ticket': subjectTicket && formatWeighing(subjectTicket),
+    'This one closed': formatInstant(setup, ticket.closeAt),
+    'Other one closed': formatInstant(setup, subjectTicket?.closeAt),
+  };
+}
+
+export function describePaperEntry({ facts, setup }: EvidenceContext): Evidence {
+  const { opened } = halvesOf(facts);
+  return {
+    'Entered by': opened && memberName(setup, opened.authorId),
+    Reason: opened?.entered?.reason,
   };
 }

@@ -1,6 +1,7 @@
 import { memberName, ratingText } from '../../facts/timeline';
 import { subjectOf } from '../../findings/finding';
 import { halvesOf } from '../../tickets/halves';
+import type { TruckSummary } from '../../trucks/summary';
 import { inForceAt } from '../../trucks/truck';
 import { formatInstant, type Evidence, type EvidenceContext } from './context';
 
@@ -56,5 +57,19 @@ export function describeTruckMismatch({ facts, ticket, trucks }: EvidenceContext
   return {
     'Truck loaded': ticket.truck?.truckNumber,
     'Truck at the tower': towerTruck?.current.truckNumber ?? 'Not on record',
+  };
+}
+
+export function describeRepeatedPlate(context: EvidenceContext): Evidence {
+  const { finding, setup, ticket, trucks } = context;
+  const otherTruck = trucks.find(({ id }) => id === subjectOf(finding))?.current;
+  const formatTruck = (truck: TruckSummary | null | undefined) =>
+    truck &&
+    `${truck.truckNumber}, plate ${truck.plate}, ${ratingText(truck)}, ${truck.contractor}`;
+  return {
+    'This truck': formatTruck(ticket.truck),
+    'Other truck': formatTruck(otherTruck),
+    'This one certified': formatInstant(setup, ticket.truck?.certifiedAt),
+    'Other one certified': formatInstant(setup, otherTruck?.certifiedAt),
   };
 }

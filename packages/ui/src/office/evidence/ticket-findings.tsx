@@ -29,6 +29,7 @@ function OtherRecord({ ticket, finding }: { ticket: Ticket; finding: Finding }) 
   switch (codeOf(finding)) {
     case 'overlap':
     case 'backEmpty':
+    case 'repeatedReceipt':
       return link(`Open ${ticketNoOf(shortCode, subject)}`, () =>
         nav.push('OfficeTicket', { ticketId: subject }),
       );

@@ -122,3 +122,32 @@ test('a whole ticket from paper needs an unused number', async ({ crew, openPhon
   await expect(getCell(page, 'Load ticket')).toContainText(`${crew.shortCode}-ZZZZ-000007`);
   await expect(getCell(page, 'Quantity')).toContainText('10.0 CY');
 });
+
+test.describe('with unit work', () => {
+  test.use({ projectValues: { work: ['load', 'hanger', 'stump'] } });
+
+  test('an admin enters a unit ticket from paper', async ({ crew, openPhone }) => {
+    const { page } = await openPhone('admin', DESKTOP);
+    await openScreen(page, 'Review');
+    await getButton(page, 'Enter a unit ticket from paper').click();
+    await page.getByRole('radio', { name: 'Stump' }).click();
+    await selectOption(page, 'Debris type', 'Vegetative');
+    await selectOption(page, 'Monitor', 'Monitor 2');
+    await getButton(page, /^Day/).click();
+    await page.getByRole('dialog').getByRole('button', { name: 'Today', exact: true }).click();
+    const fieldValues = {
+      'Ticket number': 'zzzz 7',
+      'Stump diameter': '36',
+      Contractor: 'Gulf Hauling',
+      Crew: '4',
+      Time: '12:00 am',
+      Address: '1 Main St',
+      Reason: 'Phone lost',
+    };
+    for (const [label, value] of Object.entries(fieldValues)) await fillField(page, label, value);
+    await getButton(page, 'Save from paper').click();
+    await expect
+      .poll(() => crew.tickets())
+      .toMatchObject([{ kind: 'stump', quantity: 930, findings: ['noPhotos'] }]);
+  });
+});

@@ -49,6 +49,7 @@ export const SCREENS: ScreenRow[] = [
   { name: 'CorrectTicket', role: 'admin', record: 'closedTicket' },
   { name: 'MoveClose', role: 'admin', record: 'close' },
   { name: 'FromPaper', role: 'admin' },
+  { name: 'UnitFromPaper', role: 'admin' },
   { name: 'CorrectCertification', role: 'admin', record: 'certification' },
   { name: 'Invoices', role: 'admin' },
   { name: 'ImportInvoice', role: 'admin' },

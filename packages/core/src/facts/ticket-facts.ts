@@ -81,7 +81,9 @@ export const TICKET_FACTS = [
     ...end,
     job: z.discriminatedUnion('work', [
       haulSchema,
-      unitJobSchema.refine((job) => measureFits(job.work, job.measure), 'The size is missing'),
+      unitJobSchema
+        .partial({ beforePhotoId: true, afterPhotoId: true })
+        .refine((job) => measureFits(job.work, job.measure), 'The size is missing'),
     ]),
     debrisTypeId: id,
     /** Unit work may be done away from any site. */
@@ -90,6 +92,10 @@ export const TICKET_FACTS = [
     notes: notesSchema,
   })
     .refine(({ job, siteId }) => siteId !== null || !('truck' in job), 'A load needs its site')
+    .refine(
+      ({ job, entered }) => 'truck' in job || entered || (job.beforePhotoId && job.afterPhotoId),
+      'Unit work needs its before and after photos',
+    )
     .refine(
       ({ id, ticketId, job }) =>
         ticketId === recordIdOfTicket(ticketId) &&

@@ -4,22 +4,16 @@ import type { Fact, FactBody } from '../facts/fact';
 import { CLOCK_TOLERANCE } from '../facts/history';
 import { addressSchema } from '../facts/ticket-facts';
 import { id } from '../input/fields';
-import { isOutside, type Boundary } from '../places/boundary';
-import { typedPointSchema } from '../places/coordinates';
-import type { Project } from '../setup/rows';
 import { loadCallSchema, weighingSchema } from '../tickets/measure';
 import type { Ticket } from '../tickets/ticket';
 import { makeTicketId, ownerPrefix, parseTicketNo } from '../tickets/ticket-id';
 import { HAULED_WORK } from '../tickets/work';
 import { summaryOf } from '../trucks/summary';
 import { inForceAt, type Truck } from '../trucks/truck';
-import { clockTimeSchema, instantOf } from './clock-time';
 import { unasked } from './correction';
-import { daySchema } from './ticket-filter';
+import { buildEnteredEnd, getPaperTime, paperEndSchema, type PaperProject } from './paper-end';
 
-export interface PaperContext {
-  project: Pick<Project, 'shortCode' | 'timeZone'>;
-  boundary: Boundary | null;
+export interface PaperContext extends PaperProject {
   trucks: readonly Truck[];
   /** The ticket that lacks a half. Null when neither half is on record. */
   ticket: Ticket | null;
@@ -32,18 +26,10 @@ export const missingHalves = ({ ticket, facts }: Pick<PaperContext, 'ticket' | '
   close: (ticket?.status ?? 'open') === 'open',
 });
 
-const endSchema = z.object({
-  siteId: id,
-  monitorId: id,
-  day: daySchema,
-  time: clockTimeSchema,
-  point: z.preprocess((typed) => String(typed).trim() || null, typedPointSchema.nullable()),
-});
-const loadSchema = endSchema.extend({ debrisTypeId: id, address: addressSchema });
-const closeSchema = endSchema.extend({
+const loadSchema = paperEndSchema.extend({ debrisTypeId: id, address: addressSchema });
+const closeSchema = paperEndSchema.extend({
   measure: z.discriminatedUnion('by', [loadCallSchema, weighingSchema]),
 });
-type End = z.infer<typeof endSchema>;
 
 export const typedSerialSchema = (shortCode: string) =>
   z.string().transform((typed, context) => {
@@ -68,9 +54,8 @@ function certificationAt({ trucks, ticket }: PaperContext, ticketId: string, at:
  * the number on the paper, so a lost phone that turns up adds no second ticket.
  */
 export function paperFormSchema(known: PaperContext) {
-  const { project, boundary, ticket, now } = known;
+  const { project, ticket, now } = known;
   const missing = missingHalves(known);
-  const timeOf = (end: End) => instantOf(end.day, end.time, project.timeZone);
   const form = z.object({
     number: typedSerialSchema(project.shortCode),
     truckId: id,
@@ -86,8 +71,8 @@ export function paperFormSchema(known: PaperContext) {
       return z.NEVER;
     };
     const ticketId = ticket?.id ?? makeTicketId(truckId, number);
-    const loadAt = load ? timeOf(load) : (ticket?.loadAt ?? -Infinity);
-    const closeAt = close ? timeOf(close) : (ticket?.closeAt ?? now);
+    const loadAt = load ? getPaperTime(load, known) : (ticket?.loadAt ?? -Infinity);
+    const closeAt = close ? getPaperTime(close, known) : (ticket?.closeAt ?? now);
     if (close && closeAt > now + CLOCK_TOLERANCE) {
       return refuse('That is in the future', 'close', 'time');
     }
@@ -100,23 +85,25 @@ export function paperFormSchema(known: PaperContext) {
       return refuse('The truck was not certified yet', 'load', 'time');
     }
 
-    const half = (end: End) => ({
-      ticketId,
-      siteId: end.siteId,
-      position: end.point && { ...end.point, accuracyM: null, at: timeOf(end) },
-      outOfBoundary: end.point !== null && isOutside(boundary, end.point),
-      entered: { at: timeOf(end), monitorId: end.monitorId, reason },
-    });
     const facts: FactBody<'opened' | 'closed'>[] = [];
     if (load && truck) {
       const { debrisTypeId, address } = load;
       const job = { work, truck };
-      facts.push({ type: 'opened', ...half(load), job, debrisTypeId, address, notes: '' });
+      facts.push({
+        type: 'opened',
+        ticketId,
+        ...buildEnteredEnd(load, reason, known),
+        job,
+        debrisTypeId,
+        address,
+        notes: '',
+      });
     }
     if (close) {
       facts.push({
         type: 'closed',
-        ...half(close),
+        ticketId,
+        ...buildEnteredEnd(close, reason, known),
         truckId,
         via: 'number',
         measure: close.measure,

@@ -55,6 +55,7 @@ export function checkTicket(ticket: Checked, evidence: Evidence): Finding[] {
     findings.push(`unknownDebrisType:${ticket.debrisTypeId}`);
   }
   if (!opened) findings.push('missingLoad');
+  if (ticket.truckId === null && ticket.photos.length < 2) findings.push('noPhotos');
   if (ticket.outOfBoundaryLoad) findings.push('outOfBoundaryLoad');
   if (!closed) return findings;
 

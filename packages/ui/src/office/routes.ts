@@ -6,6 +6,7 @@ import { OfficeTicketScreen } from './evidence/ticket-evidence';
 import { CorrectTicketScreen } from './forms/correct-ticket-screen';
 import { FromPaperScreen } from './forms/from-paper-screen';
 import { MoveCloseScreen } from './forms/move-close-screen';
+import { UnitFromPaperScreen } from './forms/unit-from-paper-screen';
 import { OverviewScreen } from './overview/overview-screen';
 import { CauseScreen } from './review/cause-screen';
 import { ReviewScreen } from './review/review-screen';
@@ -24,6 +25,7 @@ declare module '../navigation/route' {
     CorrectTicket: { ticketId: string };
     MoveClose: { ticketId: string; closeId: string };
     FromPaper: { ticketId?: string } | undefined;
+    UnitFromPaper: undefined;
   }
 }
 
@@ -55,4 +57,5 @@ export const officeRoutes: Route[] = [
   ),
   route('MoveClose', MoveCloseScreen, writes('Move a close', 'tickets/:ticketId/move/:closeId')),
   route('FromPaper', FromPaperScreen, writes('Enter from paper', 'paper')),
+  route('UnitFromPaper', UnitFromPaperScreen, writes('Unit ticket from paper', 'unit-paper')),
 ];

@@ -14,8 +14,8 @@ export const BLANK_END = {
 };
 
 interface Props {
-  /** Begins each label. */
-  end: 'Loading' | 'Disposal';
+  /** The prefix of each label. Omitted for unit work, whose site is optional. */
+  end?: 'Loading' | 'Disposal';
   fits(site: Site): boolean;
   onSite?(site: Site | undefined): void;
 }
@@ -27,6 +27,7 @@ export const PaperEndFields = withFieldGroup({
   render: function Fields({ group, end, fits, onSite }) {
     const setup = useSetup();
     const today = useToday();
+    const getLabel = (name: string) => (end ? `${end} ${name.toLowerCase()}` : name);
     return (
       <>
         <Columns min={260}>
@@ -34,22 +35,29 @@ export const PaperEndFields = withFieldGroup({
             name="siteId"
             listeners={{ onChange: ({ value }) => onSite?.(setup.sites.get(value ?? '')) }}
           >
-            {(f) => <f.Select label={`${end} site`} options={siteOptions(setup, fits)} />}
+            {(f) => (
+              <f.Select
+                label={end ? getLabel('Site') : 'Site (optional)'}
+                options={siteOptions(setup, fits)}
+              />
+            )}
           </group.AppField>
           <group.AppField name="monitorId">
-            {(f) => <f.Select label={`${end} monitor`} options={monitorOptions(setup)} />}
+            {(f) => <f.Select label={getLabel('Monitor')} options={monitorOptions(setup)} />}
           </group.AppField>
         </Columns>
         <Columns min={140}>
           <group.AppField name="day">
-            {(f) => <f.Day label={`${end} day`} placeholder="Choose…" today={today} />}
+            {(f) => <f.Day label={getLabel('Day')} placeholder="Choose…" today={today} />}
           </group.AppField>
           <group.AppField name="time">
-            {(f) => <f.Text label={`${end} time`} hint="Such as 2:35 PM" />}
+            {(f) => <f.Text label={getLabel('Time')} hint="Such as 2:35 PM" />}
           </group.AppField>
         </Columns>
         <group.AppField name="point">
-          {(f) => <f.Text label={`${end} position (optional)`} hint="Latitude, then longitude." />}
+          {(f) => (
+            <f.Text label={getLabel('Position (optional)')} hint="Latitude, then longitude." />
+          )}
         </group.AppField>
       </>
     );

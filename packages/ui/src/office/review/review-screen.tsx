@@ -1,8 +1,10 @@
 import { holds } from '@debris/core/findings/finding';
 import type { Waiting } from '@debris/core/office/causes';
+import { isUnitWork } from '@debris/core/tickets/work';
 import Archive from 'lucide-react-native/icons/archive';
 import FilePen from 'lucide-react-native/icons/file-pen';
 import { useState } from 'react';
+import { useProject } from '../../app/use-data';
 import { useCan } from '../../app/use-session';
 import { Badge } from '../../kit/badge';
 import { counted } from '../../kit/counted';
@@ -44,6 +46,7 @@ export function ReviewScreen() {
   const nav = useNav();
   const wide = useWide();
   const can = useCan();
+  const hasUnitWork = useProject().work.some(isUnitWork);
   const { query, waiting, setAside } = useQueue();
   const offRecord = (
     <Section title="Not among the tickets" gap="s">
@@ -61,6 +64,14 @@ export function ReviewScreen() {
             title="Enter a ticket from paper"
             detail="When neither phone’s record will come"
             onPress={() => nav.navigate('FromPaper')}
+          />
+        )}
+        {can('review') && hasUnitWork && (
+          <ListRow
+            icon={FilePen}
+            title="Enter a unit ticket from paper"
+            detail="A tree, limbs, a stump or white goods"
+            onPress={() => nav.navigate('UnitFromPaper')}
           />
         )}
       </Ruled>

@@ -3,9 +3,11 @@ import { webApp } from '@debris/server/production/web-app';
 import proxy from '@fastify/http-proxy';
 import type { Page, Route } from '@playwright/test';
 import Fastify from 'fastify';
+import { readFile } from 'node:fs/promises';
 import { PNG } from 'pngjs';
 import { CURB } from '../../support/county';
 import { PASSWORD } from '../../support/crew';
+import { extractPdfText } from '../../support/reports';
 import { expectAccessible } from '../support/accessible';
 import { expect, test } from '../support/fixtures';
 import {
@@ -251,4 +253,21 @@ test('the map survives an update while its WebGL context is lost', async ({ open
   await contextControl.evaluate((extension) => extension.restoreContext());
 
   await expect(getIdleMap(page)).toBeVisible();
+});
+
+test('a report downloads under its file name', async ({ openWindow, crew }) => {
+  const recordTrip = await createTripRecorder(crew);
+  await recordTrip({ hoursAgo: 1 });
+  const page = await openWindow('desktop');
+  await stubBaseMap(page);
+  await signIn(page, crew.admin.email);
+  await openScreen(page, 'Reports');
+
+  const downloadEvent = page.waitForEvent('download');
+  await button(page, 'Download daily report').click();
+  const download = await downloadEvent;
+
+  expect(download.suggestedFilename()).toMatch(new RegExp(`^${crew.shortCode}.*\\.pdf$`));
+  expect(await extractPdfText(await readFile(await download.path()))).toContain('20.0 CY');
+  await expect(page.getByText('Downloaded', { exact: true })).toBeVisible();
 });

@@ -25,7 +25,7 @@ function measure(
 }
 
 /** Records one trip as its two monitors, and afterwards the admin, would. */
-export function haul(journal: Journal, trip: Trip): void {
+export function recordTrip(journal: Journal, trip: Trip): void {
   const { truck, loadAt, closeAt, anomaly } = trip;
   const { work, from, to, loader, tower, carries } = truck.route;
   const ticketId = journal.ticketId(loader, truck.summary.truckId);
@@ -41,7 +41,7 @@ export function haul(journal: Journal, trip: Trip): void {
   }
 
   if (anomaly !== 'loadNotSent') {
-    const place = outside ? PLACES.outside : SITES[from];
+    const loadPoint = outside ? PLACES.outside : SITES[from];
     journal.record(loader, loadAt, {
       type: 'opened',
       ticketId,
@@ -50,7 +50,8 @@ export function haul(journal: Journal, trip: Trip): void {
         anomaly === 'otherDebris' ? 'VEG' : journal.oneOf(carries),
       ),
       siteId: journal.siteId(from),
-      position: anomaly === 'noFix' ? null : journal.near(place, SITES[from].radiusM * 0.6, loadAt),
+      position:
+        anomaly === 'noFix' ? null : journal.near(loadPoint, SITES[from].radiusM * 0.6, loadAt),
       outOfBoundary: outside,
       address: work === 'load' ? journal.address() : '',
       notes: outside ? 'The pile is on the far side of the county line road.' : '',

@@ -1,5 +1,5 @@
 import { HOUR, MINUTE } from '@debris/core/time';
-import { notify } from '@debris/server/database/notifications';
+import { buildNotification } from '@debris/server/database/notifications';
 import { sql } from 'kysely';
 import { randomBytes, randomUUID } from 'node:crypto';
 import { createCrew } from '../support/crew';
@@ -75,7 +75,8 @@ export async function createFixture(server: TestServer) {
     marker,
     crew,
     facts: { certification, load, close },
-    publishChange: () => sql`select ${notify(`project:${projectId}`)}`.execute(server.db),
+    publishChange: () =>
+      sql`select ${buildNotification(`project:${projectId}`)}`.execute(server.db),
     createInvitationCode: async () => (await staffing(server, crew).invite()).code,
     ids: {
       projectId,

@@ -23,15 +23,15 @@ async function sendSubscription({ projectId }: Ids, context: CallContext): Promi
   await vi.waitUntil(
     async () => {
       await fixture.publishChange();
-      return failure || subscription.heard.length > 0;
+      return failure || subscription.messages.length > 0;
     },
     { timeout: 30_000 },
   );
   subscription.close();
 
   if (failure?.code === CLOSE_CODE_FORBIDDEN) return { code: 'UNAUTHENTICATED', body: '' };
-  const errors = failure ?? subscription.heard[0].errors;
-  return { code: errors?.[0].extensions.code ?? 'OK', body: JSON.stringify(subscription.heard) };
+  const errors = failure ?? subscription.messages[0].errors;
+  return { code: errors?.[0].extensions.code ?? 'OK', body: JSON.stringify(subscription.messages) };
 }
 
 const graphqlRows = Object.entries(GRAPHQL_OPERATIONS).map(([name, operation]): Row => {

@@ -19,7 +19,7 @@ async function signOut(page) {
   await expect(page.getByLabel('Password')).toBeVisible();
 }
 
-async function certify(page) {
+async function certifyTruck(page) {
   await getExactButton(page, 'Certify truck').click();
   const fields = {
     Contractor: 'Gulf Hauling',
@@ -52,7 +52,7 @@ test('the next person on a shared phone sends what the last one left', async ({
   const phone = await openPhone('certifier');
   const { page } = phone;
   await phone.set({ signal: false });
-  await certify(page);
+  await certifyTruck(page);
 
   await openTab(page, 'Settings');
   await expect(getCell(page, 'Pending sync')).toContainText('1');
@@ -101,7 +101,7 @@ test('a sign-in that the server ended is asked for again, and loses nothing', as
   const phone = await openPhone('certifier');
   const { page } = phone;
   await phone.set({ signal: false });
-  await certify(page);
+  await certifyTruck(page);
   await openTab(page, 'Settings');
   const deviceId = (await getCell(page, 'Device ID').textContent()).replace('Device ID', '');
   await openTab(page, 'Trucks');

@@ -24,7 +24,7 @@ test('the API page’s examples take a ticket from sign-in to a payable row', as
     await apiAt(server.url).ask(signIn, { email: loader.email, password: PASSWORD })
   ).signIn;
   const api = apiAt(server.url, token);
-  const { heard } = subscribe({ url: server.url, token }, onChanged, { projectId });
+  const { messages } = subscribe({ url: server.url, token }, onChanged, { projectId });
   await vi.waitUntil(
     () => server.notifications.events.listenerCount(`project:${projectId}`),
     30_000,
@@ -56,5 +56,5 @@ test('the API page’s examples take a ticket from sign-in to a payable row', as
       findings: [],
     },
   ]);
-  await vi.waitFor(() => expect(JSON.stringify(heard)).toContain(ticket.id), 30_000);
+  await vi.waitFor(() => expect(JSON.stringify(messages)).toContain(ticket.id), 30_000);
 });

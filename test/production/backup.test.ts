@@ -16,7 +16,7 @@ const empty = await createScratchDatabase();
 afterAll(() => Promise.all([deployment.remove(), empty.drop()]));
 
 function run(script, changes) {
-  const env = { ...deployment.env, BACKUP: deployment.folder, ...changes };
+  const env = { ...deployment.env, BACKUP: deployment.directory, ...changes };
   return promisify(execFile)('sh', ['-ec', script], { env });
 }
 
@@ -47,7 +47,7 @@ test('the manual’s backup and restore work, and a phone puts back what the bac
   photoIds.push(await haul(40));
   await server.kill('SIGKILL');
 
-  const newMachine = { DATABASE_URL: empty.url, PHOTO_DIR: join(deployment.folder, 'restored') };
+  const newMachine = { DATABASE_URL: empty.url, PHOTO_DIR: join(deployment.directory, 'restored') };
   const [unpack, afterRestore] = restore.split(/(?=npm run admin)/);
   await run(unpack, newMachine);
   await expect(deployment.start(newMachine)).rejects.toThrow('after-restore');
@@ -74,7 +74,7 @@ test('the manual’s backup and restore work, and a phone puts back what the bac
 
 test('the manual’s backup skips uploads in progress', async () => {
   const [backupScript] = await examplesIn('backup.md', 'sh');
-  const photoDirectory = join(deployment.folder, 'uploading');
+  const photoDirectory = join(deployment.directory, 'uploading');
   await mkdir(photoDirectory);
   await writeFile(join(photoDirectory, 'a.jpg'), 'stored');
   await writeFile(join(photoDirectory, 'b.jpg.1.part'), 'partial');

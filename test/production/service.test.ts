@@ -8,7 +8,7 @@ import { afterAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import WebSocket from 'ws';
 import { PUSH } from '../support/api';
 import { createCrew, PASSWORD } from '../support/crew';
-import { administer } from '../support/database';
+import { executeAdminQuery } from '../support/database';
 import { pictureOf } from '../support/picture';
 import { createDeployment } from '../support/production';
 import { ON_TICKET_CHANGED, subscribe } from '../support/subscribe';
@@ -186,12 +186,12 @@ test('while the database is away it is alive and not ready, signs nobody out, th
     (await fetch(`${server.url}/readyz`)).status,
     (await ask('{ me { email } }')).status,
   ];
-  await administer(`alter database ${name} allow_connections false`);
-  await administer(
+  await executeAdminQuery(`alter database ${name} allow_connections false`);
+  await executeAdminQuery(
     `select pg_terminate_backend(pid, 5000) from pg_stat_activity where datname = '${name}'`,
   );
   expect(await statuses()).toEqual([200, 503, 503]);
-  await administer(`alter database ${name} allow_connections true`);
+  await executeAdminQuery(`alter database ${name} allow_connections true`);
   expect(await statuses()).toEqual([200, 200, 200]);
 });
 

@@ -1,7 +1,7 @@
 import { afterAll, expect, test, vi } from 'vitest';
 import { apiAt, PUSH } from '../support/api';
 import { createCrew } from '../support/crew';
-import { administer } from '../support/database';
+import { executeAdminQuery } from '../support/database';
 import { createDeployment } from '../support/production';
 import { ON_TICKET_CHANGED, subscribe } from '../support/subscribe';
 
@@ -14,7 +14,7 @@ test('with one server killed and every connection cut, each acknowledged ticket 
   const crew = await createCrew(survivor);
   const { projectId, loader } = crew;
   const listener = { url: survivor.url, token: crew.tower.token, cert: deployment.cert };
-  const { heard } = subscribe(listener, ON_TICKET_CHANGED, { projectId });
+  const { messages } = subscribe(listener, ON_TICKET_CHANGED, { projectId });
   const acknowledged = [];
   const unanswered = [];
 
@@ -32,7 +32,7 @@ test('with one server killed and every connection cut, each acknowledged ticket 
     await vi.waitFor(
       async () => {
         written.push(await send(server));
-        expect(written.some((id) => JSON.stringify(heard).includes(id))).toBe(true);
+        expect(written.some((id) => JSON.stringify(messages).includes(id))).toBe(true);
       },
       { timeout: 60_000, interval: 200 },
     );
@@ -49,7 +49,9 @@ test('with one server killed and every connection cut, each acknowledged ticket 
       if (turn === 150) await doomed.kill('SIGKILL');
       if (turn === 300) {
         const ours = `datname = '${deployment.database.name}'`;
-        await administer(`select pg_terminate_backend(pid) from pg_stat_activity where ${ours}`);
+        await executeAdminQuery(
+          `select pg_terminate_backend(pid) from pg_stat_activity where ${ours}`,
+        );
       }
       await send(turn % 2 && turn < 200 ? doomed : survivor);
     }

@@ -1,6 +1,6 @@
 import pg from 'pg';
 import { Remedy } from '../../dev/host/remedy';
-import { administer } from '../support/database';
+import { executeAdminQuery } from '../support/database';
 
 const EXAMPLE = 'DATABASE_URL=postgres://USER:PASSWORD@127.0.0.1:5432/debris_dev';
 
@@ -14,7 +14,7 @@ function describeConnectionError(error: NodeJS.ErrnoException): string {
 
 /** Throws a `Remedy` unless the user in `DATABASE_URL` can connect and create databases. */
 export async function checkPostgres(): Promise<void> {
-  const [role] = await administer(
+  const [role] = await executeAdminQuery(
     'select rolname, rolcreatedb, rolsuper from pg_roles where rolname = current_user',
   ).catch((error) => {
     throw new Remedy(describeConnectionError(error));

@@ -1,6 +1,6 @@
 import { parseArgs } from 'node:util';
 import { createWorld } from '../support/phone-world';
-import { simulate } from './run';
+import { runSimulation } from './run';
 
 /** Runs share a database for speed, until copying it for a backup would cost more than a new one. */
 const RUNS_PER_DATABASE = 20;
@@ -31,7 +31,7 @@ const withHardwareFaults = { ...withoutHardwareFaults };
 let runCount = 0;
 let ticketCount = 0;
 
-function reportRun(seed: number, result: Awaited<ReturnType<typeof simulate>>): void {
+function reportRun(seed: number, result: Awaited<ReturnType<typeof runSimulation>>): void {
   const { failures, faults, jobs } = result;
   if (options.story) console.log(result.story.join('\n'));
   console.log(`seed ${seed}: ${jobs.length} tickets; ${faults.join(', ') || 'no faults'}`);
@@ -67,7 +67,7 @@ while (runCount < options.runs) {
   try {
     do {
       const seed = options.seed + runCount++;
-      reportRun(seed, await simulate(world, seed));
+      reportRun(seed, await runSimulation(world, seed));
     } while (runCount < options.runs && runCount % RUNS_PER_DATABASE > 0);
   } finally {
     await world.stop();

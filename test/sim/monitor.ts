@@ -6,7 +6,7 @@ import type { Chance } from './chance';
 import type { Day } from './day';
 
 /** A person with a phone, who starts the app again when it dies and signs in again when asked. */
-export async function hireMonitor(
+export async function createMonitor(
   day: Day,
   chance: Chance,
   name: string,
@@ -90,7 +90,7 @@ export async function hireMonitor(
     },
   };
 }
-export type Monitor = Awaited<ReturnType<typeof hireMonitor>>;
+export type Monitor = Awaited<ReturnType<typeof createMonitor>>;
 
 export interface Staff {
   admin: Monitor;

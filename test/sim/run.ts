@@ -6,7 +6,7 @@ import { createChance } from './chance';
 import { auditCursors } from './cursor-audit';
 import { FAULTS, type Day, type Fault } from './day';
 import { troublePhone, troubleServer } from './mishaps';
-import { hireMonitor, type Staff } from './monitor';
+import { createMonitor, type Staff } from './monitor';
 import { judge } from './oracle';
 import { checkTotals } from './totals-check';
 import { doUnitWork, haul, voidOne } from './work';
@@ -16,7 +16,7 @@ const HARDWARE: Fault[] = ['tornTags', 'failedPrints', 'lostStores', 'changedClo
 const RARE: Fault[] = [...HARDWARE, 'serverRestart', 'restore'];
 
 /** One crew's shift. Each seed draws its own mix of faults, unless `faults` is given. */
-export async function simulate(world: World, seed: number, faults?: readonly Fault[]) {
+export async function runSimulation(world: World, seed: number, faults?: readonly Fault[]) {
   const chance = createChance(String(seed));
   const oddsOf = (fault: Fault) =>
     fault === 'partitions' ? 0.95 : RARE.includes(fault) ? 0.2 : 0.7;
@@ -37,7 +37,7 @@ export async function simulate(world: World, seed: number, faults?: readonly Fau
   };
 
   const hire = (name: string, person: typeof crew.admin) =>
-    hireMonitor(day, chance.fork(name), name, person);
+    createMonitor(day, chance.fork(name), name, person);
   const staff: Staff = {
     admin: await hire('Admin', crew.admin),
     certifier: await hire('Certifier', crew.certifier),

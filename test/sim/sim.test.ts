@@ -2,7 +2,7 @@ import { ALL_KINDS } from '@debris/core/tickets/work';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { createWorld } from '../support/phone-world';
 import { FAULTS } from './day';
-import { simulate } from './run';
+import { runSimulation } from './run';
 
 const world = await createWorld();
 afterAll(world.stop);
@@ -10,9 +10,9 @@ afterAll(world.stop);
 const NONE = { lost: [], duplicated: [], diverged: [], refused: [], stuck: [] };
 
 describe('a run with every fault enabled', () => {
-  let result: Awaited<ReturnType<typeof simulate>>;
+  let result: Awaited<ReturnType<typeof runSimulation>>;
   beforeAll(async () => {
-    result = await simulate(world, 1, FAULTS);
+    result = await runSimulation(world, 1, FAULTS);
   });
 
   test('loses, duplicates and miscounts nothing', () => {
@@ -44,7 +44,10 @@ describe('a run with every fault enabled', () => {
 
 test('with sound hardware no good load is refused, and a seed replays event for event', async () => {
   const faults = ['partitions', 'badRequests', 'kills', 'skewedClocks'] as const;
-  const [first, again] = [await simulate(world, 2, faults), await simulate(world, 2, faults)];
+  const [first, again] = [
+    await runSimulation(world, 2, faults),
+    await runSimulation(world, 2, faults),
+  ];
   expect(first).toMatchObject({ failures: NONE, hardwareWorked: true });
   expect(again.story).toEqual(first.story);
 });

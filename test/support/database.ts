@@ -10,7 +10,7 @@ function getDatabaseUrl(name: string): string {
 }
 
 /** Runs `statement` in the `postgres` maintenance database and returns its rows. */
-export async function administer(statement: string) {
+export async function executeAdminQuery(statement: string) {
   const client = new pg.Client({
     connectionString: getDatabaseUrl('postgres'),
     connectionTimeoutMillis: 30_000,
@@ -27,7 +27,7 @@ export async function administer(statement: string) {
 const getNamePrefix = () => `debris_test_${process.env.TEST_RUN_ID ?? 'single'}_`;
 
 async function dropDatabase(name: string): Promise<void> {
-  await administer(`drop database if exists ${name} with (force)`);
+  await executeAdminQuery(`drop database if exists ${name} with (force)`);
 }
 
 export interface ScratchDatabase {
@@ -39,7 +39,7 @@ export interface ScratchDatabase {
 /** Creates an empty database, or a copy of `template`, which must have no connections. */
 export async function createScratchDatabase(template?: ScratchDatabase): Promise<ScratchDatabase> {
   const name = getNamePrefix() + randomBytes(6).toString('hex');
-  await administer(
+  await executeAdminQuery(
     `create database ${name} encoding 'UTF8' template ${template?.name ?? 'template0'}`,
   );
   return { name, url: getDatabaseUrl(name), drop: () => dropDatabase(name) };
@@ -47,7 +47,7 @@ export async function createScratchDatabase(template?: ScratchDatabase): Promise
 
 /** Drops the scratch databases of this test run that a failed setup or a killed worker left. */
 export async function dropRemainingDatabases(): Promise<void> {
-  const rows = await administer(
+  const rows = await executeAdminQuery(
     `select datname from pg_database where starts_with(datname, '${getNamePrefix()}')`,
   );
   for (const { datname } of rows) await dropDatabase(datname);

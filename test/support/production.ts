@@ -11,11 +11,11 @@ import { createScratchDatabase } from './database';
 
 type Env = Record<string, string | undefined>;
 
-/** An empty database, a photo folder and a certificate, on which to run `npm start`'s process. */
+/** An empty database, a photo directory and a certificate, on which to run `npm start`'s process. */
 export async function createDeployment() {
-  const folder = await mkdtemp(join(tmpdir(), 'debris-'));
+  const directory = await mkdtemp(join(tmpdir(), 'debris-'));
   const database = await createScratchDatabase();
-  const { cert, settings } = await writeCertificate(folder);
+  const { cert, settings } = await writeCertificate(directory);
   const db = openDatabase(database.url, 2);
   const children: ChildProcess[] = [];
   const env: Env = {
@@ -27,7 +27,7 @@ export async function createDeployment() {
     HOST: '127.0.0.1',
     PORT: '0',
     JWT_SECRET: randomBytes(32).toString('hex'),
-    PHOTO_DIR: join(folder, 'photos'),
+    PHOTO_DIR: join(directory, 'photos'),
     ...settings,
   };
 
@@ -62,8 +62,8 @@ export async function createDeployment() {
     for (const child of children) child.kill('SIGKILL');
     await db.destroy();
     await database.drop();
-    await rm(folder, { recursive: true, force: true });
+    await rm(directory, { recursive: true, force: true });
   }
 
-  return { folder, database, cert, env, start, remove };
+  return { directory, database, cert, env, start, remove };
 }

@@ -20,10 +20,10 @@ export function subscribe(
       }
     },
   });
-  const heard: unknown[] = [];
+  const messages: unknown[] = [];
   const ended = new Promise((resolve) => {
-    const next = (result: unknown) => void heard.push(result);
+    const next = (result: unknown) => void messages.push(result);
     client.subscribe({ query, variables }, { next, error: resolve, complete: () => resolve(null) });
   });
-  return { heard, ended, close: () => client.terminate() };
+  return { messages, ended, close: () => client.terminate() };
 }

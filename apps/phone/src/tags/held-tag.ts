@@ -12,7 +12,7 @@ function contentOf({ Ndef }: NfcLibrary, message: NdefRecord[] = []): TagContent
 }
 
 /** The tag that a technology request has just found. */
-export async function heldTag(nfc: NfcLibrary, tech: NfcTech | null): Promise<HeldTag> {
+export async function openHeldTag(nfc: NfcLibrary, tech: NfcTech | null): Promise<HeldTag> {
   const { default: manager, Ndef, NdefStatus, NfcError } = nfc;
   // Only the UID is taken from here. Its content is a copy on Android, and hides errors on iOS.
   const found = await mapErrors(nfc, manager.getTag({ readNdef: false }));

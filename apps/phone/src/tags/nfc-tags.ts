@@ -1,7 +1,7 @@
 import { waitForDelay, type Clock } from '@debris/client/ports/clock';
 import { TagError, type TagPort } from '@debris/client/ports/tags';
 import type { NfcTech } from 'react-native-nfc-manager';
-import { heldTag } from './held-tag';
+import { openHeldTag } from './held-tag';
 import { mapErrors, type NfcLibrary } from './nfc-library';
 
 interface Libraries {
@@ -86,7 +86,7 @@ export function createNfcTags({ nfc, Platform, clock }: Libraries): TagPort {
       let tech: NfcTech | null | undefined;
       try {
         tech = await waitForTag(prompt, signal);
-        return await work(await heldTag(nfc, tech));
+        return await work(await openHeldTag(nfc, tech));
       } catch (error) {
         // A plain cancel would make the system sheet show success.
         if (ios && tech) await manager.invalidateSessionWithErrorIOS('Try again').catch(() => {});

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { Db } from '../database/database';
-import { notify } from '../database/notifications';
+import { buildNotification } from '../database/notifications';
 import type { ServerParts } from '../services';
 import { requireCaller } from './access';
 import type { Caller } from './caller';
@@ -72,6 +72,6 @@ export async function endSessions(
     .returning('userId')
     .execute();
   for (const userId of new Set(ended.map((session) => session.userId))) {
-    await sql`select ${notify(`user:${userId}`)}`.execute(db);
+    await sql`select ${buildNotification(`user:${userId}`)}`.execute(db);
   }
 }

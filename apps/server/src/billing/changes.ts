@@ -1,4 +1,4 @@
-import { changeSince, type Change } from '@debris/core/billing/change';
+import { getChangeSinceApproval, type Change } from '@debris/core/billing/change';
 import type { Basis, BilledTicket } from '@debris/core/billing/line';
 import { pricing } from '@debris/core/billing/price';
 import { sql } from 'kysely';
@@ -50,7 +50,11 @@ export async function* changedTickets(db: Db, invoice: Invoice): AsyncIterable<C
   });
   for await (const suspects of slices) {
     yield suspects.flatMap((ticket) => {
-      const change = changeSince(ticket.basis, ticket, { invoice, priceOf, debrisTypes });
+      const change = getChangeSinceApproval(ticket.basis, ticket, {
+        invoice,
+        priceOf,
+        debrisTypes,
+      });
       if (!change) return [];
       const approvedCents = ticket.paidCents + ticket.creditCents;
       const differenceCents = change.nowCents === null ? null : change.nowCents - approvedCents;

@@ -21,7 +21,7 @@ import { readInvoice, readInvoices, type Invoice } from './invoices';
 import { linesOf } from './lines';
 import { inTurn } from './pace';
 import { pageOf, summarise } from './summary';
-import { unbilledPage, unbilledTotal } from './unbilled';
+import { unbilledPage, readUnbilledTotal } from './unbilled';
 
 const reasonSchema = z.object({ reason: requiredText(LIMITS.reason) });
 
@@ -97,7 +97,7 @@ builder.queryFields((t) => {
     unbilledTotal: t.field({
       type: UnbilledTotalType,
       args: ofInvoice,
-      resolve: (_root, args, context) => reading(context, args, unbilledTotal),
+      resolve: (_root, args, context) => reading(context, args, readUnbilledTotal),
     }),
     unbilledTickets: t.field({
       description:

@@ -1,4 +1,4 @@
-import { rowChecker, type Candidate } from '@debris/core/billing/check-rows';
+import { createRowChecker, type Candidate } from '@debris/core/billing/check-rows';
 import type { NumberedRow } from '@debris/core/billing/invoice';
 import type { Line } from '@debris/core/billing/line';
 import { pricing } from '@debris/core/billing/price';
@@ -43,7 +43,7 @@ async function readCreditedTotals(db: Db, invoice: Invoice) {
 }
 
 async function* checkNow(db: Db, invoice: Invoice) {
-  const check = rowChecker({
+  const check = createRowChecker({
     invoice,
     priceOf: pricing(await readRates(db, invoice.projectId)),
     ...(await readCreditedTotals(db, invoice)),

@@ -6,7 +6,7 @@ import type { Db } from '../database/database';
 import { changedTickets, type ChangedTicket } from './changes';
 import type { Invoice } from './invoices';
 import { linesOf } from './lines';
-import { unbilledTickets, type UnbilledTicket } from './unbilled';
+import { streamUnbilledTickets, type UnbilledTicket } from './unbilled';
 
 const HEADINGS = {
   row: 'Invoice row',
@@ -80,7 +80,7 @@ const ofUnbilled = ({ ticketNo, truckNumber, quantity, price }: UnbilledTicket):
 });
 
 /** The answer to the hauler: each row, the total, then the tickets that are no part of it. */
-export async function* resultCsv(db: Db, invoice: Invoice): AsyncIterable<string> {
+export async function* streamResultCsv(db: Db, invoice: Invoice): AsyncIterable<string> {
   yield `\ufeff${serializeEntries([{ ...HEADINGS, ...(invoice.approval && { approvedCents: 'Approved amount' }) }])}`;
   const total = { result: 'Total', amountCents: 0, approvedCents: 0 };
   for await (const lines of linesOf(db, invoice)) {
@@ -93,6 +93,6 @@ export async function* resultCsv(db: Db, invoice: Invoice): AsyncIterable<string
   yield serializeEntries([total]);
   for await (const tickets of changedTickets(db, invoice))
     yield serializeEntries(tickets.map(ofChanged));
-  for await (const tickets of unbilledTickets(db, invoice))
+  for await (const tickets of streamUnbilledTickets(db, invoice))
     yield serializeEntries(tickets.map(ofUnbilled));
 }

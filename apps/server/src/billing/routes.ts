@@ -11,7 +11,7 @@ import { choicesInQuery, takeUploads } from '../imports/uploads';
 import type { Routes } from '../services';
 import { addInvoice } from './add-invoice';
 import { readInvoice, readOriginalFile } from './invoices';
-import { resultCsv } from './result-csv';
+import { streamResultCsv } from './result-csv';
 
 const INVOICE = '/projects/:projectId/invoices/:invoiceId';
 const paramsSchema = z.object({ projectId: id, invoiceId: id });
@@ -60,7 +60,7 @@ export const billingRoutes: Routes = async (app, services) => {
   });
 
   app.get(`${INVOICE}/result.csv`, async (request, reply) => {
-    const csv = resultCsv(db, await invoiceOf(request));
+    const csv = streamResultCsv(db, await invoiceOf(request));
     return asDownload(reply, 'text/csv; charset=utf-8').send(
       Readable.from(csv, { objectMode: false }),
     );

@@ -29,7 +29,7 @@ async function buildUnbilledCondition(db: Db, invoice: Invoice) {
 }
 
 /** Oldest first, in slices, from after the ticket `afterId`. */
-export async function* unbilledTickets(db: Db, invoice: Invoice, afterId?: string | null) {
+export async function* streamUnbilledTickets(db: Db, invoice: Invoice, afterId?: string | null) {
   const unbilled = await buildUnbilledCondition(db, invoice);
   const priceOf = pricing(await readRates(db, invoice.projectId));
   const slices = inSlices<BilledTicket>(async (last) => {
@@ -52,7 +52,7 @@ export async function* unbilledTickets(db: Db, invoice: Invoice, afterId?: strin
 }
 
 export async function unbilledPage(db: Db, invoice: Invoice, afterId?: string | null) {
-  const { value } = await unbilledTickets(db, invoice, afterId).next();
+  const { value } = await streamUnbilledTickets(db, invoice, afterId).next();
   return value ? value.slice(0, PAGE) : [];
 }
 
@@ -64,7 +64,7 @@ export interface UnbilledTotal {
 }
 
 /** Tickets that are priced alike leave the database as one row. */
-export async function unbilledTotal(db: Db, invoice: Invoice): Promise<UnbilledTotal> {
+export async function readUnbilledTotal(db: Db, invoice: Invoice): Promise<UnbilledTotal> {
   const rates = await readRates(db, invoice.projectId);
   const priceOf = pricing(rates);
   const bandStarts = rates

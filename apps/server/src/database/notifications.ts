@@ -14,7 +14,7 @@ export function encodeNotification(topic: Topic, ids: string[]): string {
 }
 
 /** An expression that tells every server, once its transaction commits. At most 8,000 bytes. */
-export function notify(topic: Topic, ids: string[] = []) {
+export function buildNotification(topic: Topic, ids: string[] = []) {
   return sql`pg_notify(${CHANNEL}, ${encodeNotification(topic, ids)})`;
 }
 

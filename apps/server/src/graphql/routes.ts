@@ -11,7 +11,7 @@ import { QUERY_LIMITS, withinLimits } from './limits';
 import { BODY_LIMITS, readGraphqlBody, type GraphqlBody } from './request-body';
 import { createResponseSerializer } from './response-serializer';
 import { schema } from './schema';
-import { subscriptionHandler } from './subscriptions';
+import { createSubscriptionHandler } from './subscriptions';
 
 /** These say something about the whole request, so they set its HTTP status. */
 const WHOLE_REQUEST: Refusal['code'][] = ['UNAUTHENTICATED', 'UNAVAILABLE', 'INTERNAL'];
@@ -69,7 +69,7 @@ export const graphqlRoutes: Routes = async (app, services) => {
   app.route({
     method: 'GET',
     url: '/graphql',
-    wsHandler: subscriptionHandler(services),
+    wsHandler: createSubscriptionHandler(services),
     handler() {
       throw new Refusal('BAD_INPUT', 'Send queries by POST, which keeps them out of logs.');
     },

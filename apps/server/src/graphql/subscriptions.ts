@@ -13,7 +13,7 @@ import { schema } from './schema';
 const PING_EVERY = 50 * SECOND;
 
 /** A socket takes subscriptions only: a query on it would run under a sign-in checked long ago. */
-export function subscriptionHandler(services: Services) {
+export function createSubscriptionHandler(services: Services) {
   const explain = (errors: readonly GraphQLError[]) =>
     explainErrors(errors, services.reportError).map((refusal) => refusal.toJSON());
 

@@ -41,7 +41,7 @@ async function reserveDevice({ trx }: ProjectWrite, id: string): Promise<void> {
  * Decides whether this sender may hand in a new fact. The debris has already moved, so anything
  * that could be honest is kept, and the answer is the marks for its receipt.
  */
-export async function admit(
+export async function admitFact(
   write: ProjectWrite,
   setup: ServerSetup,
   sender: Sender,

@@ -8,7 +8,7 @@ import { hash } from 'node:crypto';
 import type { Tables } from '../database/tables';
 import { applyEdit } from '../setup/apply-edit';
 import { readSetup, type ServerSetup } from '../setup/read-setup';
-import { admit } from './admission';
+import { admitFact } from './admission';
 import { createChanges, type Changes } from './changes';
 import { openIntake } from './intake';
 import type { ProjectCounter, ProjectWrite } from './project-write';
@@ -112,7 +112,7 @@ export async function processBatch(
     if (expectedVersion !== undefined && expectedVersion !== intake.getVersion(fact)) {
       return { outcome: 'notApplied', message: 'The ticket has changed. Read it again first.' };
     }
-    const marks = await admit(write, setup, sender, fact);
+    const marks = await admitFact(write, setup, sender, fact);
     if (!Array.isArray(marks)) return marks;
     const { numberReused } = intake.addFact(fact, sender, marks);
     if (numberReused && opensOwnNumber(fact)) clonedDeviceIds.add(fact.deviceId);

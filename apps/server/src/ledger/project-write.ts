@@ -1,6 +1,6 @@
 import { sql, type Selectable } from 'kysely';
 import type { Db } from '../database/database';
-import { notify } from '../database/notifications';
+import { buildNotification } from '../database/notifications';
 import type { Tables } from '../database/tables';
 import type { ServerParts } from '../services';
 
@@ -62,7 +62,7 @@ export async function lockProject<T>(
   const result = await work(write);
   const { seq, setupSeq } = write.counter;
   if (seq > write.initialSeq) {
-    const notification = notify(`project:${projectId}`, getNotifiedTicketIds(write));
+    const notification = buildNotification(`project:${projectId}`, getNotifiedTicketIds(write));
     await sql`-- prepare: advance counter
       update project_counters set seq = ${seq}, setup_seq = ${setupSeq}
       where project_id = ${projectId} returning ${notification}`.execute(trx);

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { generate } from 'selfsigned';
 import Fastify from 'fastify';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
-import { administer, createScratchDatabase } from '../../../../test/support/database';
+import { executeAdminQuery, createScratchDatabase } from '../../../../test/support/database';
 import { readSettings } from './settings';
 import { start } from './start';
 
@@ -30,7 +30,7 @@ test('a database that cannot store all of Unicode is rejected', async () => {
   const database = await createScratchDatabase();
   onTestFinished(database.drop);
   await database.drop();
-  await administer(
+  await executeAdminQuery(
     `create database ${database.name} encoding 'LATIN1' locale 'C' template template0`,
   );
 

@@ -16,7 +16,7 @@ import { checkDatabase } from './database-checks';
 import { createLogger, startErrorReports } from './error-reports';
 import { addMonitoring } from './monitoring';
 import type { Settings } from './settings';
-import { requireTls, transportOptions } from './tls';
+import { requireTls, loadTransportOptions } from './tls';
 import { webApp } from './web-app';
 
 const WEB_BUILD = fileURLToPath(new URL('../../../web/dist', import.meta.url));
@@ -58,7 +58,7 @@ async function openPhotoStore(settings: Settings): Promise<PhotoStore> {
 export async function start(settings: Settings, webBuildDirectory = WEB_BUILD) {
   const { DATABASE_URL, TLS_CERT_FILE } = settings;
   const log = createLogger(settings.LOG_LEVEL);
-  const transport = await transportOptions(settings).catch(
+  const transport = await loadTransportOptions(settings).catch(
     rejectSettings('TLS_CERT_FILE and TLS_KEY_FILE'),
   );
   const photos = await openPhotoStore(settings);

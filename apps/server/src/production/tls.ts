@@ -12,7 +12,7 @@ import type { Settings } from './settings';
 /** A phone syncs every minute, and a new handshake costs more data than the sync. */
 const TIMEOUTS = { keepAliveTimeout: 75 * SECOND, requestTimeout: 10 * MINUTE };
 
-export async function transportOptions(settings: Settings): Promise<FastifyServerOptions> {
+export async function loadTransportOptions(settings: Settings): Promise<FastifyServerOptions> {
   const { TLS_CERT_FILE, TLS_KEY_FILE, TLS_PROXY: trustProxy } = settings;
   if (!TLS_CERT_FILE || !TLS_KEY_FILE) {
     return { trustProxy, serverFactory: (handler) => http.createServer(TIMEOUTS, handler) };

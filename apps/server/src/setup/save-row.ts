@@ -1,6 +1,6 @@
 import type { SetupEntity, SetupValues } from '@debris/core/setup/rows';
 import { sql, type Kysely } from 'kysely';
-import { notify } from '../database/notifications';
+import { buildNotification } from '../database/notifications';
 import type { Tables } from '../database/tables';
 import type { ProjectWrite } from '../ledger/project-write';
 import { rebuildTotals } from '../ledger/totals';
@@ -57,7 +57,8 @@ export async function saveRow(write: ProjectWrite, change: RowChange): Promise<v
     row.rolesHeld = [
       ...new Set([...(member?.rolesHeld ?? []), change.values.role ?? member?.role]),
     ];
-    if (member?.userSub) await sql`select ${notify(`user:${member.userSub}`)}`.execute(write.trx);
+    if (member?.userSub)
+      await sql`select ${buildNotification(`user:${member.userSub}`)}`.execute(write.trx);
   }
   const table = TABLES[entity];
   await (earlier

@@ -100,19 +100,19 @@ export function openReplica({
       touch({ subject: kind, recordId });
     });
 
-  async function store(changes: Changes, afresh: boolean) {
-    if (afresh) {
+  async function store(changes: Changes, shouldReset: boolean) {
+    if (shouldReset) {
       cache.dropBookmark();
       bookmark = undefined;
       await drop('ticket', cache.ids('ticket'));
       await drop('truck', cache.ids('truck'));
     }
     checkOpen();
-    cache.putSetup(changes, afresh);
+    cache.putSetup(changes, shouldReset);
     for (const subject of [...SMALL_ENTITIES, 'boundary'] as const) {
-      if (afresh || changes[subject]?.length) touch({ subject, recordId: scope.projectId });
+      if (shouldReset || changes[subject]?.length) touch({ subject, recordId: scope.projectId });
     }
-    if (afresh) cache.truckNames.clear();
+    if (shouldReset) cache.truckNames.clear();
     cache.truckNames.addFacts(changes.trucks?.flat() ?? []);
     await put('truck', changes.trucks);
     await put('ticket', changes.tickets);
@@ -146,15 +146,15 @@ export function openReplica({
     isFilled: () => bookmark?.filled ?? false,
 
     async apply({ changes, cursor, hasMore, reset }: Page): Promise<void> {
-      const afresh = reset || !bookmark;
-      const hasNews = afresh || Object.values(changes).some((rows) => rows.length > 0);
+      const shouldReset = reset || !bookmark;
+      const hasNews = shouldReset || Object.values(changes).some((rows) => rows.length > 0);
       const isSettled = bookmark?.filled && echoedAt === outbox.sent.latest();
       if (!hasNews && isSettled && cursor === bookmark?.cursor) return;
       try {
         // Parsing the reply has used up this turn.
         await pause(clock);
         checkOpen();
-        await store(changes, afresh);
+        await store(changes, shouldReset);
         checkOpen();
         if (!hasMore) {
           echoedAt = outbox.sent.latest();

@@ -29,7 +29,11 @@ function inWords(basis: Basis, { debrisTypes }: Terms): Record<string, string | 
 }
 
 /** How a ticket differs from what was approved, or null if nothing behind its price does. */
-export function changeSince(approved: Basis, ticket: BilledTicket, terms: Terms): Change | null {
+export function getChangeSinceApproval(
+  approved: Basis,
+  ticket: BilledTicket,
+  terms: Terms,
+): Change | null {
   const lost = (note: string) => ({ notes: [note], nowCents: 0 });
   if (ticket.status === 'void') return lost(`Voided: ${ticket.voidReason}`);
   if (ticket.status === 'open') return lost('Open again: its close was moved to another ticket.');

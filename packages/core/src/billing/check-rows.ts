@@ -95,7 +95,7 @@ function getDeduction(ticket: Candidate, paidCents: number, creditCents: number,
 }
 
 /** Gives the function that checks an invoice's rows, each once and in the file's order. */
-export function rowChecker(terms: Terms) {
+export function createRowChecker(terms: Terms) {
   const billedOnRow = new Map<string, number>();
   const credited = new Set<string>();
   const netLeft = new Map(terms.netOfCredits);

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { volumeQuantity } from '../tickets/quantity';
-import { rowChecker } from './check-rows';
+import { createRowChecker } from './check-rows';
 import { amountOf, formatMoney } from './money';
 import { pricing } from './price';
 import { rateSchema } from './rate';
@@ -146,7 +146,7 @@ function checkAmounts(amounts) {
   }));
   const netCents = amounts.reduce((sum, cents) => sum + cents, 0);
   const netOfCredits = new Map(amounts.some((cents) => cents < 0) ? [['A', netCents]] : []);
-  const checkRow = rowChecker({
+  const checkRow = createRowChecker({
     invoice: { contractor: '' },
     priceOf: getPrice,
     netOfCredits,

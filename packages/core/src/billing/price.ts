@@ -28,7 +28,7 @@ export const NO_RATE = 'No rate';
 export const sizeOf = ({ measure }: Priceable): number | null =>
   measure?.by === 'unit' ? measure.sizeIn : null;
 
-function priceAt(rate: RateValues, ticket: Priceable): Price {
+function applyRate(rate: RateValues, ticket: Priceable): Price {
   const by = bandedBy(ticket.kind);
   const measured = by === 'size' ? sizeOf(ticket) : ticket.distance;
   if (measured === null && rate.bands[0]?.upTo !== null) {
@@ -63,7 +63,7 @@ export function pricing(rates: readonly RateValues[]): PriceOf {
     for (const contractor of [ticket.contractor, null]) {
       for (const debrisTypeId of [ticket.debrisTypeId, null]) {
         const rate = byScope.get(scopeOf({ kind: ticket.kind, debrisTypeId, contractor }));
-        if (rate) return priceAt(rate, ticket);
+        if (rate) return applyRate(rate, ticket);
       }
     }
     return { is: 'noRate', why: 'No rate covers this work, debris type and contractor.' };

@@ -3,7 +3,7 @@ import type { Setup } from '../setup/rows';
 import { volumeQuantity } from '../tickets/quantity';
 import { formatQuantity } from '../tickets/units';
 import { formatDate } from '../time';
-import { arithmeticOf } from '../trucks/capacity';
+import { buildArithmeticLines } from '../trucks/capacity';
 import { BODY_TYPES, summaryOf } from '../trucks/summary';
 import type { Certification } from '../trucks/truck';
 import { layOut, type Row } from './layout';
@@ -12,7 +12,7 @@ import { haulerRows, nameIn, projectRows, reductionRows } from './paperwork';
 
 /** The bed's sides, then what was added or taken off, so that a monitor can see it is all there. */
 function bedRows({ bed, bodyType }: Certification): Row[] {
-  const [box, ...others] = arithmeticOf(bed).slice(0, -1);
+  const [box, ...others] = buildArithmeticLines(bed).slice(0, -1);
   return [
     ['Body', BODY_TYPES[bodyType]],
     ['Bed', box?.working],

@@ -10,7 +10,7 @@ import { fieldData, printable, widthOf } from './lettering';
 import { DEFAULT_PAPER, LABEL_WIDTHS, PRINTABLE_DOTS } from './paper';
 import { placardLabel } from './placard-label';
 import { testLabel } from './test-label';
-import { paperCodeOf, ticketLabel } from './ticket-label';
+import { buildPaperCode, ticketLabel } from './ticket-label';
 
 function inkOf(png, fromRow = 0, toRow = png.height) {
   const ink = { left: Infinity, top: Infinity, right: 0, bottom: 0 };
@@ -44,7 +44,7 @@ async function expectWhole({ ticket: ticketOf, setup }, id, paper, summary) {
   const zpl = ticketLabel(ticket, setup, paper, { reprint: true });
   expect(await printAndScan(zpl, paper, setup.project.id)).toEqual([
     { is: 'text', text: ticket.ticketNo },
-    ...(summary ? [{ ...paperCodeOf(ticket), is: summary }] : []),
+    ...(summary ? [{ ...buildPaperCode(ticket), is: summary }] : []),
   ]);
 }
 

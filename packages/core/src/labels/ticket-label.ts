@@ -16,7 +16,7 @@ export type Copy = 'load' | 'final';
 export const copyOf = (ticket: Ticket): Copy => (ticket.closeAt === null ? 'load' : 'final');
 
 /** What the next monitor can learn from this copy. Void paper and unit work carry nothing on. */
-export function paperCodeOf(ticket: Ticket): PaperCode | null {
+export function buildPaperCode(ticket: Ticket): PaperCode | null {
   const {
     id: ticketId,
     truckId,
@@ -144,7 +144,7 @@ export function ticketLabel(
   { reprint }: { reprint: boolean },
 ): string {
   const copy = copyOf(ticket);
-  const code = paperCodeOf(ticket);
+  const code = buildPaperCode(ticket);
   const kind = ticket.kind === 'load' ? 'Ticket' : KINDS[ticket.kind].label;
   return layOut(
     {

@@ -4,7 +4,7 @@ import { isFarFromProject, listProjectNeeds } from './needs';
 
 const rows = (...list) => new Map(list.map((row, id) => [id, { active: true, ...row }]));
 
-function unmet(work, ...sites) {
+function listUnmetNeeds(work, ...sites) {
   const setup = {
     project: { work },
     sites: rows(...sites),
@@ -15,12 +15,12 @@ function unmet(work, ...sites) {
 }
 
 test('the sites that a project needs follow from its kinds of work', () => {
-  expect(unmet(['load'], { kind: 'loading', active: false })).toEqual([
+  expect(listUnmetNeeds(['load'], { kind: 'loading', active: false })).toEqual([
     'loadingSite',
     'disposalSite',
   ]);
-  expect(unmet(['stump'], { kind: 'loading' })).toEqual([]);
-  expect(unmet(['haulOut'], { kind: 'disposal', temporary: true })).toEqual(['finalSite']);
+  expect(listUnmetNeeds(['stump'], { kind: 'loading' })).toEqual([]);
+  expect(listUnmetNeeds(['haulOut'], { kind: 'disposal', temporary: true })).toEqual(['finalSite']);
 });
 
 test('a landfill in the next county is not far, and a lost minus sign is', () => {

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { bedOf } from '../../../../test/support/facts';
-import { arithmeticOf, bedSchema, capacityOf } from './capacity';
+import { buildArithmeticLines, bedSchema, capacityOf } from './capacity';
 import { FOOT, formatLength, INCH, parseLength } from './length';
 
 const shape = (form, effect, ...inches) => {
@@ -50,7 +50,7 @@ test.each([
 });
 
 test('the working shows each step', () => {
-  expect(arithmeticOf(bedOf(18, 8, 5, 2)).map(Object.values)).toEqual([
+  expect(buildArithmeticLines(bedOf(18, 8, 5, 2)).map(Object.values)).toEqual([
     ['Bed', '18.0 ft × 8.0 ft × 5.0 ft', '26.67 CY'],
     ['Deduction', '', '-2.00 CY'],
     ['Capacity', '24.67 CY, rounded', '25 CY'],
@@ -59,7 +59,7 @@ test('the working shows each step', () => {
 
 test('a volume that displays as a half but rounds down is labelled', () => {
   // 16 × 7 × 4.7 ft is 19.496 CY.
-  expect(arithmeticOf(bedOf(16, 7, 4.7)).at(-1)).toMatchObject({
+  expect(buildArithmeticLines(bedOf(16, 7, 4.7)).at(-1)).toMatchObject({
     working: 'Just under 19.50 CY, rounded',
     result: '19 CY',
   });

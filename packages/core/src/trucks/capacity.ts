@@ -77,7 +77,7 @@ export interface ArithmeticLine {
 }
 
 /** The capacity's working, as the form, the truck's page and its certificate show it. */
-export function arithmeticOf(bed: Bed): ArithmeticLine[] {
+export function buildArithmeticLines(bed: Bed): ArithmeticLine[] {
   const formatCy = (hundredths: number) => `${formatDecimal(hundredths, 2)} CY`;
   const formatVolume = (volume: bigint) => formatCy(divideHalfUp(volume * 100n, CY));
   const lines = shapesOf(bed).map((shape) => {

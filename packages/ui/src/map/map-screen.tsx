@@ -20,7 +20,7 @@ import {
   inDrawingOrder,
   positionMarker,
   siteMarker,
-  ticketMarkers,
+  createTicketMarkers,
   type MarkerLook,
 } from './markers';
 import { ProjectMap } from './project-map';
@@ -53,7 +53,7 @@ function useTodaysWork() {
     return {
       sites,
       tickets,
-      places: [...sites.map(siteMarker), ...tickets.flatMap(ticketMarkers)],
+      places: [...sites.map(siteMarker), ...tickets.flatMap(createTicketMarkers)],
     };
   }, [allSites, allTickets, today, project.timeZone]);
 }
@@ -92,7 +92,7 @@ export function MapScreen() {
     const isThere = (place: Point) => metresBetween(place, tapped) <= SAME_SPOT_M;
     const found = {
       sites: sites.filter(isThere),
-      tickets: tickets.filter((ticket) => ticketMarkers(ticket).some(isThere)),
+      tickets: tickets.filter((ticket) => createTicketMarkers(ticket).some(isThere)),
     };
     const [first, second] = found.tickets;
     if (first && !second) openTicket(first.id);

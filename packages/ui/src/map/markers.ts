@@ -36,7 +36,7 @@ type Placed = Pick<
 >;
 
 /** Where it was loaded, and also where it was closed if that is all we know or was outside. */
-export function ticketMarkers(ticket: Placed): Marker[] {
+export function createTicketMarkers(ticket: Placed): Marker[] {
   const load = getEndPoint(ticket, 'load');
   const close = getEndPoint(ticket, 'close');
   const lookAt = (outside: boolean) =>

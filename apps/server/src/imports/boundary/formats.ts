@@ -1,5 +1,5 @@
 import { isZip, startsWith, textOf, UnreadableFile, unzip, type ZipEntry } from '../import-file';
-import { shapesInGeoJson, type Shape } from './geojson';
+import { readGeoJsonShapes, type Shape } from './geojson';
 import { parseKml } from './kml';
 import { parseProjection } from './projection';
 import { parseShapefile } from './shapefile';
@@ -15,32 +15,33 @@ function parsedAs<T>(format: string, parse: () => T): T {
   }
 }
 
-function shapesInKml(text: string): Shape[] {
+function readKmlShapes(text: string): Shape[] {
   const collection = parsedAs('KML file', () => parseKml(text));
   // The frame of a picture or of a link comes as a polygon too, marked with this property.
   const placemarks = collection.features.filter((it) => !it.properties?.['@geometry-type']);
   if (placemarks.length === 0 && text.includes('<NetworkLink')) {
     throw new UnreadableFile('This KML only links to a map kept elsewhere. Export the map itself.');
   }
-  return shapesInGeoJson(placemarks);
+  return readGeoJsonShapes(placemarks);
 }
 
 function shapesInText(bytes: Uint8Array): Shape[] {
   const text = textOf(bytes).trim();
   if (text === '') throw new UnreadableFile('This file is empty.');
-  if (/^[{[]/.test(text)) return shapesInGeoJson(parsedAs('GeoJSON file', () => JSON.parse(text)));
-  if (/<(kml|Placemark)\b/.test(text)) return shapesInKml(text);
+  if (/^[{[]/.test(text))
+    return readGeoJsonShapes(parsedAs('GeoJSON file', () => JSON.parse(text)));
+  if (/<(kml|Placemark)\b/.test(text)) return readKmlShapes(text);
   throw new UnreadableFile(`This is not a map file. ${FORMATS}`);
 }
 
-function shapesInShapefile(shp: ZipEntry, entries: ZipEntry[]): Shape[] {
+function readShapefileShapes(shp: ZipEntry, entries: ZipEntry[]): Shape[] {
   const [prj, dbf, cpg] = ['prj', 'dbf', 'cpg'].map((extension) => {
     const wanted = shp.name.toLowerCase().replace(/shp$/, extension);
     return entries.find(({ name }) => name.toLowerCase() === wanted)?.bytes;
   });
   const collection = parsedAs('shapefile', () => parseShapefile(shp.bytes, dbf, cpg));
   // shpjs would project too, but it passes over a projection that it cannot read.
-  const shapes = shapesInGeoJson(collection, prj ? parseProjection(textOf(prj)) : null);
+  const shapes = readGeoJsonShapes(collection, prj ? parseProjection(textOf(prj)) : null);
   // shpjs assigns a hole by bounding box, so it can land on a neighbouring outer ring.
   return shapes.map((shape) => ({ ...shape, hasUnassignedHoles: true }));
 }
@@ -55,7 +56,7 @@ function shapesInZip(bytes: Uint8Array): Shape[] {
   }
   return layers.flatMap((file) => {
     const isShapefile = /\.shp$/i.test(file.name);
-    const shapes = isShapefile ? shapesInShapefile(file, entries) : shapesInText(file.bytes);
+    const shapes = isShapefile ? readShapefileShapes(file, entries) : shapesInText(file.bytes);
     if (layers.length === 1) return shapes;
     const layer = file.name.replace(/^.*\/|\.\w+$/g, '');
     return shapes.map((shape) => ({ ...shape, properties: { ...shape.properties, layer } }));

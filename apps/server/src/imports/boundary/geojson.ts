@@ -1,7 +1,7 @@
 import type { LoosePolygon } from '@debris/core/places/boundary-shapes';
 import { z } from 'zod';
 import { UnreadableFile } from '../import-file';
-import { projectionNamed, type ToDegrees } from './projection';
+import { getProjectionByName, type ToDegrees } from './projection';
 
 /** One feature of a map file. Every format is read into GeoJSON, and from there into these. */
 export interface Shape {
@@ -48,7 +48,7 @@ function closed(ring: number[][]): number[][] {
 }
 
 /** `projection` applies wherever the GeoJSON itself declares none. */
-export function shapesInGeoJson(root: unknown, projection: ToDegrees | null = null): Shape[] {
+export function readGeoJsonShapes(root: unknown, projection: ToDegrees | null = null): Shape[] {
   const shapes: Shape[] = [];
 
   function visit(value: unknown, owner: Shape | null, inherited: ToDegrees | null, depth: number) {
@@ -58,7 +58,7 @@ export function shapesInGeoJson(root: unknown, projection: ToDegrees | null = nu
     }
     const node = toNode(value);
     const crs = node.crs?.properties.name ?? node.crs?.properties.code;
-    const toDegrees = crs ? projectionNamed(crs) : inherited;
+    const toDegrees = crs ? getProjectionByName(crs) : inherited;
     if (node.features) {
       for (const feature of node.features) visit(feature, null, toDegrees, depth + 1);
       return;

@@ -53,7 +53,7 @@ export function parseProjection(definition: string): ToDegrees {
 }
 
 /** Takes the name in a GeoJSON `crs`. Null where the coordinates are degrees already. */
-export function projectionNamed(name: string): ToDegrees | null {
+export function getProjectionByName(name: string): ToDegrees | null {
   const shown = name.slice(0, 80);
   const code = Number(/\d+$/.exec(shown.trim())?.[0]);
   if (IN_DEGREES.includes(code)) return null;

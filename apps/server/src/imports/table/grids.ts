@@ -28,7 +28,7 @@ function tidy(cell: unknown): string {
   );
 }
 
-async function sheetsOf(bytes: Uint8Array): Promise<Grid[]> {
+async function readSheets(bytes: Uint8Array): Promise<Grid[]> {
   if (!unzip(bytes).some(({ name }) => name === 'xl/workbook.xml')) {
     throw new UnreadableFile(`This is not a spreadsheet that can be read. ${SAVE_AS}`);
   }
@@ -69,7 +69,7 @@ function splitAt(text: string, delimiter: string): Grid {
 
 /** Goes by content, since people rename files. */
 export async function gridsOf(bytes: Uint8Array): Promise<Grid[]> {
-  if (isZip(bytes)) return sheetsOf(bytes);
+  if (isZip(bytes)) return readSheets(bytes);
   if (startsWith(bytes, OLD_OFFICE_FILE)) {
     throw new UnreadableFile(`This is an old Excel file (.xls), or has a password. ${SAVE_AS}`);
   }

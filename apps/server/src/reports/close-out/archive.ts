@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { createHash } from 'node:crypto';
 import { readInvoices, readOriginalFile } from '../../billing/invoices';
 import { readRates } from '../../billing/rates';
-import { resultCsv } from '../../billing/result-csv';
+import { streamResultCsv } from '../../billing/result-csv';
 import { readRecords } from '../../ledger/records';
 import { readTotals } from '../../ledger/totals';
 import { readSetupChanges } from '../../setup/read-setup';
@@ -77,7 +77,7 @@ async function* generateDatabaseEntries(snapshot: Snapshot, progress: ProgressCo
     yield createEntry(`${directory}/as-received${/\.\w{1,4}$/.exec(invoice.fileName) ?? ''}`, [
       file,
     ]);
-    yield createEntry(`${directory}/check.csv`, resultCsv(db, invoice));
+    yield createEntry(`${directory}/check.csv`, streamResultCsv(db, invoice));
   }
   const photoNames: PhotoNames = new Map();
   yield* buildHistoryEntries(snapshot, photoNames, progress);

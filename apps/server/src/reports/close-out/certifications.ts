@@ -3,7 +3,7 @@ import { formatFindings } from '@debris/core/reports/ticket-labels';
 import type { Setup } from '@debris/core/setup/rows';
 import { volumeQuantity } from '@debris/core/tickets/quantity';
 import { formatDateTime } from '@debris/core/time';
-import { arithmeticOf } from '@debris/core/trucks/capacity';
+import { buildArithmeticLines } from '@debris/core/trucks/capacity';
 import { INCH } from '@debris/core/trucks/length';
 import { REDUCTIONS } from '@debris/core/trucks/reductions';
 import { BODY_TYPES } from '@debris/core/trucks/summary';
@@ -28,7 +28,7 @@ export function streamCertificationsCsv(trucks: Truck[], setup: Setup) {
     defineField('Width (in)', (row) => row.bed.width / INCH),
     defineField('Height (in)', (row) => row.bed.height / INCH),
     defineField('Arithmetic', (row) =>
-      arithmeticOf(row.bed)
+      buildArithmeticLines(row.bed)
         .map(({ name, working, result }) => `${name}: ${working && `${working} = `}${result}`)
         .join('; '),
     ),

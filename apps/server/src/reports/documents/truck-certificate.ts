@@ -3,7 +3,7 @@ import { haulerRows } from '@debris/core/labels/paperwork';
 import { volumeQuantity } from '@debris/core/tickets/quantity';
 import { formatQuantity } from '@debris/core/tickets/units';
 import { formatDateTime } from '@debris/core/time';
-import { arithmeticOf, type ArithmeticLine } from '@debris/core/trucks/capacity';
+import { buildArithmeticLines, type ArithmeticLine } from '@debris/core/trucks/capacity';
 import { reductionsOf } from '@debris/core/trucks/reductions';
 import { BODY_TYPES } from '@debris/core/trucks/summary';
 import {
@@ -60,7 +60,7 @@ async function drawCertification(
     ...buildFindingRows(certification.findings),
   ]);
 
-  const arithmetic = arithmeticOf(bed);
+  const arithmetic = buildArithmeticLines(bed);
   const factors = reductionsOf(certification).map(
     (reduction) => ` × ${reduction.percent}% (${reduction.label.toLowerCase()})`,
   );

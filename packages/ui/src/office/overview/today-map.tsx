@@ -4,7 +4,7 @@ import { useDeferredValue, useMemo } from 'react';
 import { useSetup, useTickets } from '../../app/use-data';
 import { Section } from '../../kit/layout';
 import { Legend } from '../../map/legend';
-import { inDrawingOrder, siteMarker, ticketMarkers } from '../../map/markers';
+import { inDrawingOrder, siteMarker, createTicketMarkers } from '../../map/markers';
 import { ProjectMap } from '../../map/project-map';
 import { useNav } from '../../navigation/route';
 
@@ -16,7 +16,9 @@ export function TodayMap({ today }: { today: Day }) {
     const { from } = dayRange(today, project.timeZone);
     return inDrawingOrder([
       ...[...sites.values()].filter(({ active }) => active).map(siteMarker),
-      ...tickets.filter(({ status, at }) => status === 'open' || at >= from).flatMap(ticketMarkers),
+      ...tickets
+        .filter(({ status, at }) => status === 'open' || at >= from)
+        .flatMap(createTicketMarkers),
     ]);
   }, [sites, tickets, today, project.timeZone]);
   return (

@@ -1,4 +1,4 @@
-import { arithmeticOf, type Bed } from '@debris/core/trucks/capacity';
+import { buildArithmeticLines, type Bed } from '@debris/core/trucks/capacity';
 import { Fragment } from 'react';
 import { View } from 'react-native';
 import { Panel, Row, Rule } from '../../kit/layout';
@@ -10,7 +10,7 @@ export function Arithmetic({ bed }: { bed: Bed }) {
     <View role="group" aria-label="Arithmetic">
       <Panel gap="s">
         <BedDrawing bed={bed} />
-        {arithmeticOf(bed).map(({ name, working, result }, index) => (
+        {buildArithmeticLines(bed).map(({ name, working, result }, index) => (
           <Fragment key={index}>
             <Rule />
             <View>

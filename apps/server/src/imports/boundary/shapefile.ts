@@ -1,4 +1,3 @@
-import type { Geometry } from 'geojson';
 import { combine, parseDbf, parseShp } from 'shpjs';
 
 const FILE_HEADER_BYTES = 100;
@@ -23,7 +22,7 @@ function countDeclaredRings(shp: Buffer): number {
   return ringCount;
 }
 
-function getRings(geometry: Geometry | null) {
+function getRings(geometry: ReturnType<typeof parseShp>[number] | null) {
   if (geometry?.type === 'Polygon') return geometry.coordinates;
   return geometry?.type === 'MultiPolygon' ? geometry.coordinates.flat() : [];
 }

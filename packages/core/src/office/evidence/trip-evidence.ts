@@ -1,19 +1,13 @@
 import { debrisName, measureText, memberName } from '../../facts/timeline';
 import { subjectOf } from '../../findings/finding';
-import { formatDecimal } from '../../input/decimal';
-import { METRES_PER_MILE, metresBetween, type Point } from '../../places/point';
+import { formatDecimal, formatInteger } from '../../input/decimal';
+import { METRES_PER_MILE, metresBetween } from '../../places/point';
 import { halvesOf } from '../../tickets/halves';
 import { minimumSizeIn } from '../../tickets/setup-checks';
 import type { Ticket } from '../../tickets/ticket';
+import { getEndPoint } from '../../tickets/trip-end';
 import { HOUR, MINUTE } from '../../time';
 import { formatInstant, type Evidence, type EvidenceContext } from './context';
-
-export const formatInteger = (value: number) => formatDecimal(Math.round(value), 0);
-
-export function getEndPoint(ticket: Ticket, end: 'load' | 'close'): Point | null {
-  const [lat, lng] = [ticket[`${end}Lat`], ticket[`${end}Lng`]];
-  return lat === null || lng === null ? null : { lat, lng };
-}
 
 export function describeSpeed({ ticket, setup }: EvidenceContext): Evidence {
   const { loadAt, closeAt } = ticket;

@@ -1,8 +1,8 @@
-import { formatDecimal } from '@debris/core/input/decimal';
-import { formatInteger, getEndPoint } from '@debris/core/office/evidence/trip-evidence';
+import { formatDecimal, formatInteger } from '@debris/core/input/decimal';
 import { metresBetween } from '@debris/core/places/point';
 import type { Site } from '@debris/core/setup/rows';
 import type { Ticket } from '@debris/core/tickets/ticket';
+import { getEndPoint } from '@debris/core/tickets/trip-end';
 import { MINUTE } from '@debris/core/time';
 import { useMemo } from 'react';
 import { useSetup } from '../../app/use-data';

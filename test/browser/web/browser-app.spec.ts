@@ -6,10 +6,10 @@ import Fastify from 'fastify';
 import { readFile } from 'node:fs/promises';
 import { PNG } from 'pngjs';
 import { CURB } from '../../support/county';
-import { PASSWORD } from '../../support/crew';
 import { extractPdfText } from '../../support/reports';
 import { expectAccessible } from '../support/accessible';
 import { expect, test } from '../support/fixtures';
+import { getExactButton } from '../support/locators';
 import {
   createTripRecorder,
   getButton,
@@ -33,8 +33,6 @@ test.beforeAll(async ({ server }) => {
 });
 test.afterAll(() => site.close());
 
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
-
 async function signIn(page: Page, email: string) {
   const context = page.context();
   await context.addInitScript(() =>
@@ -45,7 +43,7 @@ async function signIn(page: Page, email: string) {
   await page.goto(url);
   await page.getByLabel('E-mail').fill(email);
   await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
-  await button(page, 'Sign in').click();
+  await getExactButton(page, 'Sign in').click();
   await page.getByRole('button', { name: /Test County/ }).click();
 }
 
@@ -57,15 +55,15 @@ const stubBaseMap = (page: Page) =>
 async function startTicket(page: Page, truckNumber: string) {
   await expect(page.getByText('No NFC on this device')).toBeVisible();
   await page.getByLabel('Truck, plate or ticket number').fill(truckNumber);
-  await button(page, 'Find').click();
+  await getExactButton(page, 'Find').click();
   await page.getByRole('radio', { name: /^Vegetative/ }).click();
-  await button(page, 'Address, notes or photo').click();
+  await getExactButton(page, 'Address, notes or photo').click();
   await page.getByLabel('Notes').fill(`Load of ${truckNumber}`);
 }
 
 async function save(page: Page) {
-  await button(page, 'Save').click();
-  await expect(button(page, 'Next truck')).toBeVisible();
+  await getExactButton(page, 'Save').click();
+  await expect(getExactButton(page, 'Next truck')).toBeVisible();
 }
 
 test('two tabs take turns, lose nothing and never share a ticket number', async ({
@@ -88,11 +86,11 @@ test('two tabs take turns, lose nothing and never share a ticket number', async 
   const noise = new PNG({ width: 2400, height: 1800 });
   noise.data.forEach((_, i) => (noise.data[i] = i % 4 === 3 ? 255 : Math.imul(i, i) % 251));
   const choosing = first.waitForEvent('filechooser');
-  await button(first, 'Take photo').click();
+  await getExactButton(first, 'Take photo').click();
   await (
     await choosing
   ).setFiles({ name: 'load.png', mimeType: 'image/png', buffer: PNG.sync.write(noise) });
-  await expect(button(first, 'Remove')).toBeVisible();
+  await expect(getExactButton(first, 'Remove')).toBeVisible();
 
   const second = await first.context().newPage();
   await second.goto(`${url}/scan`);
@@ -100,12 +98,12 @@ test('two tabs take turns, lose nothing and never share a ticket number', async 
   await expectAccessible(second);
   await save(first);
 
-  await button(second, 'Use here anyway').click();
+  await getExactButton(second, 'Use here anyway').click();
   await expect(first.getByText('Open in another tab')).toBeVisible();
   await startTicket(second, '102');
   await save(second);
 
-  await button(first, 'Use here').click();
+  await getExactButton(first, 'Use here').click();
   await expect(second.getByText('Open in another tab')).toBeVisible();
   await first.context().unroute('**/graphql');
   await first.reload();
@@ -139,7 +137,7 @@ test('a search keeps its filter, page and ticket across reload and Back', async 
   await getButton(page, 'Older tickets').click();
   const oldestRow = page.getByRole('row', { name: oldest.ticketNo });
   await oldestRow.click();
-  await button(page, 'Truck').click();
+  await getExactButton(page, 'Truck').click();
   await expect(page).toHaveURL(/trucks/);
 
   await page.reload();
@@ -184,7 +182,7 @@ test('a tab takes over from one that sleeps with the lock', async ({ openWindow 
   );
   const page = await asleep.context().newPage();
   await page.goto(url);
-  await expect(button(page, 'Sign in')).toBeVisible();
+  await expect(getExactButton(page, 'Sign in')).toBeVisible();
 });
 
 test('MapLibre draws a boundary of 100,000 corners, with and without its base map', async ({
@@ -264,7 +262,7 @@ test('a report downloads under its file name', async ({ openWindow, crew }) => {
   await openScreen(page, 'Reports');
 
   const downloadEvent = page.waitForEvent('download');
-  await button(page, 'Download daily report').click();
+  await getExactButton(page, 'Download daily report').click();
   const download = await downloadEvent;
 
   expect(download.suggestedFilename()).toMatch(new RegExp(`^${crew.shortCode}.*\\.pdf$`));

@@ -12,7 +12,7 @@ import type { ServerParts } from '../services';
 import { appendNotes, NOTES_PER_TRANSACTION } from './append-notes';
 import { readProgress, saveProgress } from './progress';
 import { readProject } from './read-project';
-import { ticketCondition, type SearchedProject } from './ticket-condition';
+import { buildTicketCondition, type SearchedProject } from './ticket-condition';
 
 type Parts = Pick<ServerParts, 'db' | 'now'>;
 
@@ -20,7 +20,7 @@ type Parts = Pick<ServerParts, 'db' | 'now'>;
 const DUE_AFTER = { changes: 25, time: 5 * MINUTE };
 
 const callsOf = (project: SearchedProject, from: Day, to: Day) =>
-  sql`${ticketCondition(project, { from, to, status: 'closed' }, 0)} and percent_full is not null`;
+  sql`${buildTicketCondition(project, { from, to, status: 'closed' }, 0)} and percent_full is not null`;
 
 async function readTallies(db: Db, project: SearchedProject, from: Day, to: Day) {
   const { rows } = await sql<CallTally>`
@@ -41,7 +41,11 @@ export async function readTowerCalls(db: Db, project: SearchedProject, day: Day)
 }
 
 /** Notes the finding on each of that day's calls as a fact, so that phones and exports show it. */
-async function noteCalls(parts: Parts, project: SearchedProject, { monitorId, day }: MonitorDay) {
+async function recordHighCalls(
+  parts: Parts,
+  project: SearchedProject,
+  { monitorId, day }: MonitorDay,
+) {
   const finding = `highCalls:${monitorId}` as const;
   const unnoted = sql<{ id: string }>`
     select id from tickets
@@ -69,7 +73,7 @@ export async function checkCalls(parts: Parts, projectId: string): Promise<void>
     group by date_trunc('week', day::timestamp)`.execute(db);
   for (const { first, last } of weeks) {
     const tallies = await readTallies(db, project, addDays(first, 1 - DAYS_COMPARED), last);
-    for (const high of findHighDays(tallies)) await noteCalls(parts, project, high);
+    for (const high of findHighDays(tallies)) await recordHighCalls(parts, project, high);
   }
   await saveProgress(db, projectId, 'calls', latest, now());
 }

@@ -2,7 +2,7 @@ import type { TicketFilter } from '@debris/core/office/ticket-filter';
 import { sql } from 'kysely';
 import type { Db } from '../database/database';
 import type { Total } from '../ledger/totals';
-import { ticketCondition, type SearchedProject } from './ticket-condition';
+import { buildTicketCondition, type SearchedProject } from './ticket-condition';
 
 /** Bounds the work of one request, which an open search repeats after every sync. */
 const MAX_SCANNED_TICKETS = 25_000;
@@ -45,7 +45,7 @@ async function readStoredTotals(db: Db, { project, filter, now }: TotalsQuery) {
   const { rows } = await sql<KindTotal>`
     select kind, sum(tickets.tickets) as tickets, sum(quantity)::bigint as quantity
     from totals tickets
-    where ${ticketCondition(project, { contractor, siteId, debrisTypeId, kind }, now)} and ${days}
+    where ${buildTicketCondition(project, { contractor, siteId, debrisTypeId, kind }, now)} and ${days}
     group by kind having sum(tickets.tickets) > 0 order by kind`.execute(db);
   return rows;
 }
@@ -73,8 +73,8 @@ async function scanTickets(
       count(*) filter (where is_match and payable) as tickets,
       sum(quantity) filter (where is_match and payable) as quantity
     from (
-      select kind, payable, quantity, ${ticketCondition(project, filter, now)} as is_match
-      from tickets where ${ticketCondition(project, getIndexedFilter(filter), now)}
+      select kind, payable, quantity, ${buildTicketCondition(project, filter, now)} as is_match
+      from tickets where ${buildTicketCondition(project, getIndexedFilter(filter), now)}
       limit ${scanLimit + 1}) candidates
     group by kind order by kind`.execute(db);
   if (rows.reduce((sum, row) => sum + row.scannedCount, 0) > scanLimit) return null;

@@ -6,7 +6,7 @@ import { sql } from 'kysely';
 import { z } from 'zod';
 import type { ServerParts } from '../services';
 import { extendSearchHours, getSearchTerms, hoursWith } from './search-hours';
-import { ticketCondition, type SearchedProject } from './ticket-condition';
+import { buildTicketCondition, type SearchedProject } from './ticket-condition';
 
 const LOWEST_ID = '00000000-0000-0000-0000-000000000000';
 /** Beyond the time of any ticket, however wrong its clock. */
@@ -37,7 +37,7 @@ export async function searchTickets(
   { filter, limit, cursor }: Search,
 ): Promise<Found> {
   const start = cursor ?? { at: END_OF_TIME, id: LOWEST_ID };
-  const wanted = sql`${ticketCondition(project, filter, now())}
+  const wanted = sql`${buildTicketCondition(project, filter, now())}
     ${cursor ? sql`and (at, id) < (${new Date(cursor.at)}, ${cursor.id})` : sql``}`;
 
   async function page(query: ReturnType<typeof sql>, older: string | null): Promise<Found> {

@@ -38,7 +38,7 @@ function flagged(flag: NonNullable<TicketFilter['flag']>, now: number) {
 }
 
 /** The filter as a condition on the `tickets` table, within one project. */
-export function ticketCondition(
+export function buildTicketCondition(
   project: SearchedProject,
   filter: TicketFilter,
   now: number,

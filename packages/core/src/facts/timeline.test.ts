@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { createCrewedYard } from '../../../../test/support/scanning';
-import { timelineOf } from './timeline';
+import { buildTimeline } from './timeline';
 
 const lines = (entries) => entries.map(({ title, details }) => [title, ...details].join(' | '));
 
@@ -21,7 +21,7 @@ test('a ticket’s timeline keeps the original values beside the corrections', a
     await step();
   }
   admin.hears(tower, loader, loader);
-  const timeline = timelineOf(admin.data.facts(ticketId), yard.setup);
+  const timeline = buildTimeline(admin.data.facts(ticketId), yard.setup);
   const place = '26.64000, -81.87000 ±5 m';
   expect(lines(timeline)).toEqual([
     `Loaded | Vegetative from Zone 4 | Truck T-12, 25 CY | ${place}`,
@@ -38,7 +38,7 @@ test('a ticket’s timeline keeps the original values beside the corrections', a
 test('a truck’s timeline tells each certification apart', () => {
   const { yard, certifier, truck } = createCrewedYard();
   certifier.certify({ truckId: truck.truckId, handLoaded: true });
-  const timeline = timelineOf(certifier.data.facts(truck.truckId), yard.setup);
+  const timeline = buildTimeline(certifier.data.facts(truck.truckId), yard.setup);
   expect(timeline.map(({ title, details }) => [title, details[0]])).toEqual([
     ['Certified', '25 CY, valid for 90 days'],
     ['Recertified', '25 CY, hand-loaded (50%), valid for 90 days'],
@@ -48,5 +48,5 @@ test('a truck’s timeline tells each certification apart', () => {
 test('a fact from a newer app is listed, not dropped', () => {
   const { yard, certifier } = createCrewedYard();
   const fact = { ...certifier.facts[0], type: 'weighedEmpty' };
-  expect(lines(timelineOf([fact], yard.setup))).toEqual(['Changed by a newer app']);
+  expect(lines(buildTimeline([fact], yard.setup))).toEqual(['Changed by a newer app']);
 });

@@ -96,7 +96,7 @@ function whereAndHow({ position, outOfBoundary, entered }: Opened | Closed, setu
   ];
 }
 
-function openedWords(fact: Opened, setup: Setup): Words {
+function describeOpened(fact: Opened, setup: Setup): Words {
   const { job } = fact;
   const from = fact.siteId ? ` from ${siteName(setup, fact.siteId)}` : '';
   const common = [debrisName(setup, fact.debrisTypeId) + from, fact.address];
@@ -133,7 +133,7 @@ function correctionLines(changes: Correction, work: Work, setup: Setup): Line[] 
   ];
 }
 
-function wordsFor(fact: Fact, history: Fact[], setup: Setup): Words {
+function describeFact(fact: Fact, history: Fact[], setup: Setup): Words {
   const { opened, closed } = halvesOf(history);
   const work = opened?.job.work ?? 'load';
   const reason = 'reason' in fact && `Reason: ${fact.reason}`;
@@ -154,7 +154,7 @@ function wordsFor(fact: Fact, history: Fact[], setup: Setup): Words {
     case 'placardPrinted':
       return ['Placard printed'];
     case 'opened':
-      return openedWords(fact, setup);
+      return describeOpened(fact, setup);
     case 'closed':
       return [
         fact === closed ? 'Closed at the tower' : 'Another close, which does not count',
@@ -188,11 +188,11 @@ function wordsFor(fact: Fact, history: Fact[], setup: Setup): Words {
 }
 
 /** The facts of one ticket or one truck in plain words, oldest first. */
-export function timelineOf(facts: readonly Fact[], setup: Setup): TimelineEntry[] {
+export function buildTimeline(facts: readonly Fact[], setup: Setup): TimelineEntry[] {
   const history = historyOf(facts);
   return history.map((fact) => {
     // A newer server may send a type of fact that this app does not know.
-    const [title, ...lines] = wordsFor(fact, history, setup) ?? ['Changed by a newer app'];
+    const [title, ...lines] = describeFact(fact, history, setup) ?? ['Changed by a newer app'];
     const sender = fact.receipt?.by && `Sent by ${memberName(setup, fact.receipt.by)}`;
     return {
       id: fact.id,

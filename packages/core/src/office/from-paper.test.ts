@@ -5,7 +5,7 @@ import { minute, offlinePhone, ticketsFrom } from '../../../../test/support/offl
 import { deriveTruck } from '../trucks/truck';
 import { clockTimeSchema, instantOf } from './clock-time';
 import { correctionFormSchema } from './correction';
-import { paperFormSchema } from './from-paper';
+import { createPaperFormSchema } from './from-paper';
 
 const [office, loader, tower] = ['AAAA', 'BBBB', 'CCCC'].map(offlinePhone);
 const certified = office.certified(minute(0));
@@ -34,7 +34,7 @@ const PAPER = {
 };
 
 function enter(onRecord, changes = {}) {
-  const { data, error } = paperFormSchema({
+  const { data, error } = createPaperFormSchema({
     project: { shortCode: 'CNTY', timeZone: 'America/New_York' },
     boundary: COUNTY,
     trucks: [deriveTruck([certified, larger])],

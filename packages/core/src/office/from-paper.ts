@@ -53,7 +53,7 @@ function certificationAt({ trucks, ticket }: PaperContext, ticketId: string, at:
  * Takes what an admin typed from a paper copy, and gives the facts that the ticket lacks. They keep
  * the number on the paper, so a lost phone that turns up adds no second ticket.
  */
-export function paperFormSchema(known: PaperContext) {
+export function createPaperFormSchema(known: PaperContext) {
   const { project, ticket, now } = known;
   const missing = missingHalves(known);
   const form = z.object({

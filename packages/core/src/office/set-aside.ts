@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { factSchema } from '../facts/fact';
-import { memberName, timelineOf } from '../facts/timeline';
+import { memberName, buildTimeline } from '../facts/timeline';
 import type { Setup } from '../setup/rows';
 import { isTicketId, ticketNoOf } from '../tickets/ticket-id';
 import { formatDateTime } from '../time';
@@ -19,7 +19,7 @@ export function describeSetAside(
   const { ticketId, authorId } = referencesSchema.safeParse(sent).data ?? {};
   const titlePrefix = ticketId ? `${ticketNoOf(shortCode, ticketId)}: ` : '';
   const fact = factSchema.safeParse(sent).data;
-  const [entry] = fact ? timelineOf([fact], setup) : [];
+  const [entry] = fact ? buildTimeline([fact], setup) : [];
   if (!entry) {
     const details = authorId ? [`In the name of ${memberName(setup, authorId)}`] : [];
     return { title: `${titlePrefix}Unreadable item`, details, isReadable: false };

@@ -39,7 +39,7 @@ const OUTSIDE: Question = {
   message: 'If you continue, the ticket is flagged for review.',
 };
 
-interface Place {
+interface CheckedPosition {
   position: Position | null;
   outOfBoundary: boolean;
 }
@@ -48,7 +48,7 @@ interface Place {
  * Returns a function that runs the GPS and boundary checks before a save. It resolves to null if the
  * save is cancelled, and throws if `formInputs` changed while it waited for a GPS fix.
  */
-export function usePlaceGate(formInputs: unknown): () => Promise<Place | null> {
+export function usePlaceGate(formInputs: unknown): () => Promise<CheckedPosition | null> {
   const client = useClient();
   const dialogs = useDialogs();
   const nav = useNav();

@@ -1,5 +1,5 @@
 import type { Fact } from '@debris/core/facts/fact';
-import { timelineOf } from '@debris/core/facts/timeline';
+import { buildTimeline } from '@debris/core/facts/timeline';
 import { formatDateTime } from '@debris/core/time';
 import { StyleSheet, View } from 'react-native';
 import { useFacts, useSetup } from '../app/use-data';
@@ -11,7 +11,7 @@ import { colors, sheet, size, space } from '../kit/theme';
 export function Timeline({ id, facts }: { id: string; facts?: readonly Fact[] }) {
   const setup = useSetup();
   const recorded = useFacts(id);
-  const entries = timelineOf(facts ?? recorded, setup);
+  const entries = buildTimeline(facts ?? recorded, setup);
   return (
     <Section title="Timeline">
       <View role="list" aria-label="Timeline" style={styles.sheet}>

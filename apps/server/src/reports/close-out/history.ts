@@ -1,7 +1,7 @@
 import type { Fact } from '@debris/core/facts/fact';
 import { ofType } from '@debris/core/facts/history';
 import { photosOf } from '@debris/core/facts/photos';
-import { timelineOf } from '@debris/core/facts/timeline';
+import { buildTimeline } from '@debris/core/facts/timeline';
 import { ticketNoOf } from '@debris/core/tickets/ticket-id';
 import { splitRecord } from '@debris/core/tickets/twins';
 import { sql, type RawBuilder } from 'kysely';
@@ -39,13 +39,13 @@ function streamTimelineCsv(snapshot: Snapshot, photoNames: PhotoNames, progress:
         }
       }
       yield subjects.flatMap(([name, facts]) =>
-        timelineOf(facts, setup).map((entry) => ({ ...entry, name })),
+        buildTimeline(facts, setup).map((entry) => ({ ...entry, name })),
       );
       progress.done += page.length;
     }
   }
   const toLocalTime = createLocalTimeConverter(setup.project.timeZone);
-  const defineField = defineColumn<ReturnType<typeof timelineOf>[number] & { name: string }>;
+  const defineField = defineColumn<ReturnType<typeof buildTimeline>[number] & { name: string }>;
   const columns = [
     defineField('Ticket or truck', (entry) => entry.name),
     defineField('Recorded', (entry) => toLocalTime(entry.at)),

@@ -6,7 +6,7 @@ import { sql } from 'kysely';
 import { buildNameKey } from '../../database/name-key';
 import { readContractorNames } from '../../ledger/contractor-names';
 import { readTotals } from '../../ledger/totals';
-import { ticketCondition } from '../../office/ticket-condition';
+import { buildTicketCondition } from '../../office/ticket-condition';
 import type { Snapshot } from '../snapshot';
 import { compareKinds } from './formatting';
 
@@ -59,7 +59,7 @@ interface TruckActivity extends Sum {
 /** Reads all data of the daily report for `day`. */
 export async function readDailySummary(snapshot: Snapshot, day: Day) {
   const { db, setup, now } = snapshot;
-  const dayCondition = ticketCondition(setup.project, { from: day, to: day }, now);
+  const dayCondition = buildTicketCondition(setup.project, { from: day, to: day }, now);
   const { getDisplayName } = await readContractorNames(db, snapshot.projectId);
   const trucks = await sql<TruckActivity>`
     select work.*, trucks.truck_number from (

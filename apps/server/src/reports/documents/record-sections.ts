@@ -1,7 +1,7 @@
 import { isServerFactType } from '@debris/core/facts/authority';
 // Sections shared by the ticket PDF and the truck certificate.
 import type { Fact } from '@debris/core/facts/fact';
-import { timelineOf } from '@debris/core/facts/timeline';
+import { buildTimeline } from '@debris/core/facts/timeline';
 import { codeOf, holds, type Finding } from '@debris/core/findings/finding';
 import { FINDINGS } from '@debris/core/findings/table';
 import type { Setup } from '@debris/core/setup/rows';
@@ -49,6 +49,6 @@ export function drawTimeline(layout: PageLayout, { facts, setup }: RecordContext
         span: 90,
       },
     ],
-    timelineOf(facts, setup),
+    buildTimeline(facts, setup),
   );
 }

@@ -12,7 +12,7 @@ import { isPayable, quantityText, type Ticket } from '@debris/core/tickets/ticke
 import { KINDS } from '@debris/core/tickets/work';
 import { DAY, dayRange, type Day } from '@debris/core/time';
 import { readTotals } from '../../ledger/totals';
-import { ticketCondition } from '../../office/ticket-condition';
+import { buildTicketCondition } from '../../office/ticket-condition';
 import { createReportLayout } from '../../pdf/report-layout';
 import { drawTable } from '../../pdf/table';
 import { drawCells, drawSignatures } from '../../pdf/title-block';
@@ -27,7 +27,7 @@ async function readTowerLog({ db, projectId, setup, now }: Snapshot, siteId: str
   const rows = await db
     .selectFrom('tickets')
     .select('data')
-    .where(ticketCondition(setup.project, days, now))
+    .where(buildTicketCondition(setup.project, days, now))
     .where('disposalSiteId', '=', siteId)
     .orderBy('at')
     .orderBy('id')

@@ -5,7 +5,7 @@ import type { Ticket } from '@debris/core/tickets/ticket';
 import { sql } from 'kysely';
 import { readRates } from '../../billing/rates';
 import { readContractorNames } from '../../ledger/contractor-names';
-import { ticketCondition } from '../../office/ticket-condition';
+import { buildTicketCondition } from '../../office/ticket-condition';
 import { streamPages, type Snapshot, type ProgressCounter } from '../snapshot';
 import { streamCsv } from './csv';
 import { streamGeoJson } from './geojson';
@@ -21,7 +21,7 @@ export async function countTickets({ db, setup, now }: Snapshot, filter: TicketF
   const { count } = await db
     .selectFrom('tickets')
     .select(sql<number>`count(*)`.as('count'))
-    .where(ticketCondition(setup.project, filter, now))
+    .where(buildTicketCondition(setup.project, filter, now))
     .executeTakeFirstOrThrow();
   return count;
 }
@@ -35,7 +35,7 @@ export async function* exportTickets(
   const { db, projectId, setup, now } = snapshot;
   const getPrice = pricing(await readRates(db, projectId));
   const query = sql<{ data: Ticket }>`
-    select data from tickets where ${ticketCondition(setup.project, filter, now)} order by at, id`;
+    select data from tickets where ${buildTicketCondition(setup.project, filter, now)} order by at, id`;
 
   async function* readPages() {
     for await (const rows of streamPages(snapshot, query)) {

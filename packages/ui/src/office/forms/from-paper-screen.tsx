@@ -1,4 +1,8 @@
-import { missingHalves, paperFormSchema, type PaperContext } from '@debris/core/office/from-paper';
+import {
+  missingHalves,
+  createPaperFormSchema,
+  type PaperContext,
+} from '@debris/core/office/from-paper';
 import { formatPoint } from '@debris/core/places/coordinates';
 import { hauledWorkOf } from '@debris/core/scan/sites';
 import type { Ticket } from '@debris/core/tickets/ticket';
@@ -55,7 +59,7 @@ function PaperForm(record: Pick<PaperContext, 'ticket' | 'facts'>) {
   const missing = missingHalves(opening);
 
   const form = useSchemaForm({
-    schema: paperFormSchema({
+    schema: createPaperFormSchema({
       ...opening,
       project,
       trucks,

@@ -26,15 +26,18 @@ export const findOverflowingText = (page: Page) =>
       .map((node) => node.textContent);
   });
 
-/** Returns each enabled control that the Tab key skips. */
+/** Returns each clickable element that the Tab key skips. */
 export const findUnfocusableControls = (page: Page) =>
-  page.evaluate(() =>
-    [...document.querySelectorAll<HTMLElement>('body *')]
-      .filter((element) => element.checkVisibility())
-      .filter((element) => getComputedStyle(element).cursor === 'pointer')
-      .filter((element) => !element.closest('[tabindex="0"], a[href]'))
-      .map((element) => element.outerHTML),
-  );
+  page.evaluate(() => {
+    const hasPointerCursor = (element: Element) => getComputedStyle(element).cursor === 'pointer';
+    // The descendants of a control inherit its cursor.
+    const isControl = (element: Element) =>
+      hasPointerCursor(element) && !hasPointerCursor(element.parentElement!);
+
+    return [...document.querySelectorAll<HTMLElement>('body *')]
+      .filter((element) => element.checkVisibility() && isControl(element) && element.tabIndex < 0)
+      .map((element) => element.outerHTML);
+  });
 
 const UUID = /\b[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}\b/gi;
 const CODE_NAME = /\b([a-z]{2,}[A-Z]\w+|undefined|null|NaN)\b/g;

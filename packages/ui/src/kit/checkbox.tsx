@@ -20,7 +20,7 @@ export function Checkbox({ label, hint, value, onChange, disabled, bare }: Check
   return (
     <Tap
       role="checkbox"
-      aria-label={label}
+      aria-label={bare ? label : undefined}
       aria-checked={value}
       disabled={disabled}
       onPress={() => onChange(!value)}

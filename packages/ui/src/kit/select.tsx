@@ -93,9 +93,10 @@ interface OpenerProps extends Labels {
 export function Opener(props: OpenerProps) {
   const { text, isPlaceholder, detail, icon, compact, active, onPress, ...labels } = props;
   const isMuted = isPlaceholder && !compact;
+  const visibleDetail = compact ? undefined : detail;
   const opener = (
     <Tap
-      aria-label={`${labels.label}: ${text}`}
+      aria-label={[`${labels.label}: ${text}`, visibleDetail].filter(Boolean).join(', ')}
       aria-haspopup="dialog"
       onPress={onPress}
       style={[
@@ -114,7 +115,7 @@ export function Opener(props: OpenerProps) {
         >
           {text}
         </Text>
-        {detail && !compact ? <Text kind="hint">{detail}</Text> : null}
+        {visibleDetail ? <Text kind="hint">{visibleDetail}</Text> : null}
       </View>
       <Icon of={icon ?? ChevronDown} size={20} />
     </Tap>

@@ -4,7 +4,7 @@ import { codeOf, holds, subjectOf, type Finding } from '../findings/finding';
 import type { Setup } from '../setup/rows';
 import { findingsAt, isPayable, type Ticket } from '../tickets/ticket';
 import { deviceCodeOf } from '../tickets/ticket-id';
-import type { Kind } from '../tickets/work';
+import { HAULED_RULES, type Kind } from '../tickets/work';
 import type { Certification, Truck } from '../trucks/truck';
 
 /** Tickets that wait for one reason. A code without a subject stands for all of its findings. */
@@ -33,6 +33,25 @@ export function withCertifications(causes: readonly Cause[], trucks: readonly Tr
   return [...all.values()];
 }
 export type Waiting = ReturnType<typeof withCertifications>[number];
+
+/**
+ * Returns the error message if `cause` cannot be accepted on `tickets`, else null. A close without
+ * load details derives as a load, so accepting a haul-out's would count its debris twice.
+ */
+export function getAcceptError(
+  cause: Finding,
+  tickets: readonly Ticket[],
+  setup: Pick<Setup, 'project' | 'sites'>,
+): string | null {
+  if (cause !== 'missingLoad' || !setup.project.work.includes('haulOut')) return null;
+  const ambiguousTicket = tickets.find(({ loadAt, disposalSiteId }) => {
+    const site = setup.sites.get(disposalSiteId ?? '');
+    return loadAt === null && site && HAULED_RULES.haulOut.endsAt(site);
+  });
+  return ambiguousTicket
+    ? `${ambiguousTicket.ticketNo} may be a haul-out, which would count the debris twice. Enter its load from paper instead.`
+    : null;
+}
 
 /** Accepts this cause alone. Whatever else is wrong with a ticket goes on waiting. */
 export function acceptOnTickets(

@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import { reasonSchema } from '../facts/envelope';
 import type { FactBody } from '../facts/fact';
 import { CLOCK_TOLERANCE } from '../facts/history';

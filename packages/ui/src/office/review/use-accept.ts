@@ -5,13 +5,14 @@ import {
   acceptOnCertifications,
   acceptOnTickets,
   certificationsUnder,
+  getAcceptError,
   sumReleasedQuantities,
 } from '@debris/core/office/causes';
 import { quantityText, type Ticket } from '@debris/core/tickets/ticket';
 import { KINDS } from '@debris/core/tickets/work';
 import type { Truck } from '@debris/core/trucks/truck';
 import { useClient } from '../../app/client-context';
-import { useProject } from '../../app/use-data';
+import { useSetup } from '../../app/use-data';
 import { useDialogs } from '../../kit/dialogs';
 import { SearchTickets } from '../ticket-pages';
 import { waitingText } from './use-queue';
@@ -32,13 +33,16 @@ function describeEffect(cause: Finding, tickets: readonly Ticket[]): string {
 export function useAccept() {
   const client = useClient();
   const dialogs = useDialogs();
-  const projectId = useProject().id;
+  const setup = useSetup();
+  const projectId = setup.project.id;
 
   async function acceptCause(
     cause: Finding,
     tickets: readonly Ticket[],
     trucks: readonly Truck[] = [],
   ) {
+    const acceptError = getAcceptError(cause, tickets, setup);
+    if (acceptError) throw new Error(acceptError);
     const certificationCount = certificationsUnder(cause, trucks).length;
     const recordCount = tickets.length + certificationCount;
     if (recordCount === 0) return true;

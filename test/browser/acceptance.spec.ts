@@ -1,5 +1,5 @@
 import { DAY, formatDate } from '@debris/core/time';
-import { OUTSIDE, PROJECT_VALUES } from '../support/county';
+import { OUTSIDE } from '../support/county';
 import { createAccount, PASSWORD } from '../support/crew';
 import { blankTag, expect, test } from './support/fixtures';
 import {
@@ -18,6 +18,7 @@ import {
   twoTaps,
   typeIn,
 } from './support/hauling';
+import { PROJECT_TIME_ZONE } from './support/time-zone';
 
 /** Truck 101, of 25 CY. */
 async function certifiedTruck(crew, changes = {}) {
@@ -56,9 +57,7 @@ test('2. Capacity calculation', async ({ openPhone, crew, server }) => {
   await expect.poll(() => trucks.execute()).toHaveLength(1);
   const { certifiedAt, expiresAt } = (await trucks.executeTakeFirstOrThrow()).data.current;
   expect(expiresAt - certifiedAt).toBe(90 * DAY);
-  await expect(cell(phone, 'Expires')).toContainText(
-    formatDate(expiresAt, PROJECT_VALUES.timeZone),
-  );
+  await expect(cell(phone, 'Expires')).toContainText(formatDate(expiresAt, PROJECT_TIME_ZONE));
 });
 
 test('3. Dimension validation', async ({ openPhone }) => {

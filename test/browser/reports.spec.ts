@@ -45,8 +45,9 @@ test('an unfinished item opens a search whose export has only those tickets', as
 
 test('a download in progress can be cancelled', async ({ server, crew, openPhone }) => {
   await createTicket(crew);
-  const photoRead = Promise.withResolvers<null>();
-  mock.method(server.photos, 'get', () => photoRead.promise);
+  let resolvePhotoRead;
+  const photoRead = new Promise((resolve) => (resolvePhotoRead = resolve));
+  mock.method(server.photos, 'get', () => photoRead);
   try {
     const { page } = await openPhone('admin', { viewport: 'desktop' });
     await openScreen(page, 'Close-out');
@@ -55,7 +56,7 @@ test('a download in progress can be cancelled', async ({ server, crew, openPhone
     await getExactButton(page, 'Cancel').click();
     await expect(page.getByText('Cancelled')).toBeVisible();
   } finally {
-    photoRead.resolve(null);
+    resolvePhotoRead(null);
   }
 });
 

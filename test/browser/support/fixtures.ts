@@ -12,6 +12,7 @@ import { createCrew, PASSWORD, type Crew } from '../../support/crew';
 import { createScratchDatabase } from '../../support/database';
 import type { TestServer } from '../../support/server';
 import { switchOn, type Phone } from './phone';
+import { PROJECT_TIME_ZONE } from './time-zone';
 import { test as base, type Viewport } from './windows';
 
 export { expect } from '@playwright/test';
@@ -97,7 +98,7 @@ export const test = base.extend<PerTest, PerWorker>({
 
   projectValues: [{}, { option: true }],
   crew: async ({ server, projectValues }, provide) =>
-    provide(await createCrew(server, projectValues)),
+    provide(await createCrew(server, { timeZone: PROJECT_TIME_ZONE, ...projectValues })),
 
   openPhone: ({ crew, devPage: { url, phones }, openWindow }, provide) =>
     provide(async (who, { viewport, paired = true, conditions } = {}) => {

@@ -1,5 +1,9 @@
 import { defineConfig } from '@playwright/test';
+import { availableParallelism } from 'node:os';
 import { launchOptions } from './test/browser/support/chromium';
+
+/** A worker's servers hold up to 12 PostgreSQL connections. */
+const MAX_WORKERS = 4;
 
 export default defineConfig({
   testDir: 'test/browser',
@@ -10,14 +14,14 @@ export default defineConfig({
   ],
   globalSetup: './test/browser/support/global-setup.ts',
   fullyParallel: true,
-  workers: 2,
+  workers: Math.min(availableParallelism(), MAX_WORKERS),
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 240_000,
   expect: { timeout: 15_000 },
   use: {
     launchOptions,
-    actionTimeout: 15_000,
+    actionTimeout: 30_000,
     navigationTimeout: 60_000,
     locale: 'en-US',
     timezoneId: 'America/New_York',

@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { stripVTControlCharacters } from 'node:util';
 import getPort from 'get-port';
@@ -5,6 +6,9 @@ import { runExpo } from './expo';
 
 /** React's production build: four development builds in one tab would make the app seem slow. */
 const BUNDLE_PATH = '/dev/page/main.tsx.bundle?platform=web&dev=false&minify=false&lazy=false';
+
+/** Metro's default is a single worker on a two-core machine. */
+const WORKER_COUNT = Math.min(availableParallelism(), 4);
 
 interface Metro {
   url: string;
@@ -21,6 +25,8 @@ export async function startMetro(): Promise<Metro> {
     '--localhost',
     '--port',
     `${port}`,
+    '--max-workers',
+    `${WORKER_COUNT}`,
   ]);
   while (!(await fetch(`${url}/status`).catch(() => null))?.ok) {
     const ended = await Promise.race([expo.ended, sleep(200)]);

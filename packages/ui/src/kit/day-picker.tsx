@@ -25,7 +25,7 @@ type DayFormat = keyof typeof DAY_FORMATS;
 // Cached because constructing a formatter is slow, and a month formats about 40 dates.
 const formatters: Partial<Record<DayFormat, Intl.DateTimeFormat>> = {};
 
-function formatDay(day: Day, format: DayFormat): string {
+export function formatDay(day: Day, format: DayFormat): string {
   formatters[format] ??= new Intl.DateTimeFormat('en-US', {
     ...DAY_FORMATS[format],
     timeZone: 'UTC',

@@ -6,7 +6,7 @@ import { addDays, type Day } from '@debris/core/time';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSetup } from '../../app/use-data';
-import { nameOfDay } from '../../kit/day-picker';
+import { formatDay, nameOfDay } from '../../kit/day-picker';
 import { Panel, Row } from '../../kit/layout';
 import { Tap } from '../../kit/tap';
 import { Text } from '../../kit/text';
@@ -60,6 +60,10 @@ export function DayChart({ overview, kind }: { overview: Overview; kind: Kind })
     .filter((day, daysAgo) => daysAgo < MIN_DAY_COUNT || totals.some((total) => total.day <= day))
     .slice(0, Math.floor(width / MIN_DAY_WIDTH))
     .reverse();
+  const showsDayNames = width / days.length >= MIN_WIDTH_FOR_DAY_NAME;
+  // A bar's accessible name must contain its visible label, which may be the day of the month.
+  const getBarName = (day: Day) =>
+    showsDayNames ? nameOfDay(day, today) : formatDay(day, 'short');
   const sumQuantity = (day: Day, type?: string | null) =>
     totals
       .filter((total) => total.day === day && (type === undefined || total.debrisTypeId === type))
@@ -94,7 +98,7 @@ export function DayChart({ overview, kind }: { overview: Overview; kind: Kind })
           {days.map((day) => (
             <Tap
               key={day}
-              aria-label={`${nameOfDay(day, today)}: ${formatDayTotal(day)}`}
+              aria-label={`${getBarName(day)}: ${formatDayTotal(day)}`}
               style={styles.day}
               onFocus={() => setHoveredDay(day)}
               onPointerEnter={() => setHoveredDay(day)}
@@ -103,9 +107,7 @@ export function DayChart({ overview, kind }: { overview: Overview; kind: Kind })
             >
               <View style={styles.date}>
                 <Text kind={day === activeDay ? 'strong' : 'hint'} maxFontSizeMultiplier={1.2}>
-                  {width / days.length < MIN_WIDTH_FOR_DAY_NAME
-                    ? Number(day.slice(-2))
-                    : nameOfDay(day, today)}
+                  {showsDayNames ? getBarName(day) : Number(day.slice(-2))}
                 </Text>
               </View>
               {series.map(({ key, fill }) => (

@@ -4,8 +4,9 @@ import { createServer } from '@debris/server/create-server';
 import { openDatabase } from '@debris/server/database/database';
 import { migrate } from '@debris/server/database/migrate';
 import { listenForNotifications } from '@debris/server/database/notifications';
+import { readImport, type ImportJob } from '@debris/server/imports/readers';
 import type { PhotoStore } from '@debris/server/photos/photo-store';
-import type { ServerParts } from '@debris/server/services';
+import type { ServerParts, Services } from '@debris/server/services';
 import { hash } from 'node:crypto';
 import { createScratchDatabase } from './database';
 
@@ -16,6 +17,9 @@ const quickPasswords: Passwords = {
   hash: async (password) => hash('sha256', password),
   verify: async (hashed, password) => hashed === hash('sha256', password),
 };
+
+/** Skips the child process, which takes a second to start. `readApart` is the real reader. */
+const readInProcess = async (job: ImportJob) => JSON.stringify(await readImport(job));
 
 export function createMemoryPhotos(files = new Map<string, Buffer>()): PhotoStore {
   return {
@@ -29,10 +33,16 @@ interface Options extends Partial<ServerParts> {
   /** Without one, the server gets a scratch database that `stop` drops. */
   databaseUrl?: string;
   port?: number;
+  readUpload?: Services['readUpload'];
 }
 
 /** The real server on loopback. `stop` fails if the server met a fault of its own. */
-export async function startServer({ databaseUrl, port = 0, ...handedIn }: Options = {}) {
+export async function startServer({
+  databaseUrl,
+  port = 0,
+  readUpload = readInProcess,
+  ...handedIn
+}: Options = {}) {
   const scratch = databaseUrl ? null : await createScratchDatabase();
   const address = databaseUrl ?? scratch?.url ?? '';
   const db = openDatabase(address, 4);
@@ -48,7 +58,7 @@ export async function startServer({ databaseUrl, port = 0, ...handedIn }: Option
     reportError: (error) => void faults.push(error),
     ...handedIn,
   };
-  const app = await createServer(parts, { forceCloseConnections: true });
+  const app = await createServer(parts, { forceCloseConnections: true, readUpload });
   const url = await app.listen({ host: '127.0.0.1', port });
   return {
     ...parts,

@@ -7,6 +7,7 @@ import { billingRoutes } from './billing/routes';
 import { Refusal, tooLarge } from './errors';
 import { explainError } from './explain-error';
 import { graphqlRoutes } from './graphql/routes';
+import { readApart } from './imports/read-apart';
 import { importRoutes } from './imports/routes';
 import { createLedger } from './ledger/ledger';
 import { officeUpkeep } from './office/upkeep';
@@ -36,18 +37,22 @@ const ROUTES = [
   reportRoutes,
 ];
 
-type Options = FastifyServerOptions & { requestsPerMinute?: number };
+type Options = FastifyServerOptions & {
+  requestsPerMinute?: number;
+  readUpload?: Services['readUpload'];
+};
 
 /** The whole service, not yet listening. The caller migrates first, and closes the parts after. */
 export async function createServer(
   parts: ServerParts,
-  { requestsPerMinute = REQUESTS_PER_MINUTE, ...options }: Options = {},
+  { requestsPerMinute = REQUESTS_PER_MINUTE, readUpload = readApart, ...options }: Options = {},
 ): Promise<FastifyInstance> {
   const services: Services = {
     ...parts,
     authenticate: createAuthenticator(parts),
     ledger: createLedger(parts),
     changeFeed: createChangeFeed(parts.notifications),
+    readUpload,
   };
   const app = Fastify(options);
   app.setErrorHandler((error, request, reply) => {

@@ -4,6 +4,7 @@ import type { Passwords } from './accounts/passwords';
 import type { Tokens } from './accounts/tokens';
 import type { Db } from './database/database';
 import type { Notifications } from './database/notifications';
+import type { ImportJob } from './imports/readers';
 import type { Ledger } from './ledger/ledger';
 import type { PhotoStore } from './photos/photo-store';
 import type { ChangeFeed } from './sync/change-feed';
@@ -24,6 +25,8 @@ export interface Services extends ServerParts {
   authenticate: Authenticate;
   ledger: Ledger;
   changeFeed: ChangeFeed;
+  /** Returns the preview of an uploaded file as JSON text. */
+  readUpload(job: ImportJob): Promise<string>;
 }
 
 /** Adds a feature's HTTP routes, in a scope of their own. */

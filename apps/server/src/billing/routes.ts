@@ -30,7 +30,7 @@ const asDownload = (reply: FastifyReply, type: string) =>
 
 export const billingRoutes: Routes = async (app, services) => {
   const { db } = services;
-  const uploads = takeUploads(app);
+  const uploads = takeUploads(app, services);
 
   function invoiceOf({ caller, params }: FastifyRequest) {
     const { projectId, invoiceId } = checked(paramsSchema, params);

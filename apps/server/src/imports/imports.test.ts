@@ -8,8 +8,9 @@ import { createAccount, createProject } from '../../../../test/support/crew';
 import { shoreOf } from '../../../../test/support/import-files';
 import { startServer } from '../../../../test/support/server';
 import { readSetup } from '../setup/read-setup';
+import { readApart } from './read-apart';
 
-const server = await startServer();
+const server = await startServer({ readUpload: readApart });
 afterAll(server.stop);
 
 const IMPORT = `mutation ($projectId: UUID!, $sites: [JSON!]!) {

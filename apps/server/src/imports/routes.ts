@@ -13,8 +13,8 @@ const querySchema = z.object({
   choices: choicesInQuery,
 });
 
-export const importRoutes: Routes = async (app) => {
-  const uploads = takeUploads(app);
+export const importRoutes: Routes = async (app, services) => {
+  const uploads = takeUploads(app, services);
 
   app.post<{ Body: Buffer | undefined }>('/imports/:kind', {
     bodyLimit: LIMITS.importBytes,

@@ -3,8 +3,8 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import pLimit from 'p-limit';
 import { z } from 'zod';
 import { Refusal } from '../errors';
+import type { Services } from '../services';
 import { assertImportSize } from './import-file';
-import { readApart } from './read-apart';
 import type { ImportJob } from './readers';
 
 /** Each holds its file in memory while it waits for the one reader. */
@@ -22,7 +22,7 @@ const jsonText = z.string().transform((text, context): unknown => {
 export const choicesInQuery = jsonText.pipe(importChoicesSchema).default({});
 
 /** Makes every request body in this scope a file, and bounds how many are held and read at once. */
-export function takeUploads(app: FastifyInstance) {
+export function takeUploads(app: FastifyInstance, { readUpload }: Services) {
   const inTurn = pLimit(1);
   let uploads = 0;
 
@@ -43,6 +43,6 @@ export function takeUploads(app: FastifyInstance) {
     },
     /** The preview as JSON text, or nothing for a caller who left while waiting. */
     read: (job: ImportJob, reply: FastifyReply): Promise<string> =>
-      inTurn(() => (reply.raw.destroyed ? '' : readApart(job))),
+      inTurn(() => (reply.raw.destroyed ? '' : readUpload(job))),
   };
 }

@@ -1,5 +1,5 @@
-import { memberName } from '@debris/core/facts/timeline';
 import { describeSetAside } from '@debris/core/office/set-aside';
+import { memberName } from '@debris/core/setup/row-names';
 import { deviceCodeOf } from '@debris/core/tickets/ticket-id';
 import { sql } from 'kysely';
 import type { Membership } from '../accounts/caller';

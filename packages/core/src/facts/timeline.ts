@@ -1,16 +1,15 @@
 import { codeOf, isKnown, type Finding } from '../findings/finding';
 import { FINDINGS } from '../findings/table';
 import { formatDecimal } from '../input/decimal';
-import type { Point } from '../places/point';
+import { debrisName, memberName, siteName } from '../setup/row-names';
 import type { Setup } from '../setup/rows';
 import { halvesOf, type Closed, type Opened } from '../tickets/halves';
 import type { Measure } from '../tickets/measure';
 import { deviceCodeOf, ticketNoOf } from '../tickets/ticket-id';
-import { isUnitWork, KINDS, UNIT_RULES, type Work } from '../tickets/work';
+import { formatCrew, measureText, positionText, ratingText } from '../tickets/value-text';
+import { KINDS, type Work } from '../tickets/work';
 import { formatDateTime } from '../time';
 import { capacityOf } from '../trucks/capacity';
-import { reductionsOf } from '../trucks/reductions';
-import type { Rating } from '../trucks/truck';
 import { isServerFactType } from './authority';
 import type { Fact, FactOf, FactType } from './fact';
 import { happenedAt, historyOf, recordedAt } from './history';
@@ -27,46 +26,6 @@ interface TimelineEntry {
   deviceCode: string;
   /** Null until the server has it. */
   receivedAt: number | null;
-}
-
-const NOT_ON_RECORD = 'Not on record';
-
-export const siteName = (setup: Setup, id: string): string =>
-  setup.sites.get(id)?.name ?? NOT_ON_RECORD;
-export const debrisName = (setup: Setup, id: string): string =>
-  setup.debrisTypes.get(id)?.label ?? NOT_ON_RECORD;
-export const memberName = (setup: Setup, id: string): string =>
-  setup.members.get(id)?.displayName ?? NOT_ON_RECORD;
-
-/** Monitors type either `7` or `Crew 7`; both give `Crew 7`. */
-export const formatCrew = (crew: string): string =>
-  /\bcrew\b/i.test(crew) ? crew : `Crew ${crew}`;
-
-export function positionText({ lat, lng }: Point, accuracyM: number | null): string {
-  const accuracy = accuracyM === null ? '' : ` ±${Math.ceil(accuracyM)} m`;
-  return `${lat.toFixed(5)}, ${lng.toFixed(5)}${accuracy}`;
-}
-
-export function measureText(measure: Measure, work: Work): string {
-  switch (measure.by) {
-    case 'volume':
-      return `${measure.percentFull}% full`;
-    case 'weight': {
-      const [gross, tare] = [measure.grossLb, measure.tareLb].map((lb) => formatDecimal(lb, 0));
-      return `Gross ${gross} lb, tare ${tare} lb, receipt ${measure.receiptNo}`;
-    }
-    case 'unit': {
-      const rule = isUnitWork(work) ? UNIT_RULES[work] : null;
-      const size = measure.sizeIn !== null && `${rule?.size?.label ?? 'Size'} ${measure.sizeIn} in`;
-      const count = rule?.count && `${rule.count.label}: ${measure.count}`;
-      return [size, count].filter(Boolean).join(' · ');
-    }
-  }
-}
-
-export function ratingText(rating: Rating): string {
-  const reductions = reductionsOf(rating).map((r) => `${r.label.toLowerCase()} (${r.percent}%)`);
-  return [`${rating.capacityCy} CY`, ...reductions].join(', ');
 }
 
 const FOUND_BY: Record<Closed['via'], string> = {

@@ -1,6 +1,6 @@
 import type { FactBody } from '../facts/fact';
-import { memberName, siteName } from '../facts/timeline';
 import { codeOf, holds, subjectOf, type Finding } from '../findings/finding';
+import { memberName, siteName } from '../setup/row-names';
 import type { Setup } from '../setup/rows';
 import { findingsAt, isPayable, type Ticket } from '../tickets/ticket';
 import { deviceCodeOf } from '../tickets/ticket-id';

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { factSchema } from '../facts/fact';
-import { memberName, buildTimeline } from '../facts/timeline';
+import { buildTimeline } from '../facts/timeline';
+import { memberName } from '../setup/row-names';
 import type { Setup } from '../setup/rows';
 import { isTicketId, ticketNoOf } from '../tickets/ticket-id';
 import { formatDateTime } from '../time';

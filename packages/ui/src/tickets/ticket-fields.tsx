@@ -1,15 +1,9 @@
-import {
-  debrisName,
-  measureText,
-  memberName,
-  positionText,
-  ratingText,
-  siteName,
-} from '@debris/core/facts/timeline';
 import { formatDecimal } from '@debris/core/input/decimal';
+import { debrisName, memberName, siteName } from '@debris/core/setup/row-names';
 import type { Ticket } from '@debris/core/tickets/ticket';
 import { deviceCodeOf } from '@debris/core/tickets/ticket-id';
 import { getTripEnd, type TripEndName } from '@debris/core/tickets/trip-end';
+import { measureText, positionText, ratingText } from '@debris/core/tickets/value-text';
 import { KINDS } from '@debris/core/tickets/work';
 import { formatDate, formatTime } from '@debris/core/time';
 import { memo } from 'react';

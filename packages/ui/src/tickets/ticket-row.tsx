@@ -1,5 +1,5 @@
-import { formatCrew } from '@debris/core/facts/timeline';
 import { quantityText, type Ticket } from '@debris/core/tickets/ticket';
+import { formatCrew } from '@debris/core/tickets/value-text';
 import { KINDS } from '@debris/core/tickets/work';
 import { formatDate, formatTime } from '@debris/core/time';
 import { memo } from 'react';

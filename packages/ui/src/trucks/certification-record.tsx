@@ -1,4 +1,4 @@
-import { memberName } from '@debris/core/facts/timeline';
+import { memberName } from '@debris/core/setup/row-names';
 import { formatDate } from '@debris/core/time';
 import { reductionsOf } from '@debris/core/trucks/reductions';
 import { BODY_TYPES } from '@debris/core/trucks/summary';

@@ -1,6 +1,6 @@
 import { reasonSchema } from '@debris/core/facts/envelope';
-import { ratingText } from '@debris/core/facts/timeline';
 import { certificationFormSchema } from '@debris/core/facts/truck-facts';
+import { ratingText } from '@debris/core/tickets/value-text';
 import { capacityOf } from '@debris/core/trucks/capacity';
 import type { Certification } from '@debris/core/trucks/truck';
 import { useSelector } from '@tanstack/react-form';

@@ -1,4 +1,4 @@
-import { ratingText } from '@debris/core/facts/timeline';
+import { ratingText } from '@debris/core/tickets/value-text';
 import { formatDateTime } from '@debris/core/time';
 import type { Truck } from '@debris/core/trucks/truck';
 import Flag from 'lucide-react-native/icons/flag';

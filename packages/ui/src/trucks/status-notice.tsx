@@ -1,5 +1,5 @@
-import { memberName } from '@debris/core/facts/timeline';
 import { FINDINGS } from '@debris/core/findings/table';
+import { memberName } from '@debris/core/setup/row-names';
 import { formatDate } from '@debris/core/time';
 import { hasExpired, revocationAt, type Truck } from '@debris/core/trucks/truck';
 import { useSetup } from '../app/use-data';

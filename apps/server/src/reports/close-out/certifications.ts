@@ -1,7 +1,8 @@
-import { memberName, ratingText } from '@debris/core/facts/timeline';
 import { formatFindings } from '@debris/core/reports/ticket-labels';
+import { memberName } from '@debris/core/setup/row-names';
 import type { Setup } from '@debris/core/setup/rows';
 import { volumeQuantity } from '@debris/core/tickets/quantity';
+import { ratingText } from '@debris/core/tickets/value-text';
 import { formatDateTime } from '@debris/core/time';
 import { buildArithmeticLines } from '@debris/core/trucks/capacity';
 import { INCH } from '@debris/core/trucks/length';

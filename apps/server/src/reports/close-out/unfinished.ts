@@ -1,5 +1,5 @@
-import { memberName } from '@debris/core/facts/timeline';
 import { UNFINISHED_KINDS, type UnfinishedKind } from '@debris/core/reports/unfinished';
+import { memberName } from '@debris/core/setup/row-names';
 import { deviceCodeOf } from '@debris/core/tickets/ticket-id';
 import { sql, type RawBuilder } from 'kysely';
 import { readChangedInvoices } from '../../billing/changes';

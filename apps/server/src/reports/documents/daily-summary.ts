@@ -1,5 +1,5 @@
 import { compareNames } from '@debris/core/compare-names';
-import { debrisName, memberName, siteName } from '@debris/core/facts/timeline';
+import { debrisName, memberName, siteName } from '@debris/core/setup/row-names';
 import type { Kind } from '@debris/core/tickets/work';
 import type { Day } from '@debris/core/time';
 import { sql } from 'kysely';

@@ -1,17 +1,11 @@
-import {
-  debrisName,
-  measureText,
-  memberName,
-  positionText,
-  ratingText,
-  siteName,
-} from '@debris/core/facts/timeline';
 import { formatDecimal } from '@debris/core/input/decimal';
 import { haulerRows } from '@debris/core/labels/paperwork';
 import { formatTicketStatus } from '@debris/core/reports/ticket-labels';
+import { debrisName, memberName, siteName } from '@debris/core/setup/row-names';
 import type { Setup } from '@debris/core/setup/rows';
 import { findingsAt, isPayable, quantityText, type Ticket } from '@debris/core/tickets/ticket';
 import { getTripEnd, type TripEndName } from '@debris/core/tickets/trip-end';
+import { measureText, positionText, ratingText } from '@debris/core/tickets/value-text';
 import { KINDS } from '@debris/core/tickets/work';
 import { formatDate, formatDateTime } from '@debris/core/time';
 import { drawPhotos } from '../../pdf/photos';

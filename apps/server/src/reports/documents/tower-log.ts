@@ -1,14 +1,9 @@
 import { compareNames } from '@debris/core/compare-names';
-import {
-  debrisName,
-  measureText,
-  memberName,
-  ratingText,
-  siteName,
-} from '@debris/core/facts/timeline';
 import { formatDecimal } from '@debris/core/input/decimal';
 import { formatTicketStatus } from '@debris/core/reports/ticket-labels';
+import { debrisName, memberName, siteName } from '@debris/core/setup/row-names';
 import { isPayable, quantityText, type Ticket } from '@debris/core/tickets/ticket';
+import { measureText, ratingText } from '@debris/core/tickets/value-text';
 import { KINDS } from '@debris/core/tickets/work';
 import { DAY, dayRange, type Day } from '@debris/core/time';
 import { readTotals } from '../../ledger/totals';

@@ -1,7 +1,8 @@
-import { memberName, ratingText } from '@debris/core/facts/timeline';
 import { haulerRows } from '@debris/core/labels/paperwork';
+import { memberName } from '@debris/core/setup/row-names';
 import { volumeQuantity } from '@debris/core/tickets/quantity';
 import { formatQuantity } from '@debris/core/tickets/units';
+import { ratingText } from '@debris/core/tickets/value-text';
 import { formatDateTime } from '@debris/core/time';
 import { buildArithmeticLines, type ArithmeticLine } from '@debris/core/trucks/capacity';
 import { reductionsOf } from '@debris/core/trucks/reductions';

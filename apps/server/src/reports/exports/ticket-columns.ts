@@ -1,6 +1,6 @@
 import { NO_RATE, sizeOf, type Price, type Priced } from '@debris/core/billing/price';
-import { debrisName, memberName, siteName } from '@debris/core/facts/timeline';
 import { formatFindings, formatTicketStatus } from '@debris/core/reports/ticket-labels';
+import { debrisName, memberName, siteName } from '@debris/core/setup/row-names';
 import type { Setup } from '@debris/core/setup/rows';
 import { findingsAt, isPayable, type Ticket } from '@debris/core/tickets/ticket';
 import { UNITS } from '@debris/core/tickets/units';

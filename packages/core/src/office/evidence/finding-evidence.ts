@@ -1,10 +1,11 @@
 import { recordedAt } from '../../facts/history';
-import { memberName, positionText } from '../../facts/timeline';
 import { codeOf } from '../../findings/finding';
 import type { FindingCode } from '../../findings/table';
+import { memberName } from '../../setup/row-names';
 import { halvesOf } from '../../tickets/halves';
 import { getHalfFindings } from '../../tickets/ticket-checks';
 import { deviceCodeOf } from '../../tickets/ticket-id';
+import { positionText } from '../../tickets/value-text';
 import { formatInstant, type Evidence, type EvidenceContext } from './context';
 import * as trip from './trip-evidence';
 import * as truck from './truck-evidence';

@@ -1,11 +1,12 @@
-import { debrisName, measureText, memberName } from '../../facts/timeline';
 import { subjectOf } from '../../findings/finding';
 import { formatDecimal, formatInteger } from '../../input/decimal';
 import { METRES_PER_MILE, metresBetween } from '../../places/point';
+import { debrisName, memberName } from '../../setup/row-names';
 import { halvesOf } from '../../tickets/halves';
 import { minimumSizeIn } from '../../tickets/setup-checks';
 import type { Ticket } from '../../tickets/ticket';
 import { getEndPoint } from '../../tickets/trip-end';
+import { measureText } from '../../tickets/value-text';
 import { HOUR, MINUTE } from '../../time';
 import { formatInstant, type Evidence, type EvidenceContext } from './context';
 

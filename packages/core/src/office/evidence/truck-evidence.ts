@@ -1,6 +1,7 @@
-import { memberName, ratingText } from '../../facts/timeline';
 import { subjectOf } from '../../findings/finding';
+import { memberName } from '../../setup/row-names';
 import { halvesOf } from '../../tickets/halves';
+import { ratingText } from '../../tickets/value-text';
 import type { TruckSummary } from '../../trucks/summary';
 import { inForceAt } from '../../trucks/truck';
 import { formatInstant, type Evidence, type EvidenceContext } from './context';

@@ -1,6 +1,6 @@
 import type { DecisionType } from '@debris/core/billing/invoice';
 import { formatMoney } from '@debris/core/billing/money';
-import { memberName } from '@debris/core/facts/timeline';
+import { memberName } from '@debris/core/setup/row-names';
 import { formatDateTime } from '@debris/core/time';
 import { useSetup } from '../../app/use-data';
 import { counted } from '../../kit/counted';

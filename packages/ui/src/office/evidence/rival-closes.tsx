@@ -1,9 +1,10 @@
 import type { Fact } from '@debris/core/facts/fact';
 import { happenedAt } from '@debris/core/facts/history';
 import { PHOTO_LABELS, photosOf } from '@debris/core/facts/photos';
-import { measureText, memberName, siteName } from '@debris/core/facts/timeline';
+import { memberName, siteName } from '@debris/core/setup/row-names';
 import { halvesOf, monitorOf, type Closed } from '@debris/core/tickets/halves';
 import type { Ticket } from '@debris/core/tickets/ticket';
+import { measureText } from '@debris/core/tickets/value-text';
 import { formatDateTime } from '@debris/core/time';
 import { useClient } from '../../app/client-context';
 import { Photos } from '../../app/photos/photo';

@@ -1,6 +1,6 @@
 import { graphql } from '@debris/client/api/graphql';
-import { memberName } from '@debris/core/facts/timeline';
 import { formatDecimal } from '@debris/core/input/decimal';
+import { memberName } from '@debris/core/setup/row-names';
 import type { Day } from '@debris/core/time';
 import { useQuery } from 'urql';
 import { useSetup } from '../../app/use-data';

@@ -1,12 +1,13 @@
 import { reasonSchema } from '@debris/core/facts/envelope';
 import type { Fact } from '@debris/core/facts/fact';
 import { happenedAt } from '@debris/core/facts/history';
-import { measureText, memberName, siteName } from '@debris/core/facts/timeline';
 import { typedSerialSchema } from '@debris/core/office/from-paper';
 import { getMoveError, getMoveWarnings, moveClose } from '@debris/core/office/move-close';
+import { memberName, siteName } from '@debris/core/setup/row-names';
 import { halvesOf, monitorOf, type Closed, type Halves } from '@debris/core/tickets/halves';
 import type { Ticket } from '@debris/core/tickets/ticket';
 import { formatTicketNo } from '@debris/core/tickets/ticket-id';
+import { measureText } from '@debris/core/tickets/value-text';
 import { formatDateTime } from '@debris/core/time';
 import { useState } from 'react';
 import { z } from 'zod';

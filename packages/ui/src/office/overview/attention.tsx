@@ -1,4 +1,4 @@
-import { memberName } from '@debris/core/facts/timeline';
+import { memberName } from '@debris/core/setup/row-names';
 import { deviceCodeOf } from '@debris/core/tickets/ticket-id';
 import Archive from 'lucide-react-native/icons/archive';
 import Smartphone from 'lucide-react-native/icons/smartphone';

@@ -1,5 +1,5 @@
-import { debrisName } from '@debris/core/facts/timeline';
 import { formatDecimal } from '@debris/core/input/decimal';
+import { debrisName } from '@debris/core/setup/row-names';
 import { formatQuantity } from '@debris/core/tickets/units';
 import { KINDS, type Kind } from '@debris/core/tickets/work';
 import { addDays, type Day } from '@debris/core/time';

@@ -1,4 +1,4 @@
-import { debrisName, siteName } from '@debris/core/facts/timeline';
+import { debrisName, siteName } from '@debris/core/setup/row-names';
 import { formatAmount, UNITS } from '@debris/core/tickets/units';
 import { ALL_KINDS, isUnitWork, KINDS, type Kind } from '@debris/core/tickets/work';
 import { useProject, useSetup, useTickets } from '../../app/use-data';

@@ -1,5 +1,5 @@
-import { siteName } from '@debris/core/facts/timeline';
 import { LEFT_AFTER, type SiteBalance } from '@debris/core/office/site-balance';
+import { siteName } from '@debris/core/setup/row-names';
 import { formatQuantity } from '@debris/core/tickets/units';
 import { useSetup } from '../../app/use-data';
 import { Badge } from '../../kit/badge';

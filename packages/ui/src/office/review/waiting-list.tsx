@@ -1,5 +1,5 @@
-import { ratingText } from '@debris/core/facts/timeline';
 import type { Ticket } from '@debris/core/tickets/ticket';
+import { ratingText } from '@debris/core/tickets/value-text';
 import type { Certification } from '@debris/core/trucks/truck';
 import Truck from 'lucide-react-native/icons/truck';
 import { StyleSheet, View } from 'react-native';

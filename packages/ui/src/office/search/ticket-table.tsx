@@ -1,4 +1,4 @@
-import { siteName } from '@debris/core/facts/timeline';
+import { siteName } from '@debris/core/setup/row-names';
 import { isPayable, quantityText, type Ticket } from '@debris/core/tickets/ticket';
 import { KINDS } from '@debris/core/tickets/work';
 import { formatDateTime } from '@debris/core/time';

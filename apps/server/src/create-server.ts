@@ -10,7 +10,7 @@ import { graphqlRoutes } from './graphql/routes';
 import { readApart } from './imports/read-apart';
 import { importRoutes } from './imports/routes';
 import { createLedger } from './ledger/ledger';
-import { officeUpkeep } from './office/upkeep';
+import { scheduleOfficeJobs } from './office/upkeep';
 import { peopleRoutes } from './people/routes';
 import { photoRoutes } from './photos/routes';
 import { reportRoutes } from './reports/routes';
@@ -32,7 +32,7 @@ const ROUTES = [
   photoRoutes,
   importRoutes,
   peopleRoutes,
-  officeUpkeep,
+  scheduleOfficeJobs,
   billingRoutes,
   reportRoutes,
 ];

@@ -7,7 +7,7 @@ import { extendSearchHours } from './search-hours';
 const EVERY = 5 * MINUTE;
 
 /** Office queries catch up by themselves. This leaves them little to do after a quiet week. */
-export const officeUpkeep: Routes = async (app, services) => {
+export const scheduleOfficeJobs: Routes = async (app, services) => {
   const { db, now, reportError } = services;
   let round: Promise<void> | null = null;
 

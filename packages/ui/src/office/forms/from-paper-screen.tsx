@@ -23,6 +23,7 @@ import { TicketLoader } from '../../tickets/ticket-loader';
 import { debrisOptions, kindOptions, truckOptions } from '../options';
 import { MeasureFields, measureValues } from './measure-fields';
 import { BLANK_END, PaperEndFields } from './paper-end-fields';
+import { REASON_FIELD, TICKET_NUMBER_FIELD } from './paper-field-props';
 import { assertUnusedNumber } from './unused-number';
 
 /** A tower that scanned the load copy has already told most of the load. */
@@ -82,15 +83,7 @@ function PaperForm(record: Pick<PaperContext, 'ticket' | 'facts'>) {
         <TicketHeadline ticket={record.ticket} />
       ) : (
         <Columns min={260}>
-          <form.AppField name="number">
-            {(f) => (
-              <f.Text
-                label="Ticket number"
-                hint="As printed on the copy."
-                autoCapitalize="characters"
-              />
-            )}
-          </form.AppField>
+          <form.AppField name="number">{(f) => <f.Text {...TICKET_NUMBER_FIELD} />}</form.AppField>
           <form.AppField name="truckId">
             {(f) => (
               <f.Select
@@ -139,15 +132,7 @@ function PaperForm(record: Pick<PaperContext, 'ticket' | 'facts'>) {
           <MeasureFields form={form} fields="close.measure" work={work} />
         </Section>
       )}
-      <form.AppField name="reason">
-        {(f) => (
-          <f.Text
-            multiline
-            label="Reason"
-            hint="Say what became of the phone, and where the paper is kept."
-          />
-        )}
-      </form.AppField>
+      <form.AppField name="reason">{(f) => <f.Text {...REASON_FIELD} />}</form.AppField>
     </FormScreen>
   );
 }

@@ -16,6 +16,7 @@ import { ContractorField } from '../../trucks/contractor-field';
 import { debrisOptions, kindOptions } from '../options';
 import { MeasureFields, measureValues } from './measure-fields';
 import { BLANK_END, PaperEndFields } from './paper-end-fields';
+import { REASON_FIELD, TICKET_NUMBER_FIELD } from './paper-field-props';
 import { assertUnusedNumber } from './unused-number';
 
 const createBlankMeasure = (work: UnitWork): ReturnType<typeof measureValues> => ({
@@ -59,15 +60,7 @@ export function UnitFromPaperScreen() {
 
   return (
     <FormScreen form={form} submit="Save from paper">
-      <form.AppField name="number">
-        {(f) => (
-          <f.Text
-            label="Ticket number"
-            hint="As printed on the copy."
-            autoCapitalize="characters"
-          />
-        )}
-      </form.AppField>
+      <form.AppField name="number">{(f) => <f.Text {...TICKET_NUMBER_FIELD} />}</form.AppField>
       <form.AppField
         name="work"
         listeners={{
@@ -97,15 +90,7 @@ export function UnitFromPaperScreen() {
           <form.AppField name="afterPhotoId">{() => <PhotoField label="After" />}</form.AppField>
         </Columns>
       </Section>
-      <form.AppField name="reason">
-        {(f) => (
-          <f.Text
-            multiline
-            label="Reason"
-            hint="Say what became of the phone, and where the paper is kept."
-          />
-        )}
-      </form.AppField>
+      <form.AppField name="reason">{(f) => <f.Text {...REASON_FIELD} />}</form.AppField>
     </FormScreen>
   );
 }

@@ -1,7 +1,7 @@
 import { passwords } from '@debris/server/accounts/passwords';
 import { createDiskStore } from '@debris/server/photos/disk-store';
 import { readSettings } from '@debris/server/production/settings';
-import { start } from '@debris/server/production/start';
+import { startConfiguredServer } from '@debris/server/production/start';
 import type { FastifyInstance } from 'fastify';
 import { channel } from 'node:diagnostics_channel';
 import { mkdtemp, rm } from 'node:fs/promises';
@@ -27,7 +27,7 @@ async function startProductionServer(environment: Record<string, string>) {
 
   const initialization = channel('fastify.initialization');
   initialization.subscribe(recordRoutes);
-  const { stop } = await start(readSettings(environment));
+  const { stop } = await startConfiguredServer(readSettings(environment));
   initialization.unsubscribe(recordRoutes);
   const [{ port }] = app.addresses();
   return { url: `https://127.0.0.1:${port}`, routeNames, stop };

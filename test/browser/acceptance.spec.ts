@@ -6,8 +6,8 @@ import {
   alert,
   BED_OF_25_CY,
   bindTag,
-  button,
-  cell,
+  getPhoneButton,
+  getPhoneCell,
   choose,
   expectScreen,
   fill,
@@ -40,15 +40,15 @@ test('1. Empty start', async ({ openPhone, server }) => {
   await fill(phone.page, { 'E-mail': email, Password: PASSWORD });
   await press(phone, 'Sign in');
   await expect(phone.page.getByText('No projects yet')).toBeVisible();
-  await expect(button(phone, 'Create project')).toBeVisible();
+  await expect(getPhoneButton(phone, 'Create project')).toBeVisible();
 });
 
 test('2. Capacity calculation', async ({ openPhone, crew, server }) => {
   const phone = await openPhone('certifier');
   await measureTruck(phone, '101', BED_OF_25_CY);
   await press(phone, 'Save');
-  await expect(cell(phone, 'Capacity')).toContainText('25 CY');
-  await expect(cell(phone, 'Status')).toContainText('Certified');
+  await expect(getPhoneCell(phone, 'Capacity')).toContainText('25 CY');
+  await expect(getPhoneCell(phone, 'Status')).toContainText('Certified');
 
   const trucks = server.db
     .selectFrom('trucks')
@@ -57,7 +57,9 @@ test('2. Capacity calculation', async ({ openPhone, crew, server }) => {
   await expect.poll(() => trucks.execute()).toHaveLength(1);
   const { certifiedAt, expiresAt } = (await trucks.executeTakeFirstOrThrow()).data.current;
   expect(expiresAt - certifiedAt).toBe(90 * DAY);
-  await expect(cell(phone, 'Expires')).toContainText(formatDate(expiresAt, PROJECT_TIME_ZONE));
+  await expect(getPhoneCell(phone, 'Expires')).toContainText(
+    formatDate(expiresAt, PROJECT_TIME_ZONE),
+  );
 });
 
 test('3. Dimension validation', async ({ openPhone }) => {
@@ -65,7 +67,7 @@ test('3. Dimension validation', async ({ openPhone }) => {
   await press(phone, 'Certify truck');
   await fill(phone.page, { Length: 0 });
   await expect(alert(phone, '1–60 ft')).toHaveText('1–60 ft');
-  await expect(button(phone, 'Save')).toBeDisabled();
+  await expect(getPhoneButton(phone, 'Save')).toBeDisabled();
 });
 
 test('4. Write tag and scan', async ({ openPhone, crew }) => {
@@ -82,7 +84,7 @@ test('4. Write tag and scan', async ({ openPhone, crew }) => {
   await expect(phone.page.getByText('Hold phone to tag')).toBeVisible();
   await phone.hold(tag);
   await expectScreen(phone, 'New Ticket');
-  await expect(cell(phone, 'Truck')).toContainText(/101.*25 CY.*ABC123/);
+  await expect(getPhoneCell(phone, 'Truck')).toContainText(/101.*25 CY.*ABC123/);
 });
 
 test('5. Expired truck blocked', async ({ openPhone, crew, server }) => {
@@ -128,8 +130,8 @@ test('8. Close and quantity', async ({ openPhone, crew }) => {
   const phone = await openPhone('disposalMonitor');
   await typeIn(phone, '101');
   await twoTaps(phone, 80);
-  await expect(cell(phone, 'Quantity')).toContainText('20.0 CY');
-  await expect(cell(phone, 'Load ticket')).toContainText('Closed');
+  await expect(getPhoneCell(phone, 'Quantity')).toContainText('20.0 CY');
+  await expect(getPhoneCell(phone, 'Load ticket')).toContainText('Closed');
   await expect.poll(crew.tickets).toMatchObject([{ status: 'closed', quantity: 2000 }]);
 });
 
@@ -143,7 +145,7 @@ test('9. Boundary warning', async ({ openPhone, crew }) => {
     await expect(phone.page.getByText('You are outside the project boundary')).toBeVisible();
     await press(phone, answer);
   }
-  await expect(cell(phone, 'Load ticket')).toContainText('Outside boundary');
+  await expect(getPhoneCell(phone, 'Load ticket')).toContainText('Outside boundary');
   await expect.poll(crew.tickets).toMatchObject([{ outOfBoundaryLoad: true }]);
 
   await press(phone, 'Back');
@@ -167,10 +169,10 @@ test('11. Printer off', async ({ openPhone, crew }) => {
   const phone = await openPhone('loadMonitor', { conditions: { printer: 'off' } });
   await typeIn(phone, ticketNo);
   await press(phone, 'Print');
-  await expect(button(phone, 'Print')).toHaveAttribute('aria-busy', 'true');
+  await expect(getPhoneButton(phone, 'Print')).toHaveAttribute('aria-busy', 'true');
   await phone.advanceClock(10_000);
   await expect(alert(phone, 'Printer not responding')).toBeVisible();
-  await expect(cell(phone, 'Print count')).toHaveText('Print count0');
+  await expect(getPhoneCell(phone, 'Print count')).toHaveText('Print count0');
   expect(await phone.printed()).toEqual([]);
 });
 
@@ -183,11 +185,11 @@ test('12. Role limits', async ({ openPhone, crew }) => {
   ] as const) {
     const phone = await openPhone(role);
     await openTab(phone, 'Settings');
-    await expect(button(phone, 'Sync now')).toBeVisible();
-    await expect(button(phone, /^Manage/)).toHaveCount(count);
+    await expect(getPhoneButton(phone, 'Sync now')).toBeVisible();
+    await expect(getPhoneButton(phone, /^Manage/)).toHaveCount(count);
     await openTab(phone, 'Tickets');
     await row(phone, ticketNo).click();
-    await expect(button(phone, 'Print')).toBeVisible();
-    await expect(button(phone, 'Void')).toHaveCount(count);
+    await expect(getPhoneButton(phone, 'Print')).toBeVisible();
+    await expect(getPhoneButton(phone, 'Void')).toHaveCount(count);
   }
 });

@@ -4,8 +4,8 @@ import { CURB, DUMP, LANDFILL, SITE_VALUES } from '../support/county';
 import { expectAccessible } from './support/accessible';
 import { expect, test } from './support/fixtures';
 import {
-  button,
-  cell,
+  getPhoneButton,
+  getPhoneCell,
   choose,
   fill,
   handOver,
@@ -58,7 +58,7 @@ test('each kind works offline, prints, syncs, is mapped and filtered, and can be
     await loader.set({ position: from });
     await tower.set({ position: to });
     await (finalCopy ? scanPaper(loader, finalCopy) : typeIn(loader, '101'));
-    await expect(button(loader, /^Loading site/)).toContainText(
+    await expect(getPhoneButton(loader, /^Loading site/)).toContainText(
       from === CURB ? 'Zone 1' : 'Fairground',
     );
     const ticketNo = await twoTaps(loader);
@@ -114,7 +114,7 @@ test('each kind works offline, prints, syncs, is mapped and filtered, and can be
     await press(admin, 'Void');
     await fill(admin.page, { Reason: 'On a private road' });
     await press(admin, 'Void ticket');
-    await expect(cell(admin, 'Void because')).toContainText('On a private road');
+    await expect(getPhoneCell(admin, 'Void because')).toContainText('On a private road');
     await press(admin, 'Back');
   }
   await expect.poll(crew.tickets).toMatchObject(written.map(() => ({ status: 'void' })));
@@ -145,11 +145,11 @@ test('the worked examples come out right through the screens', async ({ openPhon
     if (sideboards) {
       await press(admin, 'Add or subtract a shape');
       await choose(admin, /^Sideboards/);
-      await fill(cell(admin, 'Shape 1'), sideboards);
+      await fill(getPhoneCell(admin, 'Shape 1'), sideboards);
     }
     for (const name of reductions) await admin.page.getByRole('checkbox', { name }).click();
     await press(admin, 'Save');
-    await expect(cell(admin, 'Capacity')).toHaveText(`Capacity${capacity} CY`);
+    await expect(getPhoneCell(admin, 'Capacity')).toHaveText(`Capacity${capacity} CY`);
     await press(admin, 'Back');
     if (!call) continue;
 
@@ -158,7 +158,7 @@ test('the worked examples come out right through the screens', async ({ openPhon
     await twoTaps(admin);
     await press(admin, 'Close ticket');
     await twoTaps(admin, call);
-    await expect(cell(admin, 'Quantity')).toHaveText(`Quantity${quantity}`);
+    await expect(getPhoneCell(admin, 'Quantity')).toHaveText(`Quantity${quantity}`);
     const copy = wordsOn(await handOver(admin));
     for (const words of [quantity, ...reductions]) expect(copy).toContain(words);
   }

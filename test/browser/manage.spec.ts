@@ -5,7 +5,7 @@ import { createAccount } from '../support/crew';
 import { shoreOf } from '../support/import-files';
 import { expectAccessible } from './support/accessible';
 import { expect, test } from './support/fixtures';
-import { button, openTab, press } from './support/hauling';
+import { getPhoneButton, openTab, press } from './support/hauling';
 
 const shown = ({ page }, text) => page.getByText(text).filter({ visible: true });
 const field = ({ page }, name) => page.getByRole('textbox', { name, exact: true });
@@ -230,7 +230,7 @@ test('of two admins who edit one site, the offline one loses and is told', async
   await expectAccessible(away.page);
   expect(await site()).toMatchObject({ radiusM: 600, version: 2 });
   await press(away, 'Dismiss');
-  await expect(button(away, 'Dismiss')).toBeHidden();
+  await expect(getPhoneButton(away, 'Dismiss')).toBeHidden();
 });
 
 test('a boundary of 100,000 corners imports, syncs once and draws offline', async ({

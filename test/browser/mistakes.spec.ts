@@ -3,7 +3,7 @@ import { CURB, DUMP, OUTSIDE, PROJECT_VALUES, SITE_VALUES } from '../support/cou
 import { expect, test } from './support/fixtures';
 import {
   alert,
-  button,
+  getPhoneButton,
   choose,
   fill,
   openTab,
@@ -31,9 +31,9 @@ test('a double tap on Save does not answer the boundary warning', async ({ openP
   const loader = await openPhone('loadMonitor', { conditions: { position: OUTSIDE } });
   await typeIn(loader, '101');
   await choose(loader, 'Vegetative');
-  await doubleTap(loader, button(loader, 'Save'), button(loader, 'Continue'));
+  await doubleTap(loader, getPhoneButton(loader, 'Save'), getPhoneButton(loader, 'Continue'));
   await press(loader, 'Cancel');
-  await expect(button(loader, 'Save')).toBeVisible();
+  await expect(getPhoneButton(loader, 'Save')).toBeVisible();
   expect(await crew.tickets()).toEqual([]);
 });
 
@@ -41,7 +41,11 @@ test('a double tap on Write tag does not cancel the write', async ({ openPhone }
   const loader = await openPhone('loadMonitor');
   await typeIn(loader, '101');
   await twoTaps(loader);
-  await doubleTap(loader, button(loader, 'Write tag'), button(loader, 'Skip the tag'));
+  await doubleTap(
+    loader,
+    getPhoneButton(loader, 'Write tag'),
+    getPhoneButton(loader, 'Skip the tag'),
+  );
   await expect(loader.page.getByText('Keep it there until it vibrates.')).toBeVisible();
 });
 
@@ -54,7 +58,7 @@ test('the loader is not prompted to print the final copy', async ({ openPhone, c
   const opened = { ticketId: ticket.id, job: { truck: ticket.truck } };
   await crew.tower.push(crew.tower.facts.closed(opened, 80));
   await expect(loader.page.getByText('80% full', { exact: true })).toBeVisible();
-  await expect(button(loader, 'Print and write tag')).toBeHidden();
+  await expect(getPhoneButton(loader, 'Print and write tag')).toBeHidden();
 });
 
 test('a monitor is told how to get a wrong percent corrected', async ({ openPhone, crew }) => {
@@ -140,6 +144,6 @@ test('the map buttons are outside the map, so they cover no marker', async ({ op
   const loader = await openPhone('loadMonitor');
   await openTab(loader, 'Map');
   const mapBox = await loader.page.getByRole('group', { name: 'Today’s map' }).boundingBox();
-  const buttonBox = await button(loader, 'Show the whole project').boundingBox();
+  const buttonBox = await getPhoneButton(loader, 'Show the whole project').boundingBox();
   expect(buttonBox.y).toBeGreaterThanOrEqual(mapBox.y + mapBox.height);
 });

@@ -4,7 +4,7 @@ import { blankTag, expect, test } from './support/fixtures';
 import {
   BED_OF_25_CY,
   bindTag,
-  cell,
+  getPhoneCell,
   handOver,
   measureTruck,
   openTab,
@@ -64,7 +64,8 @@ test('with no signal from before the certification, a truck makes three whole tr
       await scanPaper(tower, loadCopy);
     }
     await expect(tower.page.getByText(/loaded \d/)).toBeVisible();
-    if (index === 2) await expect(cell(tower, 'Load, held')).toContainText('43.8 CY2 tickets');
+    if (index === 2)
+      await expect(getPhoneCell(tower, 'Load, held')).toContainText('43.8 CY2 tickets');
     expect(await twoTaps(tower, call)).toBe(ticketNo);
     const finalCopy = wordsOn(await handOver(tower, tag));
     const truck = ['FL 412', 'Driver 412', 'Gulf Hauling', '25 CY'];

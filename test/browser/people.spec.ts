@@ -9,8 +9,8 @@ import { expectAccessible } from './support/accessible';
 import { expect, test } from './support/fixtures';
 import {
   alert,
-  button,
-  cell,
+  getPhoneButton,
+  getPhoneCell,
   choose,
   expectScreen,
   fill,
@@ -51,7 +51,7 @@ test('a monitor is invited, joins, changes and resets a password, and is deactiv
   await expectAccessible(admin.page);
   await press(admin, 'Add member');
   const link = await qrOn(admin);
-  await expect(cell(admin, 'Code')).toContainText(link.split('#')[1]);
+  await expect(getPhoneCell(admin, 'Code')).toContainText(link.split('#')[1]);
   await expectAccessible(admin.page);
   await press(admin, 'Done');
   await expect(row(admin, 'Peña')).toContainText('Invited');
@@ -62,7 +62,7 @@ test('a monitor is invited, joins, changes and resets a password, and is deactiv
   await monitor.showCodes(['DEMO-7F2A-000123']);
   await expect(alert(monitor, 'not an invitation')).toBeVisible();
   await monitor.showCodes([link]);
-  await expect(cell(monitor, 'You sign in as')).toContainText('loader9@example.org');
+  await expect(getPhoneCell(monitor, 'You sign in as')).toContainText('loader9@example.org');
   await expectAccessible(monitor.page);
   await type(monitor, 'New password', PASSWORD);
   await press(monitor, 'Join project');
@@ -101,14 +101,14 @@ test('a monitor is invited, joins, changes and resets a password, and is deactiv
   await press(admin, 'Change name or role');
   await choose(admin, /^Disposal monitor/);
   await press(admin, 'Save');
-  await expect(cell(admin, 'Status')).toContainText('Pending');
+  await expect(getPhoneCell(admin, 'Status')).toContainText('Pending');
   await admin.set({ signal: true });
   await open(spare);
-  await expect(cell(spare, 'Role')).toContainText('Disposal monitor');
+  await expect(getPhoneCell(spare, 'Role')).toContainText('Disposal monitor');
 
   await press(admin, 'Deactivate');
   await confirm(admin, 'Deactivate');
-  await expect(button(admin, 'Reactivate')).toBeVisible();
+  await expect(getPhoneButton(admin, 'Reactivate')).toBeVisible();
   await expect(spare.page.getByText('Awaiting project assignment')).toBeVisible();
 });
 
@@ -124,7 +124,7 @@ test('a code is redeemed while signed in, and another server needs consent', asy
   await open(phone, 'Redeem a code');
   await type(phone, 'Code', code);
   await press(phone, 'Continue');
-  await expect(cell(phone, 'Invitation to')).toContainText('Second County');
+  await expect(getPhoneCell(phone, 'Invitation to')).toContainText('Second County');
   await press(phone, 'Join project');
   await expectScreen(phone, 'Trucks');
 
@@ -185,14 +185,14 @@ test('an admin imports a crew and signs out a lost phone, and an auditor reads a
   expect(sheet.totalPages).toBe(8);
   expect(sheet.text.at(-1)).toContain('Nguyễn');
   await press(admin, 'Done');
-  await expect(button(admin, 'Print 61 open invitations')).toBeVisible();
+  await expect(getPhoneButton(admin, 'Print 61 open invitations')).toBeVisible();
   await press(admin, /^Loader 2 /);
-  await expect(cell(admin, 'E-mail')).toContainText('crew2@example.org');
+  await expect(getPhoneCell(admin, 'E-mail')).toContainText('crew2@example.org');
   await expectAccessible(page);
   await page.getByRole('searchbox').fill('admin');
   await row(admin, 'Project admin').click();
   await expect(page.getByText('last admin cannot be removed')).toBeVisible();
-  await expect(button(admin, 'Deactivate')).toBeHidden();
+  await expect(getPhoneButton(admin, 'Deactivate')).toBeHidden();
 
   const lost = await openPhone('certifier');
   await side('Devices');
@@ -211,16 +211,16 @@ test('an admin imports a crew and signs out a lost phone, and an auditor reads a
   const auditor = await openPhone('auditor');
   await open(auditor, 'Office', 'Members');
   await expect(row(auditor, 'Loader 2 ').first()).toBeVisible();
-  await expect(button(auditor, /Add member|Import|Print/)).toHaveCount(0);
+  await expect(getPhoneButton(auditor, /Add member|Import|Print/)).toHaveCount(0);
   await press(auditor, /^Loader 2 /);
-  await expect(cell(auditor, 'E-mail')).toContainText('crew2@example.org');
+  await expect(getPhoneCell(auditor, 'E-mail')).toContainText('crew2@example.org');
   await expect(auditor.page.getByRole('main').getByRole('button')).toHaveCount(0);
   await press(auditor, 'Back');
   await press(auditor, 'Back');
   await row(auditor, 'Devices').click();
   await row(auditor, 'Signed in').nth(1).click();
-  await expect(cell(auditor, 'Device ID')).toBeVisible();
-  await expect(button(auditor, 'Sign out this device')).toBeHidden();
+  await expect(getPhoneCell(auditor, 'Device ID')).toBeVisible();
+  await expect(getPhoneButton(auditor, 'Sign out this device')).toBeHidden();
   await press(auditor, 'Close');
   await press(auditor, 'Back');
   await row(auditor, 'Change log').click();

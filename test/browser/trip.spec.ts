@@ -5,8 +5,8 @@ import { expectAccessible } from './support/accessible';
 import { blankTag, expect, test } from './support/fixtures';
 import {
   alert,
-  button,
-  cell,
+  getPhoneButton,
+  getPhoneCell,
   choose,
   expectScreen,
   fill,
@@ -40,12 +40,12 @@ test('a usual trip needs no scrolling, and a double tap saves once', async ({
   async function withinReach(phone, choice) {
     await phone.hold(tag);
     const choices = phone.page.getByRole('radio');
-    for (const control of [choices.first(), choices.last(), button(phone, 'Save')]) {
+    for (const control of [choices.first(), choices.last(), getPhoneButton(phone, 'Save')]) {
       await expect(control).toBeInViewport({ ratio: 1 });
     }
     await expect(phone.page.getByRole('radio', { checked: true })).toHaveCount(0);
     await choose(phone, choice);
-    await button(phone, 'Save').dblclick();
+    await getPhoneButton(phone, 'Save').dblclick();
     return savedTicketNo(phone);
   }
   const ticketNo = await withinReach(loader, 'Vegetative');
@@ -60,7 +60,7 @@ test('a usual trip needs no scrolling, and a double tap saves once', async ({
   await row(tower, ticketNo).click();
   await press(tower, 'Reprint');
   expect(wordsOn(await tower.nextLabel())).toContain('REPRINT');
-  await expect(cell(tower, 'Print count')).toContainText('3');
+  await expect(getPhoneCell(tower, 'Print count')).toContainText('3');
   await expectAccessible(tower.page);
   await expect.poll(crew.tickets).toMatchObject([{ quantity: 2000, printCount: 3, version: 7 }]);
 });
@@ -115,7 +115,7 @@ test('a torn tag, no NFC and a truck back empty stop no load', async ({ openPhon
   await press(loader, 'Repair tag');
   await loader.hold(tag);
   await expect(alert(loader, `Truck already has open ticket #${ticketNo}`)).toBeVisible();
-  await expect(button(loader, 'Truck is back empty')).toHaveCount(0);
+  await expect(getPhoneButton(loader, 'Truck is back empty')).toHaveCount(0);
   expect(JSON.parse(tag.text).tk).not.toBe('');
 
   await typeIn(tower, ticketNo.toLowerCase());
@@ -128,7 +128,7 @@ test('a torn tag, no NFC and a truck back empty stop no load', async ({ openPhon
   await press(tower, 'Save');
   await press(tower, 'Close at 0%');
   expect(await savedTicketNo(tower)).toBe(ticketNo);
-  await expect(cell(tower, 'Quantity')).toHaveText('Quantity0.0 CY');
+  await expect(getPhoneCell(tower, 'Quantity')).toHaveText('Quantity0.0 CY');
 
   await loader.advanceClock(10 * MINUTE);
   await press(loader, 'Truck is back empty');

@@ -3,12 +3,12 @@ import closeWithGrace from 'close-with-grace';
 import { CannotStart } from './errors';
 import { DRAIN_TIMEOUT_MS } from './production/connections';
 import { readSettings } from './production/settings';
-import { start } from './production/start';
+import { startConfiguredServer } from './production/start';
 
 const STOP_SIGNALS = ['SIGINT', 'SIGTERM'] as const;
 
 try {
-  const server = await start(readSettings(process.env));
+  const server = await startConfiguredServer(readSettings(process.env));
   const shutdown = closeWithGrace(
     { delay: DRAIN_TIMEOUT_MS + 5 * SECOND, logger: false, skip: [...STOP_SIGNALS] },
     ({ err }) => server.stop(err),

@@ -5,12 +5,13 @@ import { readLabel } from '../../../dev/stand-ins/printer/printed-label';
 import { getCell, getExactButton } from './locators';
 import type { Phone } from './phone';
 
-export const button = ({ page }: Phone, name: string | RegExp) => getExactButton(page, name);
-export const press = (phone: Phone, name: string | RegExp) => button(phone, name).click();
+export const getPhoneButton = ({ page }: Phone, name: string | RegExp) =>
+  getExactButton(page, name);
+export const press = (phone: Phone, name: string | RegExp) => getPhoneButton(phone, name).click();
 export const choose = ({ page }: Phone, name: string | RegExp) =>
   page.getByRole('radio', { name, exact: true }).click();
 export const openTab = ({ page }: Phone, name: string) => page.getByRole('tab', { name }).click();
-export const cell = ({ page }: Phone, name: string) => getCell(page, name);
+export const getPhoneCell = ({ page }: Phone, name: string) => getCell(page, name);
 export const alert = ({ page }: Phone, hasText: string) =>
   page.getByRole('alert').filter({ hasText });
 export const row = ({ page }: Phone, name: string) => page.getByRole('button', { name });
@@ -25,8 +26,8 @@ export async function fill(within: Page | Locator, values: Record<string, string
 }
 
 export async function takePhoto(phone: Phone, label: string) {
-  await cell(phone, label).getByRole('button', { name: 'Take photo' }).click();
-  await expect(cell(phone, label).getByRole('button', { name: 'Remove' })).toBeVisible();
+  await getPhoneCell(phone, label).getByRole('button', { name: 'Take photo' }).click();
+  await expect(getPhoneCell(phone, label).getByRole('button', { name: 'Remove' })).toBeVisible();
 }
 
 export const BED_OF_25_CY = { Length: 18, Width: 8, Height: 5, 'Deduction (optional)': 2 };
@@ -79,7 +80,7 @@ export async function handOver(phone: Phone, tag?: SimulatedTag): Promise<string
   await press(phone, tag ? 'Print and write tag' : 'Print');
   if (tag) await phone.hold(tag);
   const copy = await phone.nextLabel();
-  await expect(button(phone, 'Reprint')).toBeVisible();
+  await expect(getPhoneButton(phone, 'Reprint')).toBeVisible();
   await press(phone, /^(Next truck|Done)$/);
   return copy;
 }

@@ -19,14 +19,14 @@ test.use({ ignoreHTTPSErrors: true });
 
 test.beforeAll(async () => {
   const { readSettings } = await import('@debris/server/production/settings');
-  const { start } = await import('@debris/server/production/start');
+  const { startConfiguredServer } = await import('@debris/server/production/start');
   deployment = await createDeployment();
   execFileSync('npm', ['run', '--silent', 'admin', '--', 'create-admin', ADMIN_EMAIL], {
     env: deployment.env,
     input: PASSWORD,
   });
   const port = await getPort({ host: '127.0.0.1' });
-  server = await start(
+  server = await startConfiguredServer(
     readSettings({ ...deployment.env, PORT: `${port}`, LOG_LEVEL: 'error' }),
     WEB_BUILD_DIRECTORY,
   );

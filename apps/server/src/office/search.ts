@@ -37,7 +37,7 @@ export async function searchTickets(
   { filter, limit, cursor }: Search,
 ): Promise<Found> {
   const start = cursor ?? { at: END_OF_TIME, id: LOWEST_ID };
-  const wanted = sql`${buildTicketCondition(project, filter, now())}
+  const matchCondition = sql`${buildTicketCondition(project, filter, now())}
     ${cursor ? sql`and (at, id) < (${new Date(cursor.at)}, ${cursor.id})` : sql``}`;
 
   async function page(query: ReturnType<typeof sql>, older: string | null): Promise<Found> {
@@ -52,7 +52,7 @@ export async function searchTickets(
   if (terms.length === 0 || filter.status === 'open' || filter.flag === 'leftOpen') {
     // `offset 0` keeps the planner from walking the whole project in order, in hope of a number.
     const fence = filter.number ? sql`offset 0` : sql``;
-    const matches = sql`(select at, id, data from tickets where ${wanted} ${fence})`;
+    const matches = sql`(select at, id, data from tickets where ${matchCondition} ${fence})`;
     return page(sql`select data from ${matches} tickets order by at desc, id desc`, null);
   }
 
@@ -71,7 +71,7 @@ export async function searchTickets(
         where project_id = ${project.id}
           and at >= to_timestamp(hour * 3600) and at < to_timestamp((hour + 1) * 3600)
         order by at desc, id desc offset 0) tickets
-      where ${wanted}`,
+      where ${matchCondition}`,
     reached === null ? null : `${reached * HOUR}_${LOWEST_ID}`,
   );
 }

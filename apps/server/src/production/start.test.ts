@@ -6,7 +6,7 @@ import Fastify from 'fastify';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { executeAdminQuery, createScratchDatabase } from '../../../../test/support/database';
 import { readSettings } from './settings';
-import { start } from './start';
+import { startConfiguredServer } from './start';
 
 const directory = await mkdtemp(join(tmpdir(), 'debris-start-'));
 afterAll(() => rm(directory, { recursive: true }));
@@ -18,7 +18,7 @@ const SETTINGS = {
   PHOTO_DIR: directory,
 };
 
-const startWith = (overrides) => start(readSettings({ ...SETTINGS, ...overrides }));
+const startWith = (overrides) => startConfiguredServer(readSettings({ ...SETTINGS, ...overrides }));
 
 test('an unparsable DATABASE_URL is rejected without printing its password', async () => {
   await expect(startWith({})).rejects.toThrow(

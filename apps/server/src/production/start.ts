@@ -55,7 +55,7 @@ async function openPhotoStore(settings: Settings): Promise<PhotoStore> {
 }
 
 /** Builds the real parts, checks each, and listens. */
-export async function start(settings: Settings, webBuildDirectory = WEB_BUILD) {
+export async function startConfiguredServer(settings: Settings, webBuildDirectory = WEB_BUILD) {
   const { DATABASE_URL, TLS_CERT_FILE } = settings;
   const log = createLogger(settings.LOG_LEVEL);
   const transport = await loadTransportOptions(settings).catch(

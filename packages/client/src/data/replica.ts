@@ -100,7 +100,7 @@ export function openReplica({
       touch({ subject: kind, recordId });
     });
 
-  async function store(changes: Changes, shouldReset: boolean) {
+  async function storeChanges(changes: Changes, shouldReset: boolean) {
     if (shouldReset) {
       cache.dropBookmark();
       bookmark = undefined;
@@ -154,7 +154,7 @@ export function openReplica({
         // Parsing the reply has used up this turn.
         await pause(clock);
         checkOpen();
-        await store(changes, shouldReset);
+        await storeChanges(changes, shouldReset);
         checkOpen();
         if (!hasMore) {
           echoedAt = outbox.sent.latest();
@@ -169,7 +169,7 @@ export function openReplica({
     },
 
     /** For someone who may no longer read the project. */
-    erase: () => store({}, true),
+    erase: () => storeChanges({}, true),
 
     close(): void {
       closed = true;

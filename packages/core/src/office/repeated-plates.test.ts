@@ -4,9 +4,9 @@ import { deriveTruck } from '../trucks/truck';
 import { findRepeatedPlates } from './repeated-plates';
 
 const certifier = offlinePhone('AAAA');
-const certify = (minutes: number, overrides = {}) =>
+const createCertification = (minutes: number, overrides = {}) =>
   certifier.certified({ ...minute(minutes), plate: 'FL 123', ...overrides });
-const first = certify(0);
+const first = createCertification(0);
 
 /** Each argument is the facts of one truck. */
 function findNotedIds(...records) {
@@ -15,30 +15,30 @@ function findNotedIds(...records) {
 }
 
 test('the later of two trucks with one plate is noted, however it is typed', () => {
-  const second = certify(1, { plate: 'fl-123', bodyType: 'knuckleboom' });
+  const second = createCertification(1, { plate: 'fl-123', bodyType: 'knuckleboom' });
   expect(findNotedIds([second], [first])).toEqual([second.id]);
 });
 
 test('a trailer may share its truck’s plate', () => {
-  expect(findNotedIds([first], [certify(1, { bodyType: 'trailer' })])).toEqual([]);
+  expect(findNotedIds([first], [createCertification(1, { bodyType: 'trailer' })])).toEqual([]);
 });
 
 test('a second trailer with the same plate is noted', () => {
-  const trailers = [1, 2].map((minutes) => certify(minutes, { bodyType: 'trailer' }));
+  const trailers = [1, 2].map((minutes) => createCertification(minutes, { bodyType: 'trailer' }));
   expect(findNotedIds([trailers[0]], [trailers[1]])).toEqual([trailers[1].id]);
 });
 
 test('a recertification is not a second truck', () => {
-  expect(findNotedIds([first, certify(1, { truckId: first.truckId })])).toEqual([]);
+  expect(findNotedIds([first, createCertification(1, { truckId: first.truckId })])).toEqual([]);
 });
 
 test('a plate is free once its truck is recertified with another', () => {
-  const newPlate = certify(1, { truckId: first.truckId, plate: 'FL 999' });
-  expect(findNotedIds([first, newPlate], [certify(2)])).toEqual([]);
+  const newPlate = createCertification(1, { truckId: first.truckId, plate: 'FL 999' });
+  expect(findNotedIds([first, newPlate], [createCertification(2)])).toEqual([]);
 });
 
 test('an accepted plate is not noted again on recertification', () => {
-  const second = certify(1);
+  const second = createCertification(1);
   const { truckId, id: certificationId } = second;
   const accepted = [`repeatedPlate:${first.truckId}`];
   const review = certifier.any({
@@ -47,5 +47,5 @@ test('an accepted plate is not noted again on recertification', () => {
     certificationId,
     accepted,
   });
-  expect(findNotedIds([first], [second, review, certify(2, { truckId })])).toEqual([]);
+  expect(findNotedIds([first], [second, review, createCertification(2, { truckId })])).toEqual([]);
 });

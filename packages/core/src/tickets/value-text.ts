@@ -1,9 +1,9 @@
 import { formatDecimal } from '../input/decimal';
 import type { Point } from '../places/point';
-import type { Measure } from './measure';
-import { isUnitWork, UNIT_RULES, type Work } from './work';
 import { reductionsOf } from '../trucks/reductions';
 import type { Rating } from '../trucks/truck';
+import type { Measure } from './measure';
+import { isUnitWork, UNIT_RULES, type Work } from './work';
 
 /** Monitors type either `7` or `Crew 7`; both give `Crew 7`. */
 export const formatCrew = (crew: string): string =>

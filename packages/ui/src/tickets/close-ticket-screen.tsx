@@ -24,7 +24,7 @@ import { Notice } from '../kit/notice';
 import { Select } from '../kit/select';
 import { useNav, type ScreenProps } from '../navigation/route';
 import { LocationNotice } from '../scan/gps-status';
-import { usePlaceGate } from '../scan/use-place-gate';
+import { usePositionCheck } from '../scan/use-position-check';
 import { activeDebrisTypes, Extras, FormSummary } from './form-parts';
 import { IncomingLoad } from './incoming-load';
 import { SiteTotal } from './site-total';
@@ -102,17 +102,17 @@ function CloseTicketForm({
           : { measure: taken.weighing, receiptPhotoId: taken.receiptPhotoId };
       const empty = 'call' in taken && taken.call.percentFull === 0;
       if (empty && !(await dialogs.confirm(EMPTY))) return false;
-      const place = await confirmPlace();
-      if (!place) return false;
-      const site = sites.settle(place.position);
+      const checkedPosition = await checkPosition();
+      if (!checkedPosition) return false;
+      const site = sites.settle(checkedPosition.position);
       if (site.weighs !== weighs) throw new Error(`You are at ${site.name}. Check the form again.`);
       const seen = { photoId, debrisTypeId: debrisTypeId ?? undefined, siteId: site.id };
-      showSaved(await scan.close(id, { ...params, ...place, ...measured, ...seen }));
+      showSaved(await scan.close(id, { ...params, ...checkedPosition, ...measured, ...seen }));
     },
   });
   useCameraDraft(form);
   const values = useSelector(form.store, (state) => state.values);
-  const confirmPlace = usePlaceGate({ values, chosenId, params });
+  const checkPosition = usePositionCheck({ values, chosenId, params });
   useEffect(() => void form.validate('change'), [form, weighs]);
 
   const measure = weighs

@@ -22,7 +22,7 @@ import { Screen } from '../kit/screen';
 import { Select } from '../kit/select';
 import { useNav, type ScreenProps } from '../navigation/route';
 import { LocationNotice } from '../scan/gps-status';
-import { usePlaceGate } from '../scan/use-place-gate';
+import { usePositionCheck } from '../scan/use-position-check';
 import { activeDebrisTypes, Extras, FormSummary } from './form-parts';
 import { TruckCard } from './truck-card';
 import { useShowSaved } from './use-show-saved';
@@ -58,20 +58,20 @@ function NewTicketForm({ params, truck }: ScreenProps<'NewTicket'> & { truck: Tr
       reason: passing ? '' : undefined,
     },
     async onSubmit({ id, reason, work: chosenWork, ...entry }): Promise<false | void> {
-      const place = await confirmPlace();
-      if (!place) return false;
-      if ((chosenWork ?? likelyWork(setup, place.position)) !== work) {
+      const checkedPosition = await checkPosition();
+      if (!checkedPosition) return false;
+      if ((chosenWork ?? likelyWork(setup, checkedPosition.position)) !== work) {
         throw new Error('Your position changed the kind of ticket. Check it, then save.');
       }
-      const siteId = sites.settle(place.position).id;
+      const siteId = sites.settle(checkedPosition.position).id;
       const backEmpty = passing && reason ? { ticketId: passing, reason } : undefined;
-      const load = { ...entry, ...place, truckId, work, siteId, backEmpty };
+      const load = { ...entry, ...checkedPosition, truckId, work, siteId, backEmpty };
       showSaved(await scan.openLoad(id, load));
     },
   });
   useCameraDraft(form);
   const values = useSelector(form.store, (state) => state.values);
-  const confirmPlace = usePlaceGate(values);
+  const checkPosition = usePositionCheck(values);
   const work: HauledWork = values.work ?? likelyWork(setup, gps.position);
   const sites = useSiteChoice({
     label: 'Loading site',

@@ -20,7 +20,7 @@ import { Columns } from '../kit/layout';
 import { Notice } from '../kit/notice';
 import { Select } from '../kit/select';
 import { LocationNotice } from '../scan/gps-status';
-import { usePlaceGate } from '../scan/use-place-gate';
+import { usePositionCheck } from '../scan/use-position-check';
 import { ContractorField } from '../trucks/contractor-field';
 import { activeDebrisTypes, Extras, FormSummary } from './form-parts';
 import { useShowSaved } from './use-show-saved';
@@ -73,17 +73,18 @@ export function UnitTicketScreen() {
     },
     async onSubmit({ id, address, notes, ...job }): Promise<false | void> {
       if (!debrisTypeId) throw new Error('Choose a debris type.');
-      const place = await confirmPlace();
-      if (!place) return false;
-      const siteId = siteAround(setup, HAULED_RULES.load.startsAt, place.position)?.id ?? null;
+      const checkedPosition = await checkPosition();
+      if (!checkedPosition) return false;
+      const siteId =
+        siteAround(setup, HAULED_RULES.load.startsAt, checkedPosition.position)?.id ?? null;
       for (const key of ['work', 'contractor', 'crew'] as const) settings.remember(key, job[key]);
-      const entry = { ...place, job, debrisTypeId, siteId, address, notes };
+      const entry = { ...checkedPosition, job, debrisTypeId, siteId, address, notes };
       showSaved(await scan.openUnit(id, entry));
     },
   });
   useCameraDraft(form);
   const values = useSelector(form.store, (state) => state.values);
-  const confirmPlace = usePlaceGate(values);
+  const checkPosition = usePositionCheck(values);
   const { work } = values;
   const { size, count, debrisCode } = UNIT_RULES[work];
   const types = activeDebrisTypes(setup);

@@ -8,7 +8,7 @@ import { NO_ACCESS } from './gps-status';
 
 const HELD = 'The ticket will be held until an admin accepts it.';
 
-const DOUBTS = {
+const GPS_WARNINGS = {
   weak: {
     title: 'Weak GPS – wait or continue',
     message: 'The position may be more than 50 m out. It usually improves under open sky.',
@@ -48,7 +48,7 @@ interface CheckedPosition {
  * Returns a function that runs the GPS and boundary checks before a save. It resolves to null if the
  * save is cancelled, and throws if `formInputs` changed while it waited for a GPS fix.
  */
-export function usePlaceGate(formInputs: unknown): () => Promise<CheckedPosition | null> {
+export function usePositionCheck(formInputs: unknown): () => Promise<CheckedPosition | null> {
   const client = useClient();
   const dialogs = useDialogs();
   const nav = useNav();
@@ -72,10 +72,10 @@ export function usePlaceGate(formInputs: unknown): () => Promise<CheckedPosition
       }
       return null;
     }
-    if (state !== 'good' && !(await dialogs.warn(DOUBTS[state]))) return null;
+    if (state !== 'good' && !(await dialogs.warn(GPS_WARNINGS[state]))) return null;
 
-    const since = client.gps.current();
-    const { position } = since.state === 'good' ? since : gps;
+    const latestGps = client.gps.current();
+    const { position } = latestGps.state === 'good' ? latestGps : gps;
     const outOfBoundary = position !== null && client.data.isOutsideBoundary(position);
     if (outOfBoundary && !(await dialogs.warn(OUTSIDE))) return null;
     return { position, outOfBoundary };

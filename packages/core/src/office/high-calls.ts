@@ -10,7 +10,7 @@ const FEWEST_CALLS = 20;
 /** Another monitor's average counts from this many calls. */
 const FEWEST_FOR_AVERAGE = 5;
 export const DAYS_COMPARED = 7;
-/** The first and last flagged days of a high week need this fraction of its elevated days' mean gap. */
+/** The first and last flagged days of a high week need this fraction of the mean elevated gap. */
 const MIN_EDGE_GAP_RATIO = 0.6;
 
 interface Sums {
@@ -132,31 +132,36 @@ function compareByDay(tallies: readonly CallTally[]): DailyComparison[] {
   });
 }
 
-/**
- * Selects the days that account for one monitor's high `week`, which is in date order. A day exceeds
- * `HONEST_GAP` by chance too often, so slightly elevated days are trimmed from both ends.
- */
-function selectElevatedDays(week: DailyComparison[]): MonitorDay[] {
-  const elevatedDays = week.flatMap(({ comparison, ...monitorDay }) =>
+const selectElevatedDays = (days: readonly DailyComparison[]) =>
+  days.flatMap(({ comparison, ...monitorDay }) =>
     comparison && getGap(comparison) > HONEST_GAP
       ? { ...monitorDay, calls: comparison.calls, gap: getGap(comparison) }
       : [],
   );
-  const callCount = total(elevatedDays.map(({ calls }) => calls));
-  const meanGap = total(elevatedDays.map(({ calls, gap }) => calls * gap)) / callCount;
-  const meetsEdgeGap = elevatedDays.map(({ gap }) => gap > MIN_EDGE_GAP_RATIO * meanGap);
-  return [
-    ...elevatedDays.slice(meetsEdgeGap.indexOf(true), meetsEdgeGap.lastIndexOf(true) + 1),
-    // A day without a comparison, as when monitors take turns, follows its week.
-    ...week.filter(({ comparison }) => !comparison),
-  ];
+
+/**
+ * Selects the days that account for one monitor's high `weeks`, each in date order. A day exceeds
+ * `HONEST_GAP` by chance too often, so slightly elevated days are trimmed from both ends of a week.
+ */
+function selectFlaggedDays(weeks: DailyComparison[][]): MonitorDay[] {
+  const allElevatedDays = selectElevatedDays([...new Set(weeks.flat())]);
+  const callCount = total(allElevatedDays.map(({ calls }) => calls));
+  const meanGap = total(allElevatedDays.map(({ calls, gap }) => calls * gap)) / callCount;
+  return weeks.flatMap((week) => {
+    const elevatedDays = selectElevatedDays(week);
+    const meetsEdgeGap = elevatedDays.map(({ gap }) => gap > MIN_EDGE_GAP_RATIO * meanGap);
+    return [
+      ...elevatedDays.slice(meetsEdgeGap.indexOf(true), meetsEdgeGap.lastIndexOf(true) + 1),
+      // A day without a comparison, as when monitors take turns, follows its week.
+      ...week.filter(({ comparison }) => !comparison),
+    ];
+  });
 }
 
 /** Returns the days on which a monitor's calls were high, either alone or as part of a high week. */
 export function findHighDays(tallies: readonly CallTally[]): MonitorDay[] {
   const dailyComparisons = compareByDay(tallies);
-  const getKey = ({ monitorId, day }: MonitorDay) => `${monitorId}/${day}`;
-  const elevatedKeys = new Set<string>();
+  const highWeeksByMonitor = new Map<string, DailyComparison[][]>();
   for (const lastDay of new Set(tallies.map(({ day }) => day))) {
     const firstDay = addDays(lastDay, 1 - DAYS_COMPARED);
     const isInWeek = ({ day }: MonitorDay) => day >= firstDay && day <= lastDay;
@@ -165,10 +170,14 @@ export function findHighDays(tallies: readonly CallTally[]): MonitorDay[] {
       const week = dailyComparisons.filter(
         (daily) => daily.monitorId === monitorId && isInWeek(daily),
       );
-      for (const monitorDay of selectElevatedDays(week)) elevatedKeys.add(getKey(monitorDay));
+      highWeeksByMonitor.set(monitorId, [...(highWeeksByMonitor.get(monitorId) ?? []), week]);
     }
   }
+  const getKey = ({ monitorId, day }: MonitorDay) => `${monitorId}/${day}`;
+  const flaggedKeys = new Set(
+    [...highWeeksByMonitor.values()].flatMap(selectFlaggedDays).map(getKey),
+  );
   return dailyComparisons
-    .filter((daily) => daily.comparison?.high || elevatedKeys.has(getKey(daily)))
+    .filter((daily) => daily.comparison?.high || flaggedKeys.has(getKey(daily)))
     .map(({ monitorId, day }) => ({ monitorId, day }));
 }

@@ -78,3 +78,12 @@ test('an admin marks an unreadable item as dealt with', async ({ crew, openPhone
   await submitReason(page, 'Not a load', 'Mark dealt with');
   await expect(getCell(page, 'Status')).toContainText(/Dealt with.*Not a load/);
 });
+
+test('search shows the count and payable quantity of its results', async ({ crew, openPhone }) => {
+  const recordTrip = await createTripRecorder(crew);
+  await recordTrip({ hoursAgo: 2 });
+  await recordTrip({ hoursAgo: 1, loadCalls: [] });
+  const { page } = await openPhone('auditor', DESKTOP);
+  await openScreen(page, 'Search');
+  await expect(page.getByText('2 tickets, 1 payable · Load 20.0 CY')).toBeVisible();
+});

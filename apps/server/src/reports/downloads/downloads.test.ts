@@ -41,6 +41,12 @@ const countOpenSnapshots = async () =>
   (await sql`select ${FROM_EXPORT_BACKENDS}`.execute(server.db)).rows.length;
 afterEach(() => expectPolled(countOpenSnapshots).toBe(0));
 
+/** Waits for the cursor first, because an export sends its header row before declaring it. */
+async function terminateExportConnection() {
+  await expectPolled(countOpenSnapshots).toBe(1);
+  await sql`select pg_terminate_backend(pid) ${FROM_EXPORT_BACKENDS}`.execute(server.db);
+}
+
 const otherCrew = await createCrew(server);
 
 test('prepareDownload is forbidden to field roles and to admins of other projects', async () => {
@@ -167,11 +173,7 @@ test.for([
     },
   ],
   ['its server stops', 'failed', ({ secondServer }) => secondServer.app.close()],
-  [
-    'its database connection breaks',
-    'failed',
-    () => sql`select pg_terminate_backend(pid) ${FROM_EXPORT_BACKENDS}`.execute(server.db),
-  ],
+  ['its database connection breaks', 'failed', terminateExportConnection],
 ] as const)('an export is aborted when %s', async ([, state, interruptDownload]) => {
   const secondServer = await startSecondServer();
   const file = await prepareDownload(LARGE_EXPORT);
@@ -204,7 +206,7 @@ test('a gzip export is aborted when its database connection breaks', async () =>
   const file = await prepareDownload(LARGE_EXPORT);
   const response = await fetch(file.url);
   expect(response.headers.get('content-encoding')).toBe('gzip');
-  await sql`select pg_terminate_backend(pid) ${FROM_EXPORT_BACKENDS}`.execute(server.db);
+  await terminateExportConnection();
   await expect(response.text()).rejects.toThrow('terminated');
   await expectPolled(file.getProgress).toMatchObject({ state: 'failed' });
 });

@@ -142,6 +142,8 @@ test('a search keeps its filter, page and ticket across reload and Back', async 
 
   await page.reload();
   await expect(getCell(page, 'Truck number')).toBeVisible();
+  // The navigator sets the title and subscribes to history in effects that run after the first paint.
+  await expect(page).toHaveTitle(/^Truck · /);
   await page.goBack();
   await expect(getButton(page, 'Contractor: Gulf Hauling')).toBeVisible();
   await expect(oldestRow).toBeVisible();

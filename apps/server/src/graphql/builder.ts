@@ -19,6 +19,7 @@ export interface Context {
   address: string;
   loadTruck: RowLoader<'trucks'>;
   loadTicket: RowLoader<'tickets'>;
+  waitForAcceptBacklog(): Promise<void>;
   embedJson: ResponseSerializer['embedJson'];
 }
 

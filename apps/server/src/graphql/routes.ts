@@ -5,6 +5,7 @@ import mercurius from 'mercurius';
 import { Refusal } from '../errors';
 import type { Routes } from '../services';
 import { createRowLoader } from '../tickets/row-loader';
+import { createBacklogWaiter } from './accept-backlog';
 import type { Context } from './builder';
 import { explainErrors } from './explain-errors';
 import { QUERY_LIMITS, withinLimits } from './limits';
@@ -37,18 +38,15 @@ export const graphqlRoutes: Routes = async (app, services) => {
   app.removeAllContentTypeParsers();
   app.addContentTypeParser('application/json', readGraphqlBody);
 
-  const loadTruck = createRowLoader(services.db, 'trucks');
-  const loadTicket = createRowLoader(services.db, 'tickets');
+  const sharedContext = {
+    services,
+    loadTruck: createRowLoader(services.db, 'trucks'),
+    loadTicket: createRowLoader(services.db, 'tickets'),
+    waitForAcceptBacklog: createBacklogWaiter(app.server),
+  };
   app.post<{ Body?: GraphqlBody }>('/graphql', async ({ body, caller, ip }, reply) => {
     const { embedJson, serializeResponse } = createResponseSerializer();
-    const context = {
-      services,
-      caller,
-      address: ip,
-      loadTruck,
-      loadTicket,
-      embedJson,
-    } satisfies Context;
+    const context = { ...sharedContext, caller, address: ip, embedJson } satisfies Context;
     const { query = '', variables, operationName } = body ?? {};
     try {
       const result = await reply.graphql(

@@ -76,12 +76,13 @@ builder.queryField('pull', (t) =>
       limit: t.arg.int({ defaultValue: 400, description: 'Trucks or tickets in one page.' }),
       unsent: t.arg.int({ required: false, description: 'How many items wait on the phone.' }),
     },
-    async resolve(_root, args, { services: { db, ledger, now }, caller }) {
+    async resolve(_root, args, { services: { db, ledger, now }, caller, waitForAcceptBacklog }) {
       const { projectId, updatedAfter, unsent } = args;
       const member = requireMember(caller, projectId, 'readProject');
       // Pushes take priority, because a phone holds the only copy of its unsent facts.
       await ledger.waitForSubmissions(projectId);
       return limitPullConcurrency(async () => {
+        await waitForAcceptBacklog();
         const counter = await checkIn(db, {
           projectId,
           deviceId: requireCaller(caller).deviceId,

@@ -4,6 +4,7 @@ import { requireCaller, requireMember } from '../accounts/access';
 import type { Caller } from '../accounts/caller';
 import { checked } from '../errors';
 import { builder } from '../graphql/builder';
+import { checkDuplicates } from '../office/duplicates';
 import { checkCalls } from '../office/high-calls';
 import { checkPhotos } from './close-out/photo-check';
 import { readUnfinished, type UnfinishedItem } from './close-out/unfinished';
@@ -65,6 +66,7 @@ builder.queryFields((t) => ({
     async resolve(_root, { projectId }, { services, caller }) {
       requireMember(caller, projectId, 'readOffice');
       await checkCalls(services, projectId);
+      await checkDuplicates(services, projectId);
       if (!(await checkPhotos(services, projectId))) return null;
       return readSnapshot({ db: services.db, projectId, now: services.now() }, readUnfinished);
     },

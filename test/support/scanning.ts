@@ -5,7 +5,7 @@ import { deriveRecord } from '@debris/core/tickets/derive-ticket';
 import { makeTicketId, serialOf } from '@debris/core/tickets/ticket-id';
 import { checkTrips } from '@debris/core/tickets/trips';
 import { MINUTE } from '@debris/core/time';
-import { plainName, summaryOf } from '@debris/core/trucks/summary';
+import { getNameKey, summaryOf } from '@debris/core/trucks/summary';
 import { deriveTruck } from '@debris/core/trucks/truck';
 import { createScan } from '@debris/client/scan/create-scan';
 import { randomUUID } from 'node:crypto';
@@ -51,7 +51,7 @@ function createYard() {
       truckByTag: (uid) => trucks().find(({ tagUid }) => tagUid === uid),
       trucksNamed: (name) =>
         trucks().filter(({ current }) =>
-          [current.truckNumber, current.plate].map(plainName).includes(plainName(name)),
+          [current.truckNumber, current.plate].map(getNameKey).includes(getNameKey(name)),
         ),
       ticketsNumbered: (serial) =>
         tickets().filter(({ id }) => JSON.stringify(serialOf(id)) === JSON.stringify(serial)),

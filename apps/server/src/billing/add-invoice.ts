@@ -6,7 +6,7 @@ import {
 } from '@debris/core/billing/invoice';
 import { formatMoney } from '@debris/core/billing/money';
 import type { TablePreview } from '@debris/core/imports/preview';
-import { plainName } from '@debris/core/trucks/summary';
+import { getNameKey } from '@debris/core/trucks/summary';
 import { sql } from 'kysely';
 import { Refusal } from '../errors';
 import { readProject } from '../office/read-project';
@@ -30,8 +30,8 @@ export function addInvoice(parts: Parts, author: Author, { rows, ...invoice }: N
     const others = await readInvoices(trx, projectId);
     const namesakes = others.filter(
       ({ number, contractor }) =>
-        plainName(number) === plainName(invoice.number) &&
-        plainName(contractor) === plainName(invoice.contractor),
+        getNameKey(number) === getNameKey(invoice.number) &&
+        getNameKey(contractor) === getNameKey(invoice.contractor),
     );
     if (namesakes.some(({ id }) => id === invoice.id)) return null;
     if (namesakes.some(({ status }) => status !== 'discarded')) {

@@ -1,4 +1,4 @@
-import { plainName } from '@debris/core/trucks/summary';
+import { getNameKey } from '@debris/core/trucks/summary';
 import { sql } from 'kysely';
 import type { Db } from '../database/database';
 
@@ -9,7 +9,7 @@ export interface ContractorNames {
   getDisplayName(spelling: string): string;
 }
 
-/** Offline phones can spell one contractor differently. Spellings with one `plainName` are merged. */
+/** Offline phones can spell one contractor differently. Spellings with one `getNameKey` are merged. */
 export async function readContractorNames(db: Db, projectId: string): Promise<ContractorNames> {
   const { rows } = await sql<{ contractor: string }>`
     select contractor from totals
@@ -17,9 +17,9 @@ export async function readContractorNames(db: Db, projectId: string): Promise<Co
     group by contractor order by sum(tickets), contractor collate "C"`.execute(db);
   const spellings = rows.map(({ contractor }) => contractor);
   // The last entry for a key wins, which is the most frequent spelling.
-  const namesByKey = new Map(spellings.map((spelling) => [plainName(spelling), spelling]));
+  const namesByKey = new Map(spellings.map((spelling) => [getNameKey(spelling), spelling]));
   return {
     spellings,
-    getDisplayName: (spelling) => namesByKey.get(plainName(spelling)) ?? spelling,
+    getDisplayName: (spelling) => namesByKey.get(getNameKey(spelling)) ?? spelling,
   };
 }

@@ -1,7 +1,7 @@
 // `search_hours` only says where to look. It may name an hour whose ticket has since changed, which
 // costs a look and no more, so nothing is ever taken out of it.
 import type { TicketFilter } from '@debris/core/office/ticket-filter';
-import { plainName } from '@debris/core/trucks/summary';
+import { getNameKey } from '@debris/core/trucks/summary';
 import { sql } from 'kysely';
 import type { Db } from '../database/database';
 import { buildNameKey } from '../database/name-key';
@@ -41,7 +41,7 @@ export function getSearchTerms(filter: TicketFilter): string[] {
   const { number, from, to, flag, contractor, ...exactValues } = filter;
   const terms = [
     ...Object.values(exactValues),
-    contractor && plainName(contractor),
+    contractor && getNameKey(contractor),
     flag === 'leftOpen' ? 'open' : flag,
   ];
   return number ? [] : terms.flatMap((term) => term ?? []);

@@ -3,7 +3,7 @@ import type { Project } from '@debris/core/setup/rows';
 import { LEFT_OPEN_AFTER } from '@debris/core/tickets/ticket';
 import { formatTicketNo } from '@debris/core/tickets/ticket-id';
 import { dayRange } from '@debris/core/time';
-import { plainName } from '@debris/core/trucks/summary';
+import { getNameKey } from '@debris/core/trucks/summary';
 import { sql, type RawBuilder } from 'kysely';
 import { buildNameKey } from '../database/name-key';
 
@@ -48,7 +48,7 @@ export function buildTicketCondition(
     sql`tickets.project_id = ${project.id}`,
     number && numbered(project, number),
     truckId && sql`tickets.truck_id = ${truckId}`,
-    contractor && sql`${buildNameKey(sql`tickets.contractor`)} = ${plainName(contractor)}`,
+    contractor && sql`${buildNameKey(sql`tickets.contractor`)} = ${getNameKey(contractor)}`,
     monitorId && sql`${monitorId} in (tickets.load_by, tickets.close_by)`,
     from && sql`tickets.at >= ${new Date(dayRange(from, project.timeZone).from)}`,
     to && sql`tickets.at < ${new Date(dayRange(to, project.timeZone).to)}`,

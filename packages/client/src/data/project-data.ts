@@ -10,7 +10,7 @@ import {
   recordIdOfTicket,
   type TicketSerial,
 } from '@debris/core/tickets/ticket-id';
-import { plainName } from '@debris/core/trucks/summary';
+import { getNameKey } from '@debris/core/trucks/summary';
 import type { Truck } from '@debris/core/trucks/truck';
 import { dequal } from 'dequal/lite';
 import type { Api } from '../api/api';
@@ -92,9 +92,9 @@ export function createProjectData(current: CurrentReplica, api: Api) {
     },
 
     trucksNamed(numberOrPlate: string): Truck[] {
-      const name = plainName(numberOrPlate);
+      const name = getNameKey(numberOrPlate);
       return findCandidateTrucks(name).filter(({ current: { truckNumber, plate } }) =>
-        [truckNumber, plate].map(plainName).includes(name),
+        [truckNumber, plate].map(getNameKey).includes(name),
       );
     },
 

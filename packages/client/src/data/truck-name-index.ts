@@ -1,12 +1,12 @@
 import { recordIdOf, type Fact } from '@debris/core/facts/fact';
-import { plainName } from '@debris/core/trucks/summary';
+import { getNameKey } from '@debris/core/trucks/summary';
 import type { KeyValueStore } from '../ports/storage';
 import { parseStored } from '../storage/section';
 
 type Entry = [name: string, truckIds: string[]];
 
 function listNames(fact: Fact): string[] {
-  if (fact.type === 'certified') return [plainName(fact.truckNumber), plainName(fact.plate)];
+  if (fact.type === 'certified') return [getNameKey(fact.truckNumber), getNameKey(fact.plate)];
   return fact.type === 'tagBound' ? [fact.tagUid] : [];
 }
 

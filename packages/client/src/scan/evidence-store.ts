@@ -1,6 +1,6 @@
 import { evidenceSchema, NO_EVIDENCE, type Evidence } from '@debris/core/scan/evidence';
 import { serialOf, type TicketSerial } from '@debris/core/tickets/ticket-id';
-import { plainName } from '@debris/core/trucks/summary';
+import { getNameKey } from '@debris/core/trucks/summary';
 import { dequal } from 'dequal/lite';
 import type { Reporter } from '../ports/reporter';
 import type { KeyValueStore } from '../ports/storage';
@@ -13,7 +13,7 @@ function parse(stored: string | undefined): Evidence {
   }
 }
 
-const nameKey = (name: string) => `name/${plainName(name)}`;
+const nameKey = (name: string) => `name/${getNameKey(name)}`;
 const numberKey = ({ deviceCode, sequence }: TicketSerial) => `number/${deviceCode}-${sequence}`;
 
 /** Whatever a monitor might type to mean this truck. Each such key lists the trucks that it fits. */

@@ -1,4 +1,4 @@
-import { plainName } from '../trucks/summary';
+import { getNameKey } from '../trucks/summary';
 import type { InvoiceRow } from './invoice';
 import type { BilledTicket } from './line';
 import { formatMoney } from './money';
@@ -6,7 +6,7 @@ import type { Priced } from './price';
 import { milesText, quantityPer } from './rate-words';
 
 /** A spreadsheet drops the zeros from truck 007. */
-const truckKey = (name: string) => plainName(name).replace(/^(TRUCK)?0*/, '');
+const truckKey = (name: string) => getNameKey(name).replace(/^(TRUCK)?0*/, '');
 
 function whyThisRate(row: InvoiceRow, ticket: BilledTicket, { band }: Priced): string {
   if (ticket.distance === null || !band.endsWith('miles'))

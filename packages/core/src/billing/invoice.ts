@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { requiredText, text } from '../input/fields';
 import { LIMITS } from '../limits';
 import { daySchema } from '../office/ticket-filter';
-import { plainName } from '../trucks/summary';
+import { getNameKey } from '../trucks/summary';
 
 export const MAX_INVOICE_ROWS = 100_000;
 
@@ -33,7 +33,7 @@ export type InvoiceHead = z.infer<typeof invoiceHeadSchema>;
 export const ALL_CONTRACTORS = 'All contractors';
 
 export const billsFor = (invoice: Pick<InvoiceHead, 'contractor'>, contractor: string | null) =>
-  invoice.contractor === '' || plainName(invoice.contractor) === plainName(contractor ?? '');
+  invoice.contractor === '' || getNameKey(invoice.contractor) === getNameKey(contractor ?? '');
 
 /** Null if any row leaves its amount unsaid. */
 export function totalBilled(rows: readonly InvoiceRow[]): number | null {

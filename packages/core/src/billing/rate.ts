@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { id, requiredText } from '../input/fields';
 import { LIMITS } from '../limits';
 import { ALL_KINDS, isUnitWork, KINDS, UNIT_RULES, type Kind } from '../tickets/work';
-import { plainName } from '../trucks/summary';
+import { getNameKey } from '../trucks/summary';
 
 export const MAX_RATES = 500;
 export const MAX_BANDS = 12;
@@ -51,4 +51,4 @@ export type Rate = RateValues & { id: string; version: number };
 
 /** No two rates may be for the same work, so at most one is the closest fit for a ticket. */
 export const scopeOf = (rate: Pick<Rate, 'kind' | 'debrisTypeId' | 'contractor'>): string =>
-  `${rate.kind}/${rate.debrisTypeId}${rate.contractor === null ? '' : `/${plainName(rate.contractor)}`}`;
+  `${rate.kind}/${rate.debrisTypeId}${rate.contractor === null ? '' : `/${getNameKey(rate.contractor)}`}`;

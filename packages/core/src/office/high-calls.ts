@@ -1,6 +1,6 @@
 import { groupBy } from '../group-by';
 import { addDays, type Day } from '../time';
-import { plainName } from '../trucks/summary';
+import { getNameKey } from '../trucks/summary';
 
 /** How many percentage points apart two honest monitors may see the same loads. */
 const HONEST_GAP = 5;
@@ -65,7 +65,7 @@ function standardOf(peers: Sums[]) {
 
 /** What makes two loads alike, strictest first. Some contractors' trucks really do come fuller. */
 const LIKENESSES = [
-  (tally: CallTally) => `${tally.cargo}\n${plainName(tally.contractor ?? '')}`,
+  (tally: CallTally) => `${tally.cargo}\n${getNameKey(tally.contractor ?? '')}`,
   (tally: CallTally) => tally.cargo,
 ];
 

@@ -1,11 +1,11 @@
 import type { FactBody } from '../facts/fact';
 import { compareText } from '../facts/history';
-import { plainName } from '../trucks/summary';
+import { getNameKey } from '../trucks/summary';
 import type { Certification } from '../trucks/truck';
 
 /** A trailer is often recorded under its truck's plate, so trailers are compared only with trailers. */
 const getContainerKey = ({ plate, bodyType }: Certification) =>
-  `${bodyType === 'trailer' ? 'trailer' : 'truck'}/${plainName(plate)}`;
+  `${bodyType === 'trailer' ? 'trailer' : 'truck'}/${getNameKey(plate)}`;
 
 /**
  * Returns a note for each certification whose plate another truck had at the time, unless it is

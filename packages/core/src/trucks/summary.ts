@@ -35,5 +35,5 @@ export function summaryOf(certification: TruckSummary): TruckSummary {
 export const IGNORED_NAME_CHARACTERS = /[\s\-–—_.,#/'"()]/g;
 
 /** Returns the key by which names are compared: `fl 123-abc` and `FL123ABC` are one plate. */
-export const plainName = (name: string): string =>
+export const getNameKey = (name: string): string =>
   name.toUpperCase().replace(IGNORED_NAME_CHARACTERS, '');

@@ -2,7 +2,7 @@
 import { DAY } from '../time';
 import { capacityOf, type Bed } from './capacity';
 import { FOOT, formatLength } from './length';
-import { BODY_TYPES, plainName, type BodyType } from './summary';
+import { BODY_TYPES, getNameKey, type BodyType } from './summary';
 import { truckStatus, type Truck } from './truck';
 
 interface Named {
@@ -16,7 +16,7 @@ export function repeatWarnings(truck: Named, known: readonly Truck[]): string[] 
   const sharing = (key: 'truckNumber' | 'plate') =>
     known.find(
       ({ id, current }) =>
-        id !== truck.truckId && plainName(current[key]) === plainName(truck[key]),
+        id !== truck.truckId && getNameKey(current[key]) === getNameKey(truck[key]),
     )?.current;
   const [byNumber, byPlate] = [sharing('truckNumber'), sharing('plate')];
   return [

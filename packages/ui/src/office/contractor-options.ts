@@ -1,5 +1,5 @@
 import { graphql } from '@debris/client/api/graphql';
-import { plainName } from '@debris/core/trucks/summary';
+import { getNameKey } from '@debris/core/trucks/summary';
 import { useQuery } from 'urql';
 import { useProject } from '../app/use-data';
 import type { Option } from '../kit/choice';
@@ -26,6 +26,6 @@ export function buildContractorOptions(
   selected?: string | null,
 ): Option<string>[] {
   const allNames = selected ? [...names, selected] : names;
-  const namesByKey = new Map(allNames.map((name) => [plainName(name), name]));
+  const namesByKey = new Map(allNames.map((name) => [getNameKey(name), name]));
   return byLabel([...namesByKey.values()].map((name) => ({ value: name, label: name })));
 }

@@ -1,4 +1,4 @@
-import { plainName } from '@debris/core/trucks/summary';
+import { getNameKey } from '@debris/core/trucks/summary';
 import { truckStatus, type Truck } from '@debris/core/trucks/truck';
 import { expiresSoon } from '@debris/core/trucks/warnings';
 
@@ -24,8 +24,8 @@ export function filterTrucks(
   trucks: readonly Truck[],
   { search, filter, now }: { search: string; filter: TruckFilter | null; now: number },
 ): Truck[] {
-  const wanted = plainName(search);
+  const wanted = getNameKey(search);
   const matches = ({ current: { truckNumber, plate, contractor, driverName } }: Truck) =>
-    plainName(`${truckNumber}|${plate}|${contractor}|${driverName}`).includes(wanted);
+    getNameKey(`${truckNumber}|${plate}|${contractor}|${driverName}`).includes(wanted);
   return trucks.filter((truck) => passes(truck, filter, now) && (!wanted || matches(truck)));
 }

@@ -1,12 +1,12 @@
 import type { Page } from '@playwright/test';
 import { expectAccessible } from './support/accessible';
 import { expect, test } from './support/fixtures';
+import { getCell } from './support/locators';
 import {
   activateByKeyboard,
   createTripRecorder,
   fillField,
   getButton,
-  getCell,
   getTimeline,
   openScreen,
   selectOption,

@@ -1,10 +1,10 @@
 import { expectAccessible } from './support/accessible';
 import { expect, test } from './support/fixtures';
+import { getCell } from './support/locators';
 import {
   activateByKeyboard,
   createTripRecorder,
   getButton,
-  getCell,
   openScreen,
   submitReason,
 } from './support/office';

@@ -28,8 +28,6 @@ export async function createTripRecorder({ certifier, loader, tower, ticket }: C
 export const getButton = (page: Page, name: string | RegExp) =>
   page.getByRole('main').getByRole('button', { name });
 
-export const getCell = (page: Page, name: string) => page.getByRole('group', { name, exact: true });
-
 export const getTimeline = (page: Page) => page.getByRole('list', { name: 'Timeline' });
 
 export const openScreen = (page: Page, name: string) =>

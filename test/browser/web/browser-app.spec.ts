@@ -9,14 +9,8 @@ import { CURB } from '../../support/county';
 import { extractPdfText } from '../../support/reports';
 import { expectAccessible } from '../support/accessible';
 import { expect, test } from '../support/fixtures';
-import { getExactButton } from '../support/locators';
-import {
-  createTripRecorder,
-  getButton,
-  getCell,
-  openScreen,
-  selectOption,
-} from '../support/office';
+import { getCell, getExactButton } from '../support/locators';
+import { createTripRecorder, getButton, openScreen, selectOption } from '../support/office';
 import { WEB_BUILD_DIRECTORY } from './build-directory';
 
 const site = Fastify({ forceCloseConnections: true });

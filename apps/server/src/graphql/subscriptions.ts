@@ -11,6 +11,8 @@ import { schema } from './schema';
 
 /** Under the minute after which most proxies drop a silent connection. */
 const PING_EVERY = 50 * SECOND;
+/** The default of 3 s is too short for a weak signal, or for thousands of phones at once. */
+const CONNECTION_INIT_TIMEOUT = 30 * SECOND;
 
 /** A socket takes subscriptions only: a query on it would run under a sign-in checked long ago. */
 export function createSubscriptionHandler(services: Services) {
@@ -20,6 +22,7 @@ export function createSubscriptionHandler(services: Services) {
   return makeHandler<{ authorization?: unknown }, Pick<Context, 'caller'>>(
     {
       isProd: true,
+      connectionInitWaitTimeout: CONNECTION_INIT_TIMEOUT,
       async onConnect({ connectionParams, extra }) {
         try {
           extra.caller = await services.authenticate(connectionParams?.authorization);

@@ -6,6 +6,7 @@ import Fastify from 'fastify';
 import { readFile } from 'node:fs/promises';
 import { PNG } from 'pngjs';
 import { CURB } from '../../support/county';
+import { PASSWORD } from '../../support/crew';
 import { extractPdfText } from '../../support/reports';
 import { expectAccessible } from '../support/accessible';
 import { expect, test } from '../support/fixtures';

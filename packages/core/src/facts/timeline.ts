@@ -4,7 +4,6 @@ import { formatDecimal } from '../input/decimal';
 import { debrisName, memberName, siteName } from '../setup/row-names';
 import type { Setup } from '../setup/rows';
 import { halvesOf, type Closed, type Opened } from '../tickets/halves';
-import type { Measure } from '../tickets/measure';
 import { deviceCodeOf, ticketNoOf } from '../tickets/ticket-id';
 import { formatCrew, measureText, positionText, ratingText } from '../tickets/value-text';
 import { KINDS, type Work } from '../tickets/work';

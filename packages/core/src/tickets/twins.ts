@@ -1,6 +1,6 @@
 import { isFieldFact } from '../facts/authority';
 import { isTicketFact, type Fact, type TicketFact } from '../facts/fact';
-import { happenedAt, historyOf, ofType, receivedAt } from '../facts/history';
+import { historyOf, ofType, receivedAt } from '../facts/history';
 import { recordIdOfTicket, twinId } from './ticket-id';
 
 /**

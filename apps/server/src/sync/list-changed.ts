@@ -34,21 +34,13 @@ export async function listChanged<T extends 'trucks' | 'tickets'>(
     select epoch from project_counters where project_id = ${projectId}`.execute(db);
   const epoch = counters.rows[0]?.epoch;
   const after = position && position.epoch === epoch ? position.seq : 0;
-  // One JSON array parses faster than a JSON value per row.
-  const { rows } = await sql<{
-    items: Tables[T]['data'][] | null;
-    seqs: number[] | null;
-  }>`-- prepare: list ${sql.raw(table)}
-    select json_agg(data) as items, json_agg(seq) as seqs from (
-      select data, seq from ${sql.table(table)}
-      where project_id = ${projectId} and seq > ${after} order by seq limit ${first + 1}) page`.execute(
-    db,
-  );
-  const items = rows[0]?.items ?? [];
-  const lastSeq = rows[0]?.seqs?.slice(0, first).at(-1) ?? after;
+  const { rows } = await sql<Pick<Tables[T], 'data' | 'seq'>>`-- prepare: list ${sql.raw(table)}
+    select data, seq from ${sql.table(table)}
+    where project_id = ${projectId} and seq > ${after} order by seq limit ${first + 1}`.execute(db);
+  const page = rows.slice(0, first);
   return {
-    items: items.slice(0, first),
-    cursor: encodeCursor({ epoch, seq: lastSeq }),
-    hasMore: items.length > first,
+    items: page.map(({ data }) => data),
+    cursor: encodeCursor({ epoch, seq: page.at(-1)?.seq ?? after }),
+    hasMore: rows.length > first,
   };
 }

@@ -1,4 +1,4 @@
-import { TZDate } from '@date-fns/tz';
+import { TZDate, tzOffset } from '@date-fns/tz';
 import { lightFormat } from 'date-fns/lightFormat';
 
 export const SECOND = 1000;
@@ -12,10 +12,13 @@ export type Day = string;
 const formatter = (pattern: string) => (at: number, timeZone: string) =>
   lightFormat(new TZDate(at, timeZone), pattern);
 
-export const dayOf: (at: number, timeZone: string) => Day = formatter('yyyy-MM-dd');
 export const formatDate = formatter('MM/dd/yyyy');
 export const formatTime = formatter('h:mm a');
 export const formatDateTime = formatter('MM/dd/yyyy h:mm a');
+
+export function dayOf(at: number, timeZone: string): Day {
+  return new Date(at + tzOffset(timeZone, new Date(at)) * MINUTE).toISOString().slice(0, 10);
+}
 
 export function addDays(day: Day, days: number): Day {
   return new Date(Date.parse(day) + days * DAY).toISOString().slice(0, 10);

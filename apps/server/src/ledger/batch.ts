@@ -155,6 +155,6 @@ export async function processBatch(
     createdRowIds,
   });
   for (const { after } of revisions) changedTickets.set(after.id, after);
-  const changes = createChanges(write, factRows, revisions);
+  const changes = createChanges(write, factRows, revisions, setup.project.timeZone);
   return { results, changes, setAsideRows, records, setup };
 }

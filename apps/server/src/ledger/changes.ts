@@ -19,12 +19,13 @@ export function createChanges(
   write: ProjectWrite,
   factRows: Tables['facts'][],
   revisions: Revision[],
+  timeZone: string,
 ): Changes {
   const ticketRows = revisions.map(({ after }) => createTicketRow(after, write.nextSeq()));
   for (const { id } of ticketRows) write.changedTicketIds.push(id);
   // Optimistic commits detect concurrent writes by the counter, so every new fact must advance it.
   if (factRows.length > 0 && ticketRows.length === 0) write.nextSeq();
-  return { write, factRows, ticketRows, totalDeltas: getTotalDeltas(revisions) };
+  return { write, factRows, ticketRows, totalDeltas: getTotalDeltas(revisions, timeZone) };
 }
 
 /** Returns CTEs that write the changes only if a preceding CTE, `project`, has a row. */

@@ -18,5 +18,5 @@ export async function appendServerFacts(write: ProjectWrite, sender: Sender, fac
     records,
     createdRowIds: [],
   });
-  await saveChanges(createChanges(write, factRows, revisions));
+  await saveChanges(createChanges(write, factRows, revisions, setup.project.timeZone));
 }

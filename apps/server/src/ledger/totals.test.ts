@@ -1,5 +1,5 @@
 import { MINUTE } from '@debris/core/time';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, describe, expect, test } from 'vitest';
 import { PROJECT_VALUES } from '../../../../test/support/county';
 import { createCrew } from '../../../../test/support/crew';
 import { startServer } from '../../../../test/support/server';
@@ -49,4 +49,37 @@ test('totals follow closes, holds, voids and a change of time zone', async () =>
     ['2026-11-01', 500],
     ['2026-11-02', 3500],
   ]);
+});
+
+describe('in a time zone that Node knows and PostgreSQL does not', () => {
+  const values = { ...PROJECT_VALUES, timeZone: 'US/Pacific-New' };
+  /** One minute before midnight on the Pacific coast. */
+  const closeAt = Date.parse('2026-11-03T07:59Z');
+  const expectedTotals = [{ kind: 'load', day: '2026-11-02', tickets: 1, quantity: 2000 }];
+
+  async function pushTrip({ certifier, loader, tower }) {
+    const truck = certifier.facts.certified({ at: Date.parse('2026-10-30') });
+    const load = loader.facts.opened(truck, { at: closeAt - 30 * MINUTE });
+    await certifier.push(truck);
+    await loader.push(load);
+    await tower.push(tower.facts.closed(load, 80, { at: closeAt }));
+  }
+  const setTimeZone = ({ admin, projectId }) =>
+    admin.push(admin.edit('project', projectId, values, 1));
+  const readDailyTotals = ({ projectId }) =>
+    readTotals(server.db, projectId, ['day'], { from: '2026-10-01' });
+
+  test('a close is added to its local day', async () => {
+    const crew = await createCrew(server);
+    await setTimeZone(crew);
+    await pushTrip(crew);
+    expect(await readDailyTotals(crew)).toEqual(expectedTotals);
+  });
+
+  test('existing totals are rebuilt', async () => {
+    const crew = await createCrew(server);
+    await pushTrip(crew);
+    await setTimeZone(crew);
+    expect(await readDailyTotals(crew)).toEqual(expectedTotals);
+  });
 });

@@ -1,9 +1,10 @@
 import { isPayable, type Ticket } from '@debris/core/tickets/ticket';
-import type { Day } from '@debris/core/time';
+import { dayOf, type Day } from '@debris/core/time';
 import { dequal } from 'dequal/lite';
-import { CompiledQuery, sql } from 'kysely';
+import { sql } from 'kysely';
 import type { Db } from '../database/database';
 import { bindColumns } from '../database/bulk-insert';
+import { buildTicketDay, readTicketDays } from '../database/local-days';
 import type { Bind } from '../database/statement';
 import { readContractorNames } from './contractor-names';
 import type { ProjectWrite } from './project-write';
@@ -13,17 +14,14 @@ type Dimensions = Pick<Ticket, Dimension> & { day: Day };
 
 const GROUP = 'kind, debris_type_id, load_site_id, disposal_site_id, contractor';
 
-/** `source` is a relation `s` with `project_id`, `at`, the `GROUP` columns, `tickets` and `quantity`. */
-function buildTotalsUpsert(source: string): string {
-  return `
-    insert into totals
-    select p.id, d.day, ${GROUP}, sum(s.tickets), sum(s.quantity)
-    from ${source} join projects p on p.id = s.project_id,
-      lateral (values ((s.at at time zone p.time_zone)::date), ('infinity')) d(day)
-    group by p.id, d.day, ${GROUP}
-    on conflict (project_id, day, ${GROUP}) do update
-    set tickets = totals.tickets + excluded.tickets, quantity = totals.quantity + excluded.quantity`;
-}
+/** Reads a CTE, `deltas`, with `project_id`, `day`, the `GROUP` columns, `tickets` and `quantity`. */
+const UPSERT_TOTALS = `
+  insert into totals
+  select project_id, days.day, ${GROUP}, sum(tickets), sum(quantity)
+  from deltas, lateral (values (deltas.day::date), ('infinity')) days(day)
+  group by project_id, days.day, ${GROUP}
+  on conflict (project_id, day, ${GROUP}) do update
+  set tickets = totals.tickets + excluded.tickets, quantity = totals.quantity + excluded.quantity`;
 
 export interface Revision {
   before: Ticket | undefined;
@@ -32,13 +30,13 @@ export interface Revision {
 
 /** What one ticket adds to the totals or, with negative amounts, takes from them. */
 export type TotalDelta = Pick<Ticket, 'kind' | Dimension> & {
-  at: Date;
+  day: Day;
   tickets: number;
   quantity: number;
 };
 
 const DELTA_COLUMN_TYPES = {
-  at: 'timestamptz',
+  day: 'text',
   kind: 'text',
   debrisTypeId: 'uuid',
   loadSiteId: 'uuid',
@@ -48,19 +46,19 @@ const DELTA_COLUMN_TYPES = {
   quantity: 'integer',
 } as const;
 
-function createDelta(ticket: Ticket | undefined): TotalDelta | null {
+function createDelta(ticket: Ticket | undefined, timeZone: string): TotalDelta | null {
   if (!ticket || !isPayable(ticket)) return null;
   const { kind, debrisTypeId, loadSiteId, disposalSiteId, contractor } = ticket;
-  const at = new Date(ticket.at);
+  const day = dayOf(ticket.at, timeZone);
   const quantity = ticket.quantity ?? 0;
-  return { at, kind, debrisTypeId, loadSiteId, disposalSiteId, contractor, tickets: 1, quantity };
+  return { day, kind, debrisTypeId, loadSiteId, disposalSiteId, contractor, tickets: 1, quantity };
 }
 
-export function getTotalDeltas(revisions: Revision[]): TotalDelta[] {
+export function getTotalDeltas(revisions: Revision[], timeZone: string): TotalDelta[] {
   const deltas: TotalDelta[] = [];
   for (const { before, after } of revisions) {
-    const removed = createDelta(before);
-    const added = createDelta(after);
+    const removed = createDelta(before, timeZone);
+    const added = createDelta(after, timeZone);
     if (dequal(removed, added)) continue;
     if (removed) deltas.push({ ...removed, tickets: -1, quantity: -removed.quantity });
     if (added) deltas.push(added);
@@ -74,14 +72,22 @@ export function buildTotalsAdjustment<Input>(
   getDeltas: (input: Input) => TotalDelta[],
 ): string {
   const { names, values } = bindColumns(bind, DELTA_COLUMN_TYPES, getDeltas);
-  return buildTotalsUpsert(`(select project_id, ${values} from project) s(project_id, ${names})`);
+  return `
+    with deltas(project_id, ${names}) as (select project_id, ${values} from project)
+    ${UPSERT_TOTALS}`;
 }
 
 /** Needed when the project's time zone changes, because that moves the boundaries of its days. */
-export async function rebuildTotals({ trx, projectId }: ProjectWrite): Promise<void> {
+export async function rebuildTotals(
+  { trx, projectId }: ProjectWrite,
+  timeZone: string,
+): Promise<void> {
   await sql`delete from totals where project_id = ${projectId}`.execute(trx);
-  const source = '(select *, 1 as tickets from tickets where project_id = $1 and payable) s';
-  await trx.executeQuery(CompiledQuery.raw(buildTotalsUpsert(source), [projectId]));
+  const condition = sql`project_id = ${projectId} and payable`;
+  const ticketDay = buildTicketDay(await readTicketDays(trx, condition, timeZone), timeZone);
+  await sql`
+    with deltas as (select *, ${ticketDay} as day, 1 as tickets from tickets where ${condition})
+    ${sql.raw(UPSERT_TOTALS)}`.execute(trx);
 }
 
 export type Total<By extends keyof Dimensions> = Pick<Dimensions, By> &

@@ -1,3 +1,4 @@
+import { groupBy } from '@debris/core/group-by';
 import {
   compareCalls,
   DAYS_COMPARED,
@@ -5,9 +6,10 @@ import {
   type CallTally,
   type MonitorDay,
 } from '@debris/core/office/high-calls';
-import { addDays, MINUTE, type Day } from '@debris/core/time';
+import { addDays, DAY, MINUTE, type Day } from '@debris/core/time';
 import { sql } from 'kysely';
 import type { Db } from '../database/database';
+import { buildTicketDay, readTicketDays } from '../database/local-days';
 import type { ServerParts } from '../services';
 import { appendNotes, NOTES_PER_TRANSACTION } from './append-notes';
 import { readProgress, saveProgress } from './progress';
@@ -23,8 +25,10 @@ const callsOf = (project: SearchedProject, from: Day, to: Day) =>
   sql`${buildTicketCondition(project, { from, to, status: 'closed' }, 0)} and percent_full is not null`;
 
 async function readTallies(db: Db, project: SearchedProject, from: Day, to: Day) {
+  const dayCount = (Date.parse(to) - Date.parse(from)) / DAY + 1;
+  const days = Array.from({ length: dayCount }, (_, index) => addDays(from, index));
   const { rows } = await sql<CallTally>`
-    select close_by as monitor_id, (at at time zone ${project.timeZone})::date as day, contractor,
+    select close_by as monitor_id, ${buildTicketDay(days, project.timeZone)} as day, contractor,
       concat(kind, debris_type_id) as cargo, count(*) as calls, sum(percent_full),
       sum(percent_full * percent_full) as sum_of_squares
     from tickets where ${callsOf(project, from, to)}
@@ -58,6 +62,11 @@ async function recordHighCalls(
   });
 }
 
+/** Returns the Monday on or before `day`. */
+function getWeekStart(day: Day): Day {
+  return addDays(day, -((new Date(day).getUTCDay() + 6) % 7));
+}
+
 /** Compares the tower monitors again in each week whose calls have changed. */
 export async function checkCalls(parts: Parts, projectId: string): Promise<void> {
   const { db, now } = parts;
@@ -66,12 +75,11 @@ export async function checkCalls(parts: Parts, projectId: string): Promise<void>
   if (latest - done < (recent ? DUE_AFTER.changes : 1)) return;
 
   const project = await readProject(db, projectId);
-  const { rows: weeks } = await sql<{ first: Day; last: Day }>`
-    select min(day) as first, max(day) as last
-    from tickets, cast(at at time zone ${project.timeZone} as date) days(day)
-    where project_id = ${projectId} and seq > ${done} and percent_full is not null
-    group by date_trunc('week', day::timestamp)`.execute(db);
-  for (const { first, last } of weeks) {
+  const isChanged = sql`project_id = ${projectId} and seq > ${done} and percent_full is not null`;
+  const changedDays = await readTicketDays(db, isChanged, project.timeZone);
+  for (const weekDays of groupBy(changedDays, getWeekStart).values()) {
+    const first = weekDays[0] as Day;
+    const last = weekDays.at(-1) as Day;
     const tallies = await readTallies(db, project, addDays(first, 1 - DAYS_COMPARED), last);
     for (const high of findHighDays(tallies)) await recordHighCalls(parts, project, high);
   }

@@ -71,7 +71,9 @@ export async function saveRow(write: ProjectWrite, change: RowChange): Promise<v
         .insertInto(table)
         .values({ ...key, ...row })
         .execute());
-  if (row.timeZone && row.timeZone !== earlier?.timeZone) await rebuildTotals(write);
+  if (typeof row.timeZone === 'string' && row.timeZone !== earlier?.timeZone) {
+    await rebuildTotals(write, row.timeZone);
+  }
 
   const before = earlier && Object.fromEntries(Object.keys(values).map((k) => [k, earlier[k]]));
   await logChange(write, { id, authorId, entity, rowId, before, after: values });

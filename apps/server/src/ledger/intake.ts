@@ -2,6 +2,7 @@ import { isTicketFact, recordIdOf, type Fact, type Receipt } from '@debris/core/
 import { ofType, sameFact } from '@debris/core/facts/history';
 import type { Finding } from '@debris/core/findings/finding';
 import { ticketNoOf } from '@debris/core/tickets/ticket-id';
+import { splitRecord } from '@debris/core/tickets/twins';
 import { randomUUID } from 'node:crypto';
 import { defineStatement, unnestArray } from '../database/statement';
 import type { Tables } from '../database/tables';
@@ -14,6 +15,19 @@ function appendToGroup<T>(groups: Map<string, T[]>, key: string, value: T): numb
   const group = groups.get(key) ?? [];
   groups.set(key, group);
   return group.push(value);
+}
+
+/** `createTicket` copies the truck's certification into the fact, and it can change before a retry. */
+function isRetryOf(stored: Fact, fact: Fact): boolean {
+  if (
+    stored.type === 'opened' &&
+    fact.type === 'opened' &&
+    'truck' in stored.job &&
+    'truck' in fact.job
+  ) {
+    return sameFact(stored, { ...fact, job: { ...fact.job, truck: stored.job.truck } });
+  }
+  return sameFact(stored, fact);
 }
 
 interface RecordKeys {
@@ -106,9 +120,14 @@ export async function openIntake(write: ProjectWrite, shortCode: string, incomin
     factRows,
 
     isRepeat: (fact: Fact) =>
-      factsById.get(fact.id)?.some((known) => sameFact(known, fact)) ?? false,
+      factsById.get(fact.id)?.some((stored) => isRetryOf(stored, fact)) ?? false,
 
-    getVersion: (fact: Fact) => records.get(recordIdOf(fact))?.length ?? 0,
+    /** Twins share a record, and each counts only its own facts. */
+    getVersion(fact: Fact): number {
+      const record = records.get(recordIdOf(fact)) ?? [];
+      if (!isTicketFact(fact)) return record.length;
+      return splitRecord(record).get(fact.ticketId)?.length ?? 0;
+    },
 
     /** Adds a new fact. `numberReused` is true if it opens a ticket under an existing number. */
     addFact(fact: Fact, sender: Sender, marks: Finding[]): { numberReused: boolean } {

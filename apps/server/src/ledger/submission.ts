@@ -19,7 +19,7 @@ export type Entry = { sent: unknown } & ({ item: PushItem } | { unreadable: stri
 export interface Submission {
   sender: Sender;
   entries: Entry[];
-  /** Apply a new fact only while its record still has this many. */
+  /** Apply a new fact only while its ticket still has this version. */
   expectedVersion?: number;
 }
 

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { afterAll, expect, test } from 'vitest';
 import { CURB, DUMP } from '../../../../test/support/county';
 import { createCrew } from '../../../../test/support/crew';
+import { bedOf } from '../../../../test/support/facts';
 import { startServer } from '../../../../test/support/server';
 
 const server = await startServer();
@@ -91,4 +92,40 @@ test('a list is paged by its cursor, and names what is wrong with a bad request'
   });
   expect((await list({ updatedAfter: '2026-10-01' })).errors[0].message).toContain('Not a cursor');
   expect((await list({ first: 1001 })).errors[0].message).toBe('A page holds 1 to 1000 records.');
+});
+
+test('a retry of createTicket adds no ticket after the certification is corrected', async () => {
+  const certified = certifier.facts.certified({ at: Date.now() - 9 * HOUR });
+  const { truckId, id: certificationId } = certified;
+  await certifier.push(certified);
+  const input = { ...loadInput(4), truckId };
+  await create(input);
+  const correction = {
+    bed: bedOf(18, 6, 5),
+    handLoaded: false,
+    noTailgate: false,
+    reason: 'Remeasured',
+  };
+  await admin.push(
+    admin.facts.any({ type: 'certificationCorrected', truckId, certificationId, ...correction }),
+  );
+  const { cursor } = (await list()).data.page;
+
+  await create(input);
+
+  expect((await list({ updatedAfter: cursor })).data.page.items).toEqual([]);
+});
+
+test('a ticket that has a twin is voided at the version that it reports', async () => {
+  await create(loadInput(5));
+  const { ticket } = await create(loadInput(5));
+  expect(ticket.findings).toContain('sharedId');
+
+  const result = await update(admin, {
+    id: ticket.id,
+    version: ticket.version,
+    voidReason: 'Test',
+  });
+
+  expect(result.data?.ticket.status).toBe('void');
 });

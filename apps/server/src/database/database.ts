@@ -1,4 +1,5 @@
 import { CamelCasePlugin, CompiledQuery, Kysely, PostgresDialect } from 'kysely';
+import type { Socket } from 'node:net';
 import pg from 'pg';
 import type { Tables } from './tables';
 
@@ -8,25 +9,49 @@ const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.INT8, Number);
 types.setTypeParser(pg.types.builtins.DATE, String);
 
-/** Prepares each statement that opens with a `-- prepare: name` line, so that it is planned once. */
-class PreparingClient extends pg.Client {
-  constructor(config?: pg.ClientConfig) {
-    super(config);
-    // A dropped connection fails the query that uses it. Unheard, it would also end the process.
-    this.on('error', () => undefined);
-  }
-
-  override query = ((text: string, values?: unknown[]) =>
-    super.query({
-      text,
-      values,
-      name: /^-- prepare: (.+)\n/.exec(text)?.[1],
-    })) as pg.Client['query'];
+/** How long a statement may go without a response before its connection is closed. 0 is no limit. */
+export interface QueryTimeouts {
+  /** For prepared statements and transaction control, which other requests queue behind. */
+  shortMs: number;
+  longMs: number;
 }
 
-export function openDatabase(url: string, connections = 10): Db {
+const TRANSACTION_CONTROL = ['begin', 'commit', 'rollback'];
+
+/** Its clients prepare each statement that opens with `-- prepare: name`, so that it is planned once. */
+function createClientClass({ shortMs, longMs }: QueryTimeouts) {
+  return class PreparingClient extends pg.Client {
+    constructor(config?: pg.ClientConfig) {
+      super(config);
+      // A dropped connection fails its query. Without a listener, it would also end the process.
+      this.on('error', () => undefined);
+      // The driver's `query_timeout` would return the stalled connection to the pool.
+      this.once('connect', () => {
+        const socket = this.connection.stream;
+        socket.once('timeout', () => socket.destroy());
+      });
+    }
+
+    override query = (async (text: string, values?: unknown[]) => {
+      const name = /^-- prepare: (.+)\n/.exec(text)?.[1];
+      const socket = this.connection.stream as Socket;
+      socket.setTimeout(name || TRANSACTION_CONTROL.includes(text) ? shortMs : longMs);
+      try {
+        return await super.query({ text, values, name });
+      } finally {
+        socket.setTimeout(0);
+      }
+    }) as pg.Client['query'];
+  };
+}
+
+export function openDatabase(
+  url: string,
+  connections = 10,
+  timeouts: QueryTimeouts = { shortMs: 0, longMs: 0 },
+): Db {
   const pool = new pg.Pool({
-    Client: PreparingClient,
+    Client: createClientClass(timeouts),
     connectionString: url,
     max: connections,
     connectionTimeoutMillis: 30_000,

@@ -1,10 +1,11 @@
+import { MINUTE } from '@debris/core/time';
 import { LogController } from 'fastify';
 import type { AddressInfo } from 'node:net';
 import { fileURLToPath } from 'node:url';
 import { passwords } from '../accounts/passwords';
 import { createTokens } from '../accounts/tokens';
 import { createServer } from '../create-server';
-import { openDatabase } from '../database/database';
+import { openDatabase, type QueryTimeouts } from '../database/database';
 import { migrate } from '../database/migrate';
 import { listenForNotifications } from '../database/notifications';
 import { wasRestored } from '../database/restored';
@@ -23,6 +24,9 @@ const WEB_BUILD = fileURLToPath(new URL('../../../web/dist', import.meta.url));
 
 /** Node's default of 511 drops connections when thousands of phones reconnect at once. */
 const LISTEN_BACKLOG = 4096;
+
+/** After a failover that sends no TCP reset, the kernel would wait about 15 minutes. */
+const QUERY_TIMEOUTS: QueryTimeouts = { shortMs: MINUTE, longMs: 5 * MINUTE };
 
 /** Written at start, so that a read-only store fails then and not at the first photo. */
 const WRITE_CHECK_KEY = 'write-check';
@@ -54,6 +58,22 @@ async function openPhotoStore(settings: Settings): Promise<PhotoStore> {
     .catch(rejectSettings('S3_BUCKET, its endpoint, its region and its key'));
 }
 
+/** Uses a pool without timeouts, because a migration may take any time. */
+async function prepareDatabase(databaseUrl: string): Promise<void> {
+  const db = openDatabase(databaseUrl, 1);
+  try {
+    await checkDatabase(db);
+    await migrate(db).catch(rejectSettings('DATABASE_URL'));
+    if (await wasRestored(db)) {
+      throw new CannotStart(
+        'This database was restored. Run `npm run admin -- after-restore` first.',
+      );
+    }
+  } finally {
+    await db.destroy();
+  }
+}
+
 /** Builds the real parts, checks each, and listens. */
 export async function startConfiguredServer(settings: Settings, webBuildDirectory = WEB_BUILD) {
   const { DATABASE_URL, TLS_CERT_FILE } = settings;
@@ -64,14 +84,8 @@ export async function startConfiguredServer(settings: Settings, webBuildDirector
   const photos = await openPhotoStore(settings);
   const errors = await startErrorReports(log, { dsn: settings.SENTRY_DSN });
 
-  const db = openDatabase(DATABASE_URL, settings.DATABASE_CONNECTIONS);
-  await checkDatabase(db);
-  await migrate(db).catch(rejectSettings('DATABASE_URL'));
-  if (await wasRestored(db)) {
-    throw new CannotStart(
-      'This database was restored. Run `npm run admin -- after-restore` first.',
-    );
-  }
+  await prepareDatabase(DATABASE_URL);
+  const db = openDatabase(DATABASE_URL, settings.DATABASE_CONNECTIONS, QUERY_TIMEOUTS);
   const notifications = await listenForNotifications(DATABASE_URL);
   const tokens = await createTokens(settings.JWT_SECRET);
 

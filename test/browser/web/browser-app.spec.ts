@@ -163,23 +163,43 @@ test('a review URL survives reload, Back and Forward', async ({ openWindow, crew
   await expect(getCell(page, 'Load ticket')).toContainText(ticket.ticketNo);
 });
 
-test('a tab takes over from one that sleeps with the lock', async ({ openWindow }) => {
-  const asleep = await openWindow();
-  await asleep.route('**/asleep', (route) =>
+/** Makes `page` hold the app's lock without answering other tabs, as a suspended tab does. */
+async function holdTabLock(page: Page) {
+  await page.route('**/suspended', (route) =>
     route.fulfill({ contentType: 'text/html', body: '<link rel=icon href=data:,>' }),
   );
-  await asleep.goto(`${url}/asleep`);
-  await asleep.evaluate(
+  await page.goto(`${url}/suspended`);
+  await page.evaluate(
     () =>
-      new Promise((held) =>
+      new Promise((resolve) =>
         navigator.locks
-          .request('debris-operations-field', () => new Promise(() => held(true)))
+          .request('debris-operations-field', () => new Promise(() => resolve(true)))
           .catch(() => {}),
       ),
   );
-  const page = await asleep.context().newPage();
+}
+
+test('a tab takes the lock from a suspended tab', async ({ openWindow }) => {
+  const owner = await openWindow();
+  await holdTabLock(owner);
+  const page = await owner.context().newPage();
   await page.goto(url);
   await expect(getExactButton(page, 'Sign in')).toBeVisible();
+});
+
+test('a tab shows a refusal that arrives before its lock request is queued', async ({
+  openWindow,
+}) => {
+  const owner = await openWindow();
+  await holdTabLock(owner);
+  const page = await owner.context().newPage();
+  await page.addInitScript(() => {
+    BroadcastChannel.prototype.postMessage = function () {
+      queueMicrotask(() => this.dispatchEvent(new MessageEvent('message', { data: 'editing' })));
+    };
+  });
+  await page.goto(url);
+  await expect(page.getByText('A form is unfinished in another tab')).toBeVisible();
 });
 
 test('MapLibre draws a boundary of 100,000 corners, with and without its base map', async ({

@@ -1,9 +1,9 @@
 import { SECOND } from '@debris/core/time';
 
-/** A sleeping tab never answers. Taking the lock from it is safe, since storage shuts it out. */
-const WAIT_FOR_OWNER = 3 * SECOND;
+/** A suspended tab never answers. Stealing its lock is safe, because storage rejects its writes. */
+const OWNER_TIMEOUT = 3 * SECOND;
 
-type Message = 'ask' | 'insist' | 'editing';
+type Message = 'request' | 'force' | 'editing';
 
 export interface TabOwner {
   /** Whether stopping now would lose typed text. */
@@ -15,49 +15,63 @@ export interface TabOwner {
 export interface TabClaim {
   name: string;
   /** Take over even from a tab that has an unfinished form. */
-  insist: boolean;
+  force: boolean;
   start(): Promise<TabOwner>;
 }
 
 /**
  * Takes the lock from whichever tab has it, runs `start`, and holds the lock until another tab
- * asks. Resolves when this tab's turn is over, or at once if the owner is in the middle of a form.
+ * requests it. Resolves on release, or at once if the owner has an unfinished form.
  */
-export async function takeTurn({ name, insist, start }: TabClaim): Promise<'moved' | 'editing'> {
+export async function runWithTabLock({
+  name,
+  force,
+  start,
+}: TabClaim): Promise<'moved' | 'editing'> {
   const channel = new BroadcastChannel(name);
-  const send = (message: Message) => channel.postMessage(message);
-  const waiting = new AbortController();
-  const timer = setTimeout(() => waiting.abort('asleep'), WAIT_FOR_OWNER);
-  let turn: Promise<void> | undefined;
-  let endTurn = () => {};
-  const turnEnded = new Promise<void>((resolve) => (endTurn = resolve));
+  const sendMessage = (message: Message) => channel.postMessage(message);
+  const controller = new AbortController();
+  const { signal } = controller;
+  const aborted = new Promise((resolve) => signal.addEventListener('abort', resolve));
+  const timer = setTimeout(() => controller.abort('timeout'), OWNER_TIMEOUT);
+  let ownership: Promise<void> | undefined;
+  let requestRelease = () => {};
+  const releaseRequested = new Promise<void>((resolve) => (requestRelease = resolve));
 
-  async function own() {
-    // Nothing has been typed yet, so a tab that asks during start-up is never refused.
-    channel.onmessage = ({ data }: MessageEvent<Message>) => data !== 'editing' && endTurn();
+  async function runAsOwner() {
+    clearTimeout(timer);
+    // Nothing has been typed yet, so a request during start-up is never refused.
+    channel.onmessage = ({ data }: MessageEvent<Message>) => data !== 'editing' && requestRelease();
     const owner = await start();
     channel.onmessage = ({ data }: MessageEvent<Message>) => {
-      if (data === 'ask' && owner.isEditing()) send('editing');
-      else if (data !== 'editing') endTurn();
+      if (data === 'request' && owner.isEditing()) sendMessage('editing');
+      else if (data !== 'editing') requestRelease();
     };
-    await turnEnded;
+    await releaseRequested;
     await owner.stop();
   }
 
-  /** A request rejects when its wait is aborted, and when the lock is stolen from it. */
-  const hold = (options: LockOptions) =>
-    Promise.allSettled([navigator.locks.request(name, options, () => (turn = own()))]);
+  /** Resolves when the lock is released or stolen, or the request is rejected. */
+  function holdLock(options: LockOptions) {
+    const request = navigator.locks.request(name, options, async () => {
+      if (options.signal?.aborted) return;
+      ownership = runAsOwner();
+      await ownership;
+    });
+    return Promise.allSettled([request]);
+  }
 
   try {
     channel.onmessage = ({ data }: MessageEvent<Message>) =>
-      data === 'editing' && waiting.abort('editing');
-    send(insist ? 'insist' : 'ask');
-    await hold({ signal: waiting.signal });
-    if (!turn && waiting.signal.reason === 'editing') return 'editing';
-    if (!turn) await hold({ steal: true });
-    if (!turn) throw new Error('The browser refused the lock.');
-    endTurn();
-    await turn;
+      data === 'editing' && controller.abort('editing');
+    sendMessage(force ? 'force' : 'request');
+    // Chromium ignores an abort that closely follows a page's first request, and leaves it queued.
+    await Promise.race([holdLock({ signal }), aborted]);
+    if (signal.reason === 'editing') return 'editing';
+    if (!ownership) await holdLock({ steal: true });
+    if (!ownership) throw new Error(`The browser rejected the request for lock "${name}"`);
+    requestRelease();
+    await ownership;
     return 'moved';
   } finally {
     clearTimeout(timer);

@@ -5,7 +5,7 @@ import type { ComponentType, ReactNode } from 'react';
 import { flushSync } from 'react-dom';
 import { create } from 'zustand';
 import { openPorts } from '../open-ports';
-import { takeTurn, type TabOwner } from './tab-lock';
+import { runWithTabLock, type TabOwner } from './tab-lock';
 
 const WAITING = {
   moved: {
@@ -46,18 +46,18 @@ export function createTabRoot(name: string): ComponentType {
     };
   }
 
-  async function claim(insist: boolean) {
+  async function claimLock(force: boolean) {
     show(<Loading />);
-    const outcome = await takeTurn({ name, insist, start }).catch((error: unknown) => {
+    const outcome = await runWithTabLock({ name, force, start }).catch((error: unknown) => {
       console.error(error);
       return 'failed' as const;
     });
     const { label, ...words } = WAITING[outcome];
-    const onPress = () => void claim(outcome === 'editing');
+    const onPress = () => void claimLock(outcome === 'editing');
     show(<StartPage {...words} actions={[{ kind: 'main', label, onPress }]} />);
   }
 
-  void claim(false);
+  void claimLock(false);
   return function TabRoot() {
     return usePage().page;
   };
